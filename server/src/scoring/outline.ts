@@ -1,0 +1,45 @@
+import { directionTo, transform, type Point } from './geometry';
+import { sample } from './raster';
+import {
+  inFrame,
+  MASK_SIZE,
+  MASK_TO_BODY,
+  type Silhouette,
+} from './silhouette';
+
+export interface OutlinePoint extends Point {
+  /** The unit vector that points out of the body. */
+  normal: Point;
+}
+
+const HALF = 127.5;
+// Above this are the neck, a collar and hair.
+const TOP = -0.14;
+
+/** Where the mask crosses one half between two pixels, inside the photo. */
+export function traceOutline({ mask, frame }: Silhouette): OutlinePoint[] {
+  const points: OutlinePoint[] = [];
+  const add = (x: number, y: number): void => {
+    const at = transform(MASK_TO_BODY, { x, y });
+    if (at.y < TOP || !inFrame(frame, at)) return;
+    const level = (dx: number, dy: number): number =>
+      sample(mask, { x: x + dx, y: y + dy });
+    const normal = directionTo(
+      { x: level(1, 0), y: level(0, 1) },
+      { x: level(-1, 0), y: level(0, -1) },
+    );
+    points.push({ ...at, normal });
+  };
+  for (let row = 0; row < MASK_SIZE - 1; row++) {
+    for (let column = 0; column < MASK_SIZE - 1; column++) {
+      const index = row * MASK_SIZE + column;
+      const here = mask.data[index]! - HALF;
+      const right = mask.data[index + 1]! - HALF;
+      const below = mask.data[index + MASK_SIZE]! - HALF;
+      const [x, y] = [column + 0.5, row + 0.5];
+      if (here * right < 0) add(x + here / (here - right), y);
+      if (here * below < 0) add(x, y + here / (here - below));
+    }
+  }
+  return points;
+}

@@ -1,0 +1,56 @@
+import { invert, transform, type Point, type Similarity } from './geometry';
+import type { Light } from './light';
+import { mirrorRaster, sample, type Raster } from './raster';
+import { mirrorSkeleton, type Skeleton } from './skeleton';
+
+/** All that is kept of a photo. Coordinates are in body space. */
+export interface Silhouette {
+  /** 0 is background and 255 is body, on the `MASK_TO_BODY` grid. */
+  mask: Raster;
+  skeleton: Skeleton;
+  /** The photo's corners, clockwise from its top left. */
+  frame: Point[];
+  light: Light;
+}
+
+export const MASK_SIZE = 256;
+
+/** Maps a square's pixels to a region of body space around the spine. */
+export function squareOnSpine(
+  pixels: number,
+  torsos: number,
+  centreY: number,
+): Similarity {
+  const shift = { x: -torsos / 2, y: centreY - torsos / 2 };
+  return { a: torsos / pixels, b: 0, shift };
+}
+
+// The mask model was trained on whole bodies with the hips at the centre.
+export const MASK_TO_BODY = squareOnSpine(MASK_SIZE, 4.2, 1);
+const BODY_TO_MASK = invert(MASK_TO_BODY);
+
+/** How likely the point is to be body, 0 to 1. */
+export const bodyAt = (mask: Raster, at: Point): number =>
+  sample(mask, transform(BODY_TO_MASK, at)) / 255;
+
+// The mask model invents what lies past the border, and blurs up to it.
+const BORDER_MARGIN = 0.03;
+
+export function inFrame(frame: readonly Point[], at: Point): boolean {
+  return frame.every((from, index) => {
+    const to = frame[(index + 1) % frame.length]!;
+    const [dx, dy] = [to.x - from.x, to.y - from.y];
+    const inside = dx * (at.y - from.y) - dy * (at.x - from.x);
+    return inside >= BORDER_MARGIN * Math.sqrt(dx * dx + dy * dy);
+  });
+}
+
+export function mirrorSilhouette(silhouette: Silhouette): Silhouette {
+  const { mask, skeleton, frame, light } = silhouette;
+  return {
+    mask: mirrorRaster(mask),
+    skeleton: mirrorSkeleton(skeleton, 0),
+    frame: frame.map(({ x, y }) => ({ x: -x, y })).reverse(),
+    light: { ...light, sideways: -light.sideways },
+  };
+}
