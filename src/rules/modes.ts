@@ -1,0 +1,66 @@
+export const MODE_KEYS = ['hard', 'medium', 'soft', 'winter'] as const;
+export type Mode = (typeof MODE_KEYS)[number];
+
+export const TASKS = {
+  workout_1: { label: 'First workout', target: 'Indoors or out' },
+  workout_2_outdoor: { label: 'Second workout', target: 'Outdoors' },
+  workout: { label: 'Workout', target: 'One session' },
+  training: { label: 'Train', target: 'One session, any weather' },
+  water_3785ml: { label: 'Water', target: '1 gallon · 3.8 L' },
+  water_3000ml: { label: 'Water', target: '3 litres' },
+  read_10_pages: { label: 'Read', target: '10 pages' },
+  diet: { label: 'Diet', target: 'Strict, no cheat meals' },
+  early_wake: { label: 'Rise early', target: 'Up at your first alarm' },
+  no_scrolling: { label: 'No scrolling', target: 'Nothing aimless all day' },
+  photo: { label: 'Progress photo', target: 'Neck down' },
+} as const;
+export type TaskKey = keyof typeof TASKS;
+
+/** Every task but the photo, which is done by having one. */
+export type ToggleKey = Exclude<TaskKey, 'photo'>;
+
+export interface ModeRules {
+  lengthDays: 75 | 90;
+  tasks: readonly TaskKey[];
+  gracesPerWeek: 0 | 1;
+  /** What a miss does once no grace is left. */
+  onMiss: 'reset' | 'pause';
+}
+
+export const MODES: Record<Mode, ModeRules> = {
+  hard: {
+    lengthDays: 75,
+    tasks: [
+      'workout_1',
+      'workout_2_outdoor',
+      'water_3785ml',
+      'read_10_pages',
+      'diet',
+      'photo',
+    ],
+    gracesPerWeek: 0,
+    onMiss: 'reset',
+  },
+  medium: {
+    lengthDays: 75,
+    tasks: ['workout', 'water_3785ml', 'read_10_pages', 'diet', 'photo'],
+    gracesPerWeek: 1,
+    onMiss: 'reset',
+  },
+  soft: {
+    lengthDays: 75,
+    tasks: ['workout', 'water_3000ml', 'read_10_pages', 'photo'],
+    gracesPerWeek: 0,
+    onMiss: 'pause',
+  },
+  winter: {
+    lengthDays: 90,
+    tasks: ['training', 'early_wake', 'no_scrolling', 'photo'],
+    gracesPerWeek: 0,
+    onMiss: 'pause',
+  },
+};
+
+export function togglesOf(mode: Mode): ToggleKey[] {
+  return MODES[mode].tasks.filter(task => task !== 'photo');
+}

@@ -1,0 +1,57 @@
+import { dayStatus, type DayStatus } from './days';
+import type { Attempt } from './model';
+import { MODES } from './modes';
+import { gracesInLatestWeek } from './weeks';
+
+export type AttemptState =
+  'active' | 'paused' | 'reset' | 'completed' | 'abandoned';
+
+export interface Standing {
+  state: AttemptState;
+  currentDay: number;
+  /** Complete days, the open one included. */
+  streak: number;
+  /** The days that count towards the length: complete and graced. */
+  daysAchieved: number;
+  daysGraced: number;
+  daysMissed: number;
+  graceUsedWeek: number;
+}
+
+/** Day logs are the facts; everything said about an attempt as a whole comes from here. */
+export function standingOf(attempt: Attempt): Standing {
+  const { lengthDays, onMiss } = MODES[attempt.mode];
+  const count: Record<DayStatus, number> = {
+    open: 0,
+    complete: 0,
+    missed: 0,
+    graced: 0,
+  };
+  let endsInMiss = false;
+  for (const day of attempt.days) {
+    const status = dayStatus(attempt.mode, day);
+    count[status] += 1;
+    if (status !== 'open') endsInMiss = status === 'missed';
+  }
+
+  const daysAchieved = count.complete + count.graced;
+  let state: AttemptState = 'active';
+  if (attempt.abandonedAt !== undefined) state = 'abandoned';
+  else if (daysAchieved >= lengthDays) state = 'completed';
+  else if (endsInMiss) state = onMiss === 'reset' ? 'reset' : 'paused';
+
+  return {
+    state,
+    currentDay: Math.min(lengthDays, daysAchieved + 1),
+    streak: count.complete,
+    daysAchieved,
+    daysGraced: count.graced,
+    daysMissed: count.missed,
+    graceUsedWeek: gracesInLatestWeek(attempt),
+  };
+}
+
+export function isLive(attempt: Attempt): boolean {
+  const { state } = standingOf(attempt);
+  return state === 'active' || state === 'paused';
+}
