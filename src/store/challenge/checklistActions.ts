@@ -1,0 +1,76 @@
+import type { DateKey } from '../../rules/calendar';
+import {
+  refusalFor,
+  toggleTask,
+  undoToggle,
+  type Refusal,
+} from '../../rules/checklist';
+import { beginAttempt, retireAttempt } from '../../rules/lifecycle';
+import { answerMisses } from '../../rules/missedDays';
+import type { Attempt } from '../../rules/model';
+import type { Mode, ToggleKey } from '../../rules/modes';
+import { latestAttempt } from './challengeState';
+import type { Ledger } from './ledger';
+import type { Rollover } from './rollover';
+
+/** A tap names the day that it was aimed at, so that it never lands on the next one. */
+export interface ChecklistActions {
+  toggle(date: DateKey, task: ToggleKey): Refusal | null;
+  undo(date: DateKey): Refusal | null;
+  answerMisses(): void;
+  /**
+   * `after` is the latest attempt that the user saw. If that has changed, as on
+   * a double tap, nothing starts and the result is undefined.
+   */
+  start(mode: Mode, after: string | undefined): Attempt | undefined;
+}
+
+export function createChecklistActions(
+  ledger: Ledger,
+  rollover: Rollover,
+  newId: () => string,
+): ChecklistActions {
+  const latest = (): Attempt | undefined =>
+    latestAttempt(ledger.state.getState());
+
+  function changeDay(
+    date: DateKey,
+    change: (attempt: Attempt, now: number) => Attempt,
+  ): Refusal | null {
+    const moment = rollover.catchUp();
+    const attempt = latest();
+    if (!attempt) return 'day_closed';
+    const refusal = refusalFor(attempt, date, moment);
+    if (!refusal)
+      void ledger.update(attempt.id, old => change(old, moment.now));
+    return refusal;
+  }
+
+  return {
+    toggle: (date, task) =>
+      changeDay(date, (attempt, now) => toggleTask(attempt, task, now)),
+    undo: date => changeDay(date, undoToggle),
+
+    answerMisses() {
+      const attempt = latest();
+      // Answered first: a miss that catch-up finds now has not been seen yet.
+      if (attempt) void ledger.update(attempt.id, answerMisses);
+      rollover.catchUp();
+    },
+
+    start(mode, after) {
+      const moment = rollover.catchUp();
+      if (latest()?.id !== after) return undefined;
+      const previous = ledger.state.getState().attempts[0];
+      if (previous) {
+        void ledger.update(previous.id, old =>
+          retireAttempt(answerMisses(old), moment.now),
+        );
+      }
+      void ledger.append(sequence =>
+        beginAttempt({ id: newId(), sequence, mode }, moment),
+      );
+      return latest();
+    },
+  };
+}
