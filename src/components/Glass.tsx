@@ -1,0 +1,42 @@
+import {
+  isLiquidGlassSupported,
+  LiquidGlassView,
+} from '@callstack/liquid-glass';
+import { BlurView } from 'expo-blur';
+import type { ReactElement } from 'react';
+import { Platform, StyleSheet, View, type ViewProps } from 'react-native';
+import { palette } from '../constants/theme';
+
+/** The ground of a floating control. Its style sets the radius. */
+export function Glass({ style, children, ...props }: ViewProps): ReactElement {
+  if (isLiquidGlassSupported) {
+    return (
+      <LiquidGlassView
+        effect="regular"
+        colorScheme="dark"
+        style={style}
+        {...props}
+      >
+        {children}
+      </LiquidGlassView>
+    );
+  }
+  return (
+    <View style={[styles.rim, style]} {...props}>
+      {Platform.OS !== 'android' && (
+        <BlurView tint="dark" intensity={60} style={StyleSheet.absoluteFill} />
+      )}
+      <View style={[StyleSheet.absoluteFill, styles.shade]} />
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  rim: { overflow: 'hidden', borderWidth: 0.8, borderColor: palette.glassRim },
+  // Android can blur only a view that is redrawn for it each frame, so it gets a solid ground.
+  shade: {
+    backgroundColor:
+      Platform.OS === 'android' ? palette.glassSolid : palette.glassShade,
+  },
+});

@@ -1,0 +1,78 @@
+import { LinearGradient } from 'expo-linear-gradient';
+import type { ReactElement, ReactNode } from 'react';
+import {
+  KeyboardAvoidingView,
+  ScrollView,
+  StyleSheet,
+  View,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
+import { palette, spacing } from '../constants/theme';
+import { usePageInsets } from '../hooks/usePageInsets';
+import { surfaces } from '../styles/surfaces';
+import { PageHeader, type PageHeaderProps } from './PageHeader';
+
+type PageProps = Partial<PageHeaderProps> & {
+  children: ReactNode;
+  /** The page's main buttons, which stay in view and above the keyboard. */
+  footer?: ReactNode;
+  contentStyle?: StyleProp<ViewStyle>;
+};
+
+/** A scrolling screen with a large title, clear of the status bar, the home bar and the tab bar. */
+export function Page({
+  children,
+  footer,
+  contentStyle,
+  title,
+  ...header
+}: PageProps): ReactElement {
+  const insets = usePageInsets();
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      style={[surfaces.page, { paddingTop: insets.top }]}
+    >
+      <ScrollView
+        tabIndex={0}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={[
+          surfaces.column,
+          styles.content,
+          { paddingBottom: footer ? spacing.betweenSections : insets.bottom },
+          contentStyle,
+        ]}
+      >
+        {title && <PageHeader title={title} {...header} />}
+        {children}
+      </ScrollView>
+      {footer && (
+        <View
+          style={[
+            surfaces.column,
+            styles.footer,
+            { paddingBottom: insets.bottom },
+          ]}
+        >
+          <LinearGradient
+            colors={[palette.clear, palette.page]}
+            style={[styles.fade, surfaces.untouchable]}
+          />
+          {footer}
+        </View>
+      )}
+    </KeyboardAvoidingView>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {
+    flexGrow: 1,
+    paddingHorizontal: spacing.gutter,
+    paddingTop: 8,
+    gap: spacing.betweenCards,
+  },
+  footer: { paddingHorizontal: spacing.gutter, paddingTop: 4, gap: 8 },
+  fade: { position: 'absolute', left: 0, right: 0, top: -20, height: 20 },
+});

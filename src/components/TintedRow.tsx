@@ -1,0 +1,65 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, Text, View, type PressableProps } from 'react-native';
+import { radii, spacing, type Hue } from '../constants/theme';
+import { surfaces } from '../styles/surfaces';
+import { text } from '../styles/text';
+import { SubjectIcon, type SubjectIconName } from './Icon';
+import { Touchable } from './Touchable';
+
+type TintedRowProps = Omit<PressableProps, 'style' | 'children'> & {
+  hue: Hue;
+  icon: SubjectIconName;
+  title: string;
+  detail: string;
+  /** Under the detail. */
+  children?: ReactNode;
+  trailing?: ReactNode;
+  /** The checklist's size, at which six rows fit on one screen. */
+  compact?: boolean;
+};
+
+export function TintedRow({
+  hue,
+  icon,
+  title,
+  detail,
+  children,
+  trailing,
+  compact,
+  ...press
+}: TintedRowProps): ReactElement {
+  return (
+    <Touchable
+      {...press}
+      style={[
+        surfaces.row,
+        styles.row,
+        compact && styles.compact,
+        { backgroundColor: hue.tint },
+      ]}
+    >
+      <View style={styles.icon}>
+        <SubjectIcon name={icon} color={hue.vivid} />
+      </View>
+      <View style={surfaces.rest}>
+        <Text style={text.row}>{title}</Text>
+        <Text style={[styles.detail, { color: hue.text }]}>{detail}</Text>
+        {children}
+      </View>
+      {trailing}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { borderRadius: radii.listCard, padding: spacing.gutter },
+  compact: {
+    borderRadius: radii.wideCard,
+    paddingVertical: 6,
+    paddingRight: 8,
+    flexGrow: 1,
+    maxWidth: '100%',
+  },
+  icon: { width: 28, alignItems: 'center' },
+  detail: { fontSize: 14, fontWeight: '500' },
+});

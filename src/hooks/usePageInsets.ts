@@ -1,0 +1,17 @@
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { useContext } from 'react';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { sizes, spacing } from '../constants/theme';
+
+/** How far above the screen's edge the tab bar floats: partly inside the home bar's margin. */
+export function tabBarLift(bottomInset: number): number {
+  return Math.max(bottomInset - 8, spacing.betweenCards);
+}
+
+/** The room that content leaves for the status bar above, and for the home bar or tab bar below. */
+export function usePageInsets(): { top: number; bottom: number } {
+  const { top, bottom } = useSafeAreaInsets();
+  const underTabBar = useContext(BottomTabBarHeightContext) !== undefined;
+  const covered = underTabBar ? tabBarLift(bottom) + sizes.tabBar : bottom;
+  return { top, bottom: covered + spacing.betweenCards };
+}

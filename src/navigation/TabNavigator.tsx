@@ -1,0 +1,28 @@
+import {
+  createBottomTabNavigator,
+  type BottomTabBarProps,
+} from '@react-navigation/bottom-tabs';
+import type { ReactElement } from 'react';
+import { FloatingTabBar } from './FloatingTabBar';
+import type { TabRoutes } from './routes';
+import { HistoryStack } from './stacks/HistoryStack';
+import { ProgressStack } from './stacks/ProgressStack';
+import { SettingsStack } from './stacks/SettingsStack';
+import { TodayStack } from './stacks/TodayStack';
+
+const Tabs = createBottomTabNavigator<TabRoutes>();
+const tabBar = (props: BottomTabBarProps): ReactElement => (
+  <FloatingTabBar {...props} />
+);
+
+// With inline requires, `getComponent` leaves a screen's modules unloaded until it opens.
+export function TabNavigator(): ReactElement {
+  return (
+    <Tabs.Navigator tabBar={tabBar} screenOptions={{ headerShown: false }}>
+      <Tabs.Screen name="TodayTab" component={TodayStack} />
+      <Tabs.Screen name="ProgressTab" getComponent={() => ProgressStack} />
+      <Tabs.Screen name="HistoryTab" getComponent={() => HistoryStack} />
+      <Tabs.Screen name="SettingsTab" getComponent={() => SettingsStack} />
+    </Tabs.Navigator>
+  );
+}

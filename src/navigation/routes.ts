@@ -1,0 +1,44 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { DateKey } from '../rules/calendar';
+import type { Mode } from '../rules/modes';
+
+export type TodayRoutes = { Today: undefined };
+
+export type ProgressRoutes = {
+  Progress: undefined;
+  ScoreDetail: { attemptId: string; dayNumber: number };
+};
+
+export type HistoryRoutes = { History: undefined };
+
+export type SettingsRoutes = { Settings: undefined };
+
+export type TabRoutes = {
+  TodayTab: NavigatorScreenParams<TodayRoutes> | undefined;
+  ProgressTab: NavigatorScreenParams<ProgressRoutes> | undefined;
+  HistoryTab: NavigatorScreenParams<HistoryRoutes> | undefined;
+  SettingsTab: NavigatorScreenParams<SettingsRoutes> | undefined;
+};
+
+export type RootRoutes = {
+  Welcome: undefined;
+  Paywall: undefined;
+  Legal: { page: 'terms' | 'privacy' };
+  Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+  Questionnaire: undefined;
+  ChooseMode: undefined;
+  ModeDetail: { mode: Mode };
+  /** The date that the photo is for. */
+  Camera: { date: DateKey };
+  Finish: { attemptId: string };
+  Day: { attemptId: string; date: DateKey };
+  Compare: { attemptId: string; date?: DateKey };
+  Recovered: undefined;
+};
+
+declare global {
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- how React Navigation is given an app's routes
+    interface RootParamList extends RootRoutes {}
+  }
+}

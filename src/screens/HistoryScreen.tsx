@@ -1,0 +1,6 @@
+import type { ReactElement } from 'react';
+import { Page } from '../components/Page';
+
+export function HistoryScreen(): ReactElement {
+  return <Page title="History">{null}</Page>;
+}
