@@ -1,0 +1,55 @@
+import { eq } from 'drizzle-orm';
+import type { AccountChanges, User } from '../../../contract/account';
+import type { VerifyReply } from '../../../contract/auth';
+import { NEW_ACCOUNT_DEFAULTS } from '../backend';
+import type { Queries } from '../db/database';
+import { users } from '../db/schema';
+import type { Photos } from '../photos/photos';
+import { Refusal } from '../refusals';
+import type { Sessions } from './sessions';
+import type { SignInCodes } from './signInCodes';
+import { toUser } from './userRows';
+
+export class Accounts {
+  constructor(
+    private readonly queries: Queries,
+    private readonly codes: SignInCodes,
+    private readonly sessions: Sessions,
+    private readonly photos: Photos,
+  ) {}
+
+  async signIn(email: string, code: string): Promise<VerifyReply> {
+    // Refused outside the transaction, as a wrong try must be committed.
+    const reply = await this.queries.transaction(async tx => {
+      if (!(await this.codes.redeem(tx, email, code))) return undefined;
+      const [row] = await tx
+        .insert(users)
+        .values({ email, ...NEW_ACCOUNT_DEFAULTS })
+        .onConflictDoUpdate({ target: users.email, set: { email } })
+        .returning();
+      const user = toUser(row);
+      return { ...(await this.sessions.open(tx, user.id)), user };
+    });
+    if (!reply) throw new Refusal('wrong_code');
+    return reply;
+  }
+
+  async change(user: User, changes: AccountChanges): Promise<User> {
+    const [row] = await this.queries
+      .update(users)
+      .set(changes)
+      .where(eq(users.id, user.id))
+      .returning();
+    return toUser(row);
+  }
+
+  async delete(user: User): Promise<void> {
+    // Files first: if one cannot be removed, the user can still ask again.
+    await this.photos.deleteAll(user.id);
+    await this.queries.transaction(tx => this.codes.forget(tx, user.email));
+    // Again with the account, for an upload that landed in between.
+    await this.photos.deleteAll(user.id, async tx => {
+      await tx.delete(users).where(eq(users.id, user.id));
+    });
+  }
+}

@@ -1,0 +1,118 @@
+import {
+  bigint,
+  customType,
+  index,
+  integer,
+  jsonb,
+  pgTable,
+  primaryKey,
+  smallint,
+  text,
+  timestamp,
+  unique,
+  uuid,
+} from 'drizzle-orm/pg-core';
+import type { ScorerFailure } from '../../../contract/scoreTerms';
+import type { ScoreFigures } from '../../../contract/scores';
+
+export type ScoreOutcome =
+  | { state: 'queued' }
+  | ({ state: 'done' } & ScoreFigures)
+  | { state: 'failed'; reason: ScorerFailure };
+
+const bytes = customType<{ data: Uint8Array }>({ dataType: () => 'bytea' });
+const instant = (name: string) => timestamp(name, { withTimezone: true });
+const randomId = () => uuid('id').primaryKey().defaultRandom();
+const owner = () =>
+  uuid('user_id')
+    .notNull()
+    .references(() => users.id, { onDelete: 'cascade' });
+const photo = (name: string) =>
+  uuid(name)
+    .notNull()
+    .references(() => photos.id, { onDelete: 'cascade' });
+
+export const users = pgTable('users', {
+  id: randomId(),
+  email: text('email').notNull().unique(),
+  createdAt: instant('created_at').notNull().defaultNow(),
+  reminderHour: smallint('reminder_hour').notNull(),
+  timezone: text('timezone').notNull(),
+});
+
+export const signInCodes = pgTable('sign_in_codes', {
+  emailHash: text('email_hash').primaryKey(),
+  codeHash: text('code_hash').notNull(),
+  tries: smallint('tries').notNull(),
+  expiresAt: instant('expires_at').notNull(),
+});
+
+export const sessions = pgTable(
+  'sessions',
+  {
+    id: randomId(),
+    userId: owner(),
+    tokenHash: text('token_hash').notNull().unique(),
+    expiresAt: instant('expires_at').notNull(),
+  },
+  table => [index().on(table.userId)],
+);
+
+/** The columns that rate-limiter-flexible expects, in its order. */
+export const rateLimits = pgTable('rate_limits', {
+  key: text('key').primaryKey(),
+  points: integer('points').notNull(),
+  expire: bigint('expire', { mode: 'number' }),
+});
+
+export const photos = pgTable(
+  'photos',
+  {
+    /** Also the file's name, so that no client's text reaches a path. */
+    id: uuid('id').primaryKey(),
+    userId: owner(),
+    remoteKey: text('remote_key').notNull(),
+    attemptId: text('attempt_id').notNull(),
+    dayNumber: smallint('day_number').notNull(),
+    takenAt: instant('taken_at').notNull(),
+    size: integer('size').notNull(),
+    /** Kept once the photo has served as a baseline. */
+    analysis: bytes('analysis'),
+  },
+  table => [unique().on(table.userId, table.remoteKey)],
+);
+
+export const scores = pgTable(
+  'scores',
+  {
+    id: randomId(),
+    baselineId: photo('baseline_id'),
+    comparedId: photo('compared_id'),
+    /** The one job that may finish this score; null once it has. */
+    jobId: uuid('job_id').unique(),
+    outcome: jsonb('outcome').$type<ScoreOutcome>().notNull(),
+  },
+  table => [
+    unique().on(table.baselineId, table.comparedId),
+    index().on(table.comparedId),
+  ],
+);
+
+/** Recent deletions, which refuse an upload that was still on its way. */
+export const tombstones = pgTable(
+  'tombstones',
+  {
+    userId: owner(),
+    name: text('name').notNull(),
+    expiresAt: instant('expires_at').notNull(),
+  },
+  table => [primaryKey({ columns: [table.userId, table.name] })],
+);
+
+/** Files that may exist with no photo row: being uploaded, or owed a delete. */
+export const looseFiles = pgTable('loose_files', {
+  id: uuid('id').primaryKey(),
+  userId: uuid('user_id').notNull(),
+  /** Null once the file must go. */
+  keepUntil: instant('keep_until'),
+});

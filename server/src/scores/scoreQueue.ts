@@ -1,0 +1,78 @@
+import PgBoss from 'pg-boss';
+import { runSql, type Database, type Queries } from '../db/database';
+import { logFault } from '../faultLog';
+
+const QUEUE = 'score';
+
+export interface ScoreJob {
+  id: string;
+  /** How often it was begun before, by workers that failed or died. */
+  retryCount: number;
+}
+
+const within = (tx: Queries): PgBoss.Db => ({
+  executeSql: (text, values) => runSql(tx, text, values),
+});
+
+/** Jobs carry nothing but their id, and commit together with their score. */
+export class ScoreQueue {
+  private readonly boss: PgBoss;
+
+  constructor(
+    database: Database,
+    private readonly timeoutSeconds: number,
+  ) {
+    this.boss = new PgBoss({
+      db: {
+        executeSql: (text, values) =>
+          values
+            ? runSql(database.queries, text, values)
+            : database.runScript(text),
+      },
+      schedule: false,
+      // This upkeep is what hands a dead worker's job to another.
+      maintenanceIntervalSeconds: Math.ceil(timeoutSeconds / 4),
+    });
+    this.boss.on('error', error => logFault('Score queue', error));
+  }
+
+  async start(): Promise<void> {
+    await this.boss.start();
+    await this.boss.createQueue(QUEUE);
+  }
+
+  async add(tx: Queries, id: string): Promise<void> {
+    await this.boss.send(
+      QUEUE,
+      {},
+      {
+        id,
+        db: within(tx),
+        expireInSeconds: this.timeoutSeconds,
+        // The worker decides when to give up, as it must also fail the score.
+        retryLimit: 1_000_000,
+        retryDelay: 1,
+        retentionDays: 3650,
+      },
+    );
+  }
+
+  async remove(tx: Queries, ids: string[]): Promise<void> {
+    if (ids.length > 0) {
+      await this.boss.deleteJob(QUEUE, ids, { db: within(tx) });
+    }
+  }
+
+  async take(): Promise<ScoreJob | undefined> {
+    const [job] = await this.boss.fetch(QUEUE, { includeMetadata: true });
+    return job;
+  }
+
+  async handBack(id: string): Promise<void> {
+    await this.boss.fail(QUEUE, id);
+  }
+
+  stop(): Promise<void> {
+    return this.boss.stop({ graceful: false });
+  }
+}
