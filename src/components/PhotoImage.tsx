@@ -1,6 +1,11 @@
-import type { ReactElement } from 'react';
-import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { Image } from 'expo-image';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { palette } from '../constants/theme';
+import { usePhotoUri } from '../hooks/usePhotoUri';
 import type { PhotoSize } from '../services/photos/photoFiles';
+import { surfaces } from '../styles/surfaces';
+import { SubjectIcon } from './Icon';
 
 interface PhotoImageProps {
   file: string;
@@ -12,6 +17,60 @@ interface PhotoImageProps {
 }
 
 /** One of the user's stored photos, or a placeholder if its file is missing. */
-export function PhotoImage({ style }: PhotoImageProps): ReactElement {
-  return <View style={style} />;
+export function PhotoImage({
+  style,
+  ...picture
+}: PhotoImageProps): ReactElement {
+  return (
+    <View style={[styles.frame, style]}>
+      {/* The key keeps one file's picture from showing for the next. */}
+      <Picture key={`${picture.size}/${picture.file}`} {...picture} />
+    </View>
+  );
 }
+
+function Picture({
+  file,
+  size,
+  label,
+  fit = 'cover',
+}: PhotoImageProps): ReactElement | null {
+  const uri = usePhotoUri(file, size);
+  const [damaged, setDamaged] = useState(false);
+  if (uri === undefined) return null;
+  if (uri === null || damaged) {
+    return (
+      <View
+        accessible
+        role="img"
+        aria-label="Photo missing"
+        style={[StyleSheet.absoluteFill, surfaces.centred, styles.missing]}
+      >
+        <SubjectIcon
+          name="image-off-outline"
+          color={palette.secondaryBright}
+          size={size === 'full' ? 44 : 18}
+        />
+      </View>
+    );
+  }
+  return (
+    <Image
+      source={{ uri }}
+      recyclingKey={file}
+      cachePolicy="memory"
+      contentFit={fit}
+      loading="eager"
+      draggable={false}
+      accessible={!!label}
+      accessibilityLabel={label ?? ''}
+      onError={() => setDamaged(true)}
+      style={StyleSheet.absoluteFill}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { overflow: 'hidden' },
+  missing: { backgroundColor: palette.raised },
+});

@@ -1,6 +1,79 @@
-import type { ReactElement } from 'react';
-import { Page } from '../components/Page';
+import type { StackScreenProps } from '@react-navigation/stack';
+import { useKeepAwake } from 'expo-keep-awake';
+import { useEffect, useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+import { refusedCopy } from '../components/camera/cameraCopy';
+import { CameraHeader } from '../components/camera/CameraHeader';
+import { CameraLayout } from '../components/camera/CameraLayout';
+import { CameraMessage } from '../components/camera/CameraMessage';
+import { FramingPane } from '../components/camera/FramingPane';
+import { ReviewPane } from '../components/camera/ReviewPane';
+import { CapsuleButton } from '../components/CapsuleButton';
+import { spacing } from '../constants/theme';
+import { useCaptureFlow } from '../hooks/useCaptureFlow';
+import { useChallenge } from '../hooks/useChallenge';
+import { usePageInsets } from '../hooks/usePageInsets';
+import type { RootRoutes } from '../navigation/routes';
+import { dayOn } from '../rules/days';
+import { baselineDay } from '../rules/scoreSchedule';
+import { latestAttempt } from '../store/challenge/challengeState';
+import { surfaces } from '../styles/surfaces';
 
-export function CameraScreen(): ReactElement {
-  return <Page title="Camera">{null}</Page>;
+export function CameraScreen({
+  navigation,
+  route,
+}: StackScreenProps<RootRoutes, 'Camera'>): ReactElement {
+  const { date } = route.params;
+  const insets = usePageInsets();
+  const attempt = useChallenge(latestAttempt);
+  const day = attempt && dayOn(attempt, date);
+  const [replaces] = useState(!!day?.photo);
+  const flow = useCaptureFlow(date);
+  const step = useStore(flow.step);
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
+
+  const saved = step.name === 'saved';
+  useEffect(() => {
+    if (saved && navigation.isFocused()) navigation.goBack();
+  }, [saved, navigation]);
+
+  return (
+    <View
+      style={[
+        surfaces.page,
+        surfaces.column,
+        styles.screen,
+        { paddingTop: insets.top + 8, paddingBottom: insets.bottom },
+      ]}
+    >
+      <CameraHeader
+        date={date}
+        dayNumber={day?.dayNumber}
+        saving={saved || step.name === 'saving'}
+        onClose={navigation.goBack}
+      />
+      {step.name === 'refused' ? (
+        <CameraLayout
+          controls={
+            <CapsuleButton label="Back to Today" onPress={navigation.goBack} />
+          }
+        >
+          <CameraMessage {...refusedCopy(step.refusal)} />
+        </CameraLayout>
+      ) : 'photo' in step || step.name === 'face' ? (
+        <ReviewPane flow={flow} step={step} replaces={replaces} />
+      ) : (
+        <FramingPane
+          flow={flow}
+          step={step}
+          dayOneFile={attempt && baselineDay(attempt)?.photo?.file}
+        />
+      )}
+    </View>
+  );
 }
+
+const styles = StyleSheet.create({
+  screen: { paddingHorizontal: spacing.gutter },
+});

@@ -1,0 +1,41 @@
+import type { ReactElement, ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { radii, spacing } from '../../constants/theme';
+import { surfaces } from '../../styles/surfaces';
+import { Glass } from '../Glass';
+
+interface CameraLayoutProps {
+  children: ReactNode;
+  /** On the floating panel, which stays in view while the rest scrolls. */
+  controls: ReactNode;
+}
+
+export function CameraLayout({
+  children,
+  controls,
+}: CameraLayoutProps): ReactElement {
+  return (
+    <>
+      <ScrollView
+        tabIndex={0}
+        alwaysBounceVertical={false}
+        contentContainerStyle={styles.content}
+      >
+        {children}
+      </ScrollView>
+      <Glass style={styles.panel}>
+        <View style={surfaces.column}>{controls}</View>
+      </Glass>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    gap: spacing.betweenCards,
+    paddingVertical: spacing.betweenCards,
+  },
+  panel: { borderRadius: radii.sheet, padding: spacing.betweenCards },
+});

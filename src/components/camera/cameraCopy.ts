@@ -1,0 +1,107 @@
+import { Platform } from 'react-native';
+import { refusalCopy } from '../../constants/refusalCopy';
+import { hues } from '../../constants/theme';
+import type { Refusal } from '../../rules/checklist';
+import type { CameraFault } from '../../services/camera/cameraTerms';
+import type { BannerProps } from '../Banner';
+import type { ExplainerProps } from '../Explainer';
+
+export const ADVICE = 'Same spot and clothes, phone level, arms a little out.';
+
+export const faultCopy: Record<CameraFault, ExplainerProps> = {
+  denied: {
+    icon: 'camera-lock-outline',
+    hue: hues.purple,
+    title: 'Camera access is off',
+    lines: [
+      'The daily photo is one of the tasks, and it can only be taken here.',
+      Platform.OS === 'web'
+        ? 'Allow the camera for this site in your browser’s settings, then try again.'
+        : 'Allow the camera for Daykeep in Settings.',
+    ],
+  },
+  missing: {
+    icon: 'camera-off-outline',
+    hue: hues.orange,
+    title: 'No camera found',
+    lines: ['This device has no camera on that side, or none at all.'],
+  },
+  busy: {
+    icon: 'camera-timer',
+    hue: hues.orange,
+    title: 'The camera is busy',
+    lines: [
+      'Another app or a video call may be using it. Close that, then try again.',
+    ],
+  },
+  insecure: {
+    icon: 'lock-alert-outline',
+    hue: hues.orange,
+    title: 'The camera needs a secure page',
+    lines: ['Browsers give the camera only to an https address or localhost.'],
+  },
+};
+
+export const faceCopy: ExplainerProps = {
+  icon: 'face-recognition',
+  hue: hues.red,
+  title: 'Face visible — retake from the neck down',
+  lines: [
+    'That picture has been deleted. Lower the phone or step closer, until your chin is above the frame.',
+  ],
+};
+
+export function refusedCopy(refusal: Refusal): ExplainerProps {
+  return {
+    icon: 'clock-alert-outline',
+    hue: hues.yellow,
+    title: 'No photo was saved',
+    lines: [refusalCopy[refusal]],
+  };
+}
+
+export const noticeCopy = {
+  capture_failed: {
+    icon: 'camera-off-outline',
+    hue: hues.orange,
+    title: 'The camera took no picture',
+    detail: 'Try again.',
+    alert: true,
+  },
+  disk_full: {
+    icon: 'harddisk-remove',
+    hue: hues.red,
+    title: 'Storage is full',
+    detail: 'Free some space, then take the photo again.',
+    alert: true,
+  },
+  not_saved: {
+    icon: 'harddisk-remove',
+    hue: hues.red,
+    title: 'Not saved: storage may be full',
+    detail:
+      'Free some space, then save again. The photo stays here until you leave.',
+    alert: true,
+  },
+  unchecked: {
+    icon: 'shield-alert-outline',
+    hue: hues.yellow,
+    title: 'Face check unavailable',
+    detail:
+      'You can save it unchecked. It counts for the day, and stays on this phone until a later check is clear.',
+  },
+  checking: {
+    icon: 'shield-search',
+    hue: hues.grey,
+    title: 'Checking for a face…',
+    detail: 'The check runs on this phone.',
+  },
+  clear: {
+    icon: 'shield-check-outline',
+    hue: hues.lime,
+    title: 'No face found',
+    detail: 'Saved as you see it, with no filter.',
+  },
+} as const satisfies Record<string, BannerProps>;
+
+export const REPLACES = 'Saving replaces this day’s earlier photo.';

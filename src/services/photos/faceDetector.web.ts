@@ -1,0 +1,7 @@
+import type { FaceDetector } from './faceDetector';
+
+/** The runtime and its model are fetched only when a photo needs them. */
+export async function loadFaceDetector(): Promise<FaceDetector> {
+  const { loadBlazeFace } = await import('./browserFaces/blazeFace');
+  return loadBlazeFace();
+}
