@@ -6,7 +6,7 @@ import {
   type ImageResult,
 } from 'expo-image-manipulator';
 import type { PhotoSize, PreparedPhoto } from './photoFiles';
-import { RENDITIONS, shrunkTo } from './photoFormat';
+import { RENDITIONS, shrunkTo, type Dimensions } from './photoFormat';
 
 /** In the cache: copies on their way into the photo folder. */
 export const STAGING_FOLDER = 'PhotoStaging';
@@ -16,11 +16,11 @@ const ROOM_FOR_A_CAPTURE = 50 * 1024 * 1024;
 /** The caller releases the picture. */
 async function draw(
   source: string | ImageRef,
-  width?: number,
+  side?: Partial<Dimensions>,
 ): Promise<ImageRef> {
   const context = ImageManipulator.manipulate(source);
   try {
-    return await (width ? context.resize({ width }) : context).renderAsync();
+    return await (side ? context.resize(side) : context).renderAsync();
   } finally {
     context.release();
   }
@@ -31,7 +31,9 @@ async function render(
   size: PhotoSize,
 ): Promise<ImageResult> {
   const { longSide, quality } = RENDITIONS[size];
-  const image = await draw(upright, shrunkTo(longSide, upright).width);
+  const { width, height } = shrunkTo(longSide, upright);
+  // Given the long side alone, the manipulator's rounding cannot pass the limit.
+  const image = await draw(upright, width > height ? { width } : { height });
   try {
     return await image.saveAsync({
       format: SaveFormat.JPEG,
