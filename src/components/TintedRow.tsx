@@ -57,8 +57,6 @@ const styles = StyleSheet.create({
     borderRadius: radii.wideCard,
     paddingVertical: 6,
     paddingRight: 8,
-    flexGrow: 1,
-    maxWidth: '100%',
   },
   icon: { width: 28, alignItems: 'center' },
   detail: { fontSize: 14, fontWeight: '500' },

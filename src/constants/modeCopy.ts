@@ -19,7 +19,7 @@ export const modeCopy: Record<Mode, ModeCopy> = {
   medium: {
     name: 'Medium',
     pitch: 'The hard rules with one workout, and one grace a week.',
-    missSummary: '1 grace a week',
+    missSummary: 'Grace',
     missPolicy:
       'The first miss in each week of your challenge is graced, and still counts as a day. A second miss in the same week resets you to Day 1.',
   },

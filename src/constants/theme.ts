@@ -19,6 +19,8 @@ export const palette = {
   glassShade: 'rgba(28,28,30,0.72)',
   glassSolid: 'rgba(36,36,38,0.97)',
   glassHighlight: 'rgba(255,255,255,0.14)',
+  /** Keeps white type readable on any photo. */
+  captionShade: 'rgba(0,0,0,0.62)',
   scrim: 'rgba(0,0,0,0.65)',
   clear: 'rgba(0,0,0,0)',
 } as const;

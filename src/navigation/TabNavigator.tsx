@@ -9,6 +9,7 @@ import { HistoryStack } from './stacks/HistoryStack';
 import { ProgressStack } from './stacks/ProgressStack';
 import { SettingsStack } from './stacks/SettingsStack';
 import { TodayStack } from './stacks/TodayStack';
+import { TabsFrame } from './TabsFrame';
 
 const Tabs = createBottomTabNavigator<TabRoutes>();
 const tabBar = (props: BottomTabBarProps): ReactElement => (
@@ -18,11 +19,13 @@ const tabBar = (props: BottomTabBarProps): ReactElement => (
 // With inline requires, `getComponent` leaves a screen's modules unloaded until it opens.
 export function TabNavigator(): ReactElement {
   return (
-    <Tabs.Navigator tabBar={tabBar} screenOptions={{ headerShown: false }}>
-      <Tabs.Screen name="TodayTab" component={TodayStack} />
-      <Tabs.Screen name="ProgressTab" getComponent={() => ProgressStack} />
-      <Tabs.Screen name="HistoryTab" getComponent={() => HistoryStack} />
-      <Tabs.Screen name="SettingsTab" getComponent={() => SettingsStack} />
-    </Tabs.Navigator>
+    <TabsFrame>
+      <Tabs.Navigator tabBar={tabBar} screenOptions={{ headerShown: false }}>
+        <Tabs.Screen name="TodayTab" component={TodayStack} />
+        <Tabs.Screen name="ProgressTab" getComponent={() => ProgressStack} />
+        <Tabs.Screen name="HistoryTab" getComponent={() => HistoryStack} />
+        <Tabs.Screen name="SettingsTab" getComponent={() => SettingsStack} />
+      </Tabs.Navigator>
+    </TabsFrame>
   );
 }

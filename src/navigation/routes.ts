@@ -27,7 +27,8 @@ export type RootRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   Questionnaire: undefined;
   ChooseMode: undefined;
-  ModeDetail: { mode: Mode };
+  /** `rulesOnly` is for reading the rules of a run under way, with no Start. */
+  ModeDetail: { mode: Mode; rulesOnly?: boolean };
   /** The date that the photo is for. */
   Camera: { date: DateKey };
   Finish: { attemptId: string };

@@ -6,7 +6,7 @@ import { scheduleScores } from './scoreSchedule';
 
 export type DayWithPhoto = DayLog & { photo: Photo };
 
-export function daysWithPhotos(attempt: Attempt): DayWithPhoto[] {
+export function daysWithPhotos(attempt: Pick<Attempt, 'days'>): DayWithPhoto[] {
   return attempt.days.filter((day): day is DayWithPhoto => !!day.photo);
 }
 

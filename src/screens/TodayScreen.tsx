@@ -1,6 +1,32 @@
-import type { ReactElement } from 'react';
-import { Page } from '../components/Page';
+import { useEffect, type ReactElement } from 'react';
+import { loadEntrances } from '../components/today/Entrance';
+import { NoOpenDayPage } from '../components/today/NoOpenDayPage';
+import { OpenDayPage } from '../components/today/OpenDayPage';
+import { Snackbar } from '../components/today/Snackbar';
+import { useChecklist } from '../hooks/useChecklist';
+import { useOpenDay } from '../hooks/useOpenDay';
+
+const SETTLE_MS = 1500;
 
 export function TodayScreen(): ReactElement {
-  return <Page title="Today">{null}</Page>;
+  const date = useOpenDay(day => day.date);
+  const mode = useOpenDay((_, attempt) => attempt.mode);
+  const checklist = useChecklist();
+
+  useEffect(() => {
+    // Offline in a browser this fails, and things simply appear.
+    const timer = setTimeout(() => loadEntrances().catch(() => {}), SETTLE_MS);
+    return () => clearTimeout(timer);
+  }, []);
+
+  return (
+    <>
+      {date && mode ? (
+        <OpenDayPage mode={mode} date={date} checklist={checklist} />
+      ) : (
+        <NoOpenDayPage />
+      )}
+      <Snackbar checklist={checklist} />
+    </>
+  );
 }

@@ -17,6 +17,8 @@ export const surfaces = StyleSheet.create({
   /** Takes the rest of a row, and wraps its text. */
   rest: { flex: 1, minWidth: 0 },
   centred: { alignItems: 'center', justifyContent: 'center' },
+  /** Takes the rest of a page, with its content halfway down. */
+  middle: { flexGrow: 1, justifyContent: 'center' },
   pressed: { opacity: 0.65 },
   disabled: { opacity: 0.45 },
   passThrough: { pointerEvents: 'box-none' },
