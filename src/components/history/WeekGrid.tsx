@@ -1,0 +1,119 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, Text, View } from 'react-native';
+import { hues, palette, spacing } from '../../constants/theme';
+import { dayStatus } from '../../rules/days';
+import type { Attempt } from '../../rules/model';
+import { WEEK_DAYS, weekSlots, type DateSlot } from '../../rules/weeks';
+import { formatDate } from '../../rules/wording';
+import { surfaces } from '../../styles/surfaces';
+import { text } from '../../styles/text';
+import { dayStatusLook } from '../dayStatusLook';
+import { Ring } from '../Ring';
+import { PhotoTile, tileShape } from './PhotoTile';
+import { StatusBadge } from './StatusBadge';
+import { weekDates } from './weekDates';
+
+/** A week as seven dated slots, and a ring of its complete days in the eighth. */
+export const WeekGrid = memo(function WeekGrid({
+  attempt,
+  weekIndex,
+}: {
+  attempt: Attempt;
+  weekIndex: number;
+}): ReactElement {
+  const navigation = useNavigation();
+  const slots = weekSlots(attempt, weekIndex);
+  const complete = slots.filter(
+    ({ day }) => day && dayStatus(attempt.mode, day) === 'complete',
+  ).length;
+
+  function tile({ date, day }: DateSlot): ReactElement {
+    if (!day) {
+      return (
+        <View
+          key={date}
+          style={[
+            tileShape.tile,
+            styles.cell,
+            styles.unlogged,
+            surfaces.centred,
+          ]}
+        >
+          <Text style={[text.caption, text.centred]}>
+            {formatDate(date, 'short')}
+          </Text>
+        </View>
+      );
+    }
+    const status = dayStatus(attempt.mode, day);
+    return (
+      <PhotoTile
+        key={date}
+        style={styles.cell}
+        file={day.photo?.file}
+        title={`Day ${day.dayNumber}`}
+        detail={formatDate(date, 'short')}
+        badge={<StatusBadge status={status} />}
+        aria-label={`Day ${day.dayNumber}, ${formatDate(date, 'short')}, ${dayStatusLook[status].label}, ${day.photo ? 'photo' : 'no photo'}`}
+        onPress={() =>
+          navigation.navigate('Day', { attemptId: attempt.id, date })
+        }
+      />
+    );
+  }
+
+  return (
+    <View role="group" aria-label={`Week ${weekIndex + 1}`} style={styles.week}>
+      <View style={styles.heading}>
+        <Text
+          role="heading"
+          aria-level={2}
+          style={text.section}
+        >{`Week ${weekIndex + 1}`}</Text>
+        <Text style={text.eyebrow}>
+          {weekDates(attempt, { firstWeek: weekIndex, lastWeek: weekIndex })}
+        </Text>
+      </View>
+      <View style={styles.line}>{slots.slice(0, 4).map(tile)}</View>
+      <View style={styles.line}>
+        {slots.slice(4).map(tile)}
+        <View accessible style={[styles.cell, styles.tally, surfaces.centred]}>
+          <Ring
+            size={40}
+            stroke={7}
+            filled={complete / WEEK_DAYS}
+            hue={hues.lime}
+          />
+          <Text
+            style={[text.caption, text.centred]}
+          >{`${complete} of ${WEEK_DAYS}`}</Text>
+        </View>
+      </View>
+    </View>
+  );
+});
+
+const GAP = 6;
+
+const styles = StyleSheet.create({
+  week: { gap: GAP, marginTop: spacing.gutter, marginBottom: 4 },
+  heading: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    justifyContent: 'space-between',
+  },
+  line: {
+    flexDirection: 'row',
+    justifyContent: 'space-between',
+    alignItems: 'center',
+  },
+  cell: { width: '23.7%' },
+  unlogged: {
+    borderWidth: 1,
+    borderStyle: 'dashed',
+    borderColor: palette.hairline,
+  },
+  tally: { gap: GAP },
+});

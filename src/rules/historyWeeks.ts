@@ -1,0 +1,24 @@
+import type { Attempt } from './model';
+import { daysByWeek } from './weeks';
+
+/** One week, or a run of weeks without a photo. */
+export interface WeekSpan {
+  firstWeek: number;
+  lastWeek: number;
+}
+
+/** An attempt's weeks, newest first. The latest always stands alone, since it holds today. */
+export function weekSpans(attempt: Attempt): WeekSpan[] {
+  const weeks = daysByWeek(attempt);
+  const isEmpty = (index: number): boolean =>
+    index < weeks.length - 1 && weeks[index]?.every(day => !day.photo) === true;
+
+  const spans: WeekSpan[] = [];
+  for (let lastWeek = weeks.length - 1; lastWeek >= 0;) {
+    let firstWeek = lastWeek;
+    while (isEmpty(firstWeek) && isEmpty(firstWeek - 1)) firstWeek -= 1;
+    spans.push({ firstWeek, lastWeek });
+    lastWeek = firstWeek - 1;
+  }
+  return spans;
+}
