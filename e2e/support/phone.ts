@@ -77,6 +77,17 @@ export class Phone {
     return this.page.getByRole('checkbox', { name: new RegExp(`^${name}`) });
   }
 
+  get sheet() {
+    return this.page.getByRole('dialog');
+  }
+
+  async tick(...names: string[]): Promise<void> {
+    for (const name of names) {
+      await this.task(name).click();
+      await expect(this.task(name)).toBeChecked();
+    }
+  }
+
   async openTab(name: string): Promise<void> {
     await this.page.getByRole('tab', { name }).click();
   }
