@@ -44,6 +44,7 @@ export const SCORE_FAILURES = [
   'photo_not_cleared',
   'photo_missing',
   'upload_failed',
+  'no_room',
   'server_error',
   'invalid_result',
 ] as const;

@@ -1,0 +1,20 @@
+import type { ReactElement } from 'react';
+import { hues } from '../../constants/theme';
+import { useChallenge } from '../../hooks/useChallenge';
+import { useCutOff } from '../../hooks/useCutOff';
+import { hasQueuedScore } from '../../rules/scoreQueue';
+import { Banner } from '../Banner';
+
+export function ScoreWaitingBanner(): ReactElement | null {
+  const cutOff = useCutOff();
+  const waiting = useChallenge(
+    state => cutOff && state.attempts.some(hasQueuedScore),
+  );
+  return waiting ? (
+    <Banner
+      hue={hues.purple}
+      icon="cloud-off-outline"
+      title="Score waiting for connection"
+    />
+  ) : null;
+}
