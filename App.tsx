@@ -1,39 +1,38 @@
 import { StatusBar } from 'expo-status-bar';
-import { useEffect, useState, type ReactElement } from 'react';
-import { SafeAreaProvider } from 'react-native-safe-area-context';
-import { GestureRoot } from './src/components/GestureRoot';
-import { ServicesContext } from './src/contexts/ServicesContext';
-import { UserContext } from './src/contexts/UserContext';
-import { RootNavigator } from './src/navigation/RootNavigator';
-import type { Services } from './src/services/services';
-import { createRecordWriter } from './src/store/storage/recordWriter';
+import type { ReactElement } from 'react';
 import {
-  openUserData,
-  startBackgroundWork,
-  type UserData,
-} from './src/store/userData';
+  initialWindowMetrics,
+  SafeAreaProvider,
+} from 'react-native-safe-area-context';
+import { CrashBoundary } from './src/components/account/CrashBoundary';
+import { GestureRoot } from './src/components/GestureRoot';
+import { PrivacyCover } from './src/components/PrivacyCover';
+import { ServicesContext } from './src/contexts/ServicesContext';
+import { SessionContext } from './src/contexts/SessionContext';
+import { useAfterFirstFrame } from './src/hooks/useAfterFirstFrame';
+import { SessionGate } from './src/navigation/SessionGate';
+import type { Services } from './src/services/services';
+import type { Session } from './src/store/account/session';
 import { surfaces } from './src/styles/surfaces';
 
-export function App({ services }: { services: Services }): ReactElement {
-  const [user, setUser] = useState<UserData | null>(null);
-  useEffect(() => {
-    void openUserData(
-      services,
-      createRecordWriter(services.storage),
-      'local',
-    ).then(setUser);
-  }, [services]);
-  useEffect(
-    () => (user ? startBackgroundWork(user, services) : undefined),
-    [user, services],
-  );
+interface AppProps {
+  services: Services;
+  session: Session;
+}
 
+export function App({ services, session }: AppProps): ReactElement {
+  useAfterFirstFrame(session);
   return (
     <GestureRoot style={surfaces.page}>
-      <SafeAreaProvider>
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <ServicesContext value={services}>
-          <StatusBar style="light" />
-          <UserContext value={user}>{user && <RootNavigator />}</UserContext>
+          <SessionContext value={session}>
+            <StatusBar style="light" />
+            <CrashBoundary onError={services.reportError}>
+              <SessionGate />
+            </CrashBoundary>
+            <PrivacyCover />
+          </SessionContext>
         </ServicesContext>
       </SafeAreaProvider>
     </GestureRoot>

@@ -1,11 +1,12 @@
-import type { Unsubscribe } from '../services/foreground';
+import type { AccountApi } from '../services/api/api';
 import type { PhotoFiles } from '../services/photos/photoFiles';
 import type { Services } from '../services/services';
+import { openBilling, type Billing } from './account/billing';
+import { createReminders, type Reminders } from './account/reminders';
 import {
   openChallengeStore,
   type ChallengeStore,
 } from './challenge/challengeStore';
-import { keepTime } from './challenge/keepTime';
 import { openProfile, type Profile } from './profile';
 import type { RecordWriter } from './storage/recordWriter';
 import type { StoredValue } from './storage/storedValue';
@@ -14,8 +15,11 @@ import type { StoredValue } from './storage/storedValue';
 export interface UserData {
   userKey: string;
   writer: RecordWriter;
+  api: AccountApi;
   challenge: ChallengeStore;
   profile: StoredValue<Profile>;
+  billing: Billing;
+  reminders: Reminders;
   photoFiles: PhotoFiles;
 }
 
@@ -24,21 +28,24 @@ export async function openUserData(
   services: Services,
   writer: RecordWriter,
   userKey: string,
+  api: AccountApi,
 ): Promise<UserData> {
   const persistence = { storage: services.storage, writer };
   const photoFiles = services.photoFilesOf(userKey);
-  const [challenge, profile] = await Promise.all([
+  const [challenge, profile, billing] = await Promise.all([
     openChallengeStore({ ...services, writer, userKey, photoFiles }),
     openProfile(persistence, userKey),
+    openBilling(persistence, userKey, services),
   ]);
-  return { userKey, writer, challenge, profile, photoFiles };
-}
-
-/** The work that can wait until the first screen is up. */
-export function startBackgroundWork(
-  user: UserData,
-  services: Services,
-): Unsubscribe {
-  void user.challenge.loadHistory().then(user.challenge.deleteOwedFiles);
-  return keepTime(user.challenge, services);
+  const reminders = createReminders(services);
+  return {
+    userKey,
+    writer,
+    api,
+    challenge,
+    profile,
+    billing,
+    reminders,
+    photoFiles,
+  };
 }

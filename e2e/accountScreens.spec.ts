@@ -1,0 +1,74 @@
+import AxeBuilder from '@axe-core/playwright';
+import {
+  answerQuestions,
+  askForCode,
+  enterCode,
+  heading,
+  LEAST_READY,
+} from './support/accountSteps';
+import { attemptOf, expect, test, type Phone } from './support/phone';
+import { EMAIL } from './support/signIn';
+
+const NOW = '2027-03-04T15:00:00Z';
+
+async function expectAccessible({ page }: Phone, name: string): Promise<void> {
+  await page.evaluate(() =>
+    Promise.all(document.getAnimations().map(({ finished }) => finished)),
+  );
+  await page.screenshot({ path: test.info().outputPath(`${name}.png`) });
+  const { violations } = await new AxeBuilder({ page }).analyze();
+  const serious = violations
+    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+    .map(({ id, nodes }) => `${name}: ${id}: ${nodes[0]?.html}`);
+  expect.soft(serious).toEqual([]);
+}
+
+for (const viewport of [
+  { width: 390, height: 844 },
+  { width: 320, height: 568 },
+]) {
+  test.describe(`at ${viewport.width} points`, () => {
+    test.use({ viewport, contextOptions: { reducedMotion: 'reduce' } });
+
+    test('the way in has no serious accessibility fault', async ({ phone }) => {
+      await phone.launch(NOW);
+      await expect(heading(phone, 'Daykeep')).toBeVisible();
+      await expectAccessible(phone, 'welcome');
+      await phone.button('Privacy').click();
+      await expect(heading(phone, 'On the server')).toBeVisible();
+      await expectAccessible(phone, 'privacy');
+      await phone.button('Back').click();
+
+      await askForCode(phone, EMAIL);
+      await enterCode(phone, '123456');
+      await expect(phone.page.getByRole('alert')).toBeVisible();
+      await expectAccessible(phone, 'code');
+      await enterCode(phone, '000000');
+      await expect(phone.button('Start 7-day free trial')).toBeEnabled();
+      await expectAccessible(phone, 'paywall');
+
+      await phone.button('Start 7-day free trial').click();
+      await answerQuestions(phone, LEAST_READY.slice(0, -1));
+      await phone.page.getByRole('radio').last().click();
+      await expectAccessible(phone, 'question');
+    });
+
+    test('Settings and its sheets have no serious accessibility fault', async ({
+      phone,
+    }) => {
+      await phone.open(NOW, [
+        attemptOf({ mode: 'soft', startDate: '2027-03-04', days: '-' }),
+      ]);
+      await phone.openTab('Settings');
+      await expect(
+        phone.page.getByText('Reminders need the phone app'),
+      ).toBeVisible();
+      await expectAccessible(phone, 'settings');
+      await phone.button('Manage subscription').click();
+      await expectAccessible(phone, 'manage');
+      await phone.button('Close').click();
+      await phone.button('Delete account').click();
+      await expectAccessible(phone, 'delete');
+    });
+  });
+}

@@ -1,0 +1,1 @@
+export { createRecordingNotifier as openDeviceNotifier } from '../local/recordingNotifier';

@@ -1,0 +1,97 @@
+import { ApiError } from '../../services/api/api';
+import type { Unsubscribe } from '../../services/foreground';
+import type { Services } from '../../services/services';
+import { startBackgroundWork } from '../backgroundWork';
+import type { RecordWriter } from '../storage/recordWriter';
+import { openUserData, type UserData } from '../userData';
+import { SESSION_KEY } from './accountKeys';
+import type { SessionRecord } from './sessionRecord';
+import { whenReachable } from './whenReachable';
+
+/** One user's time signed in, from opening their data to closing it. */
+export interface Visit {
+  user: UserData;
+  record(): SessionRecord;
+  beginBackgroundWork(): void;
+  /** Resolves once the server has deleted the account. */
+  deleteOnServer(): Promise<void>;
+  /** Stops all work and all writing. */
+  close(): void;
+  revokeTokens(): Promise<void>;
+}
+
+export async function openVisit(
+  services: Services,
+  sharedWriter: RecordWriter,
+  stored: SessionRecord,
+  onRefused: () => void,
+): Promise<Visit> {
+  let record = stored;
+  let closed = false;
+  let working = false;
+  let deleting = false;
+
+  // Work still in flight must not write after a sign-out, or bring a wiped record back.
+  const writer: RecordWriter = {
+    ...sharedWriter,
+    write: (key, value) =>
+      closed ? Promise.resolve(false) : sharedWriter.write(key, value),
+  };
+  const { userKey } = record;
+  const connection = services.server.connect({ userKey, onRefused });
+  const user = await openUserData(services, writer, userKey, connection);
+  const stops: Unsubscribe[] = [user.billing.watch()];
+
+  async function noteDeletion(deletion: 'asked' | undefined): Promise<void> {
+    record = { ...record, deletion };
+    await writer.write(SESSION_KEY, record);
+  }
+
+  /** After a lost reply. If the account has gone, this check is refused, which ends the visit. */
+  async function settleDeletion(): Promise<void> {
+    if (deleting || !record.deletion) return;
+    const exists = await connection.checkAccount().then(
+      () => true,
+      () => false,
+    );
+    if (exists && !deleting) await noteDeletion(undefined);
+  }
+
+  return {
+    user,
+    record: () => record,
+    revokeTokens: connection.close,
+
+    beginBackgroundWork() {
+      if (working || closed) return;
+      working = true;
+      stops.push(
+        startBackgroundWork(user, services),
+        whenReachable(services, settleDeletion),
+      );
+    },
+
+    async deleteOnServer() {
+      // Proves the tokens good, so that a refusal from here on means that the account has gone.
+      await connection.checkAccount();
+      deleting = true;
+      await noteDeletion('asked');
+      try {
+        await connection.deleteAccount();
+      } catch (error) {
+        deleting = false;
+        // After a time-out the server may still be at it, so its answer now would prove nothing.
+        const stillWorking =
+          error instanceof ApiError && error.failure === 'timeout';
+        if (!stillWorking) await settleDeletion();
+        throw error;
+      }
+    },
+
+    close() {
+      stops.splice(0).forEach(stop => stop());
+      user.challenge.close();
+      closed = true;
+    },
+  };
+}
