@@ -4,23 +4,30 @@ import { judge } from './confidence';
 import { noiseOf } from './noise';
 import { scoreRanges } from './ranges';
 import type { Silhouette } from './silhouette';
-import { measureWidths } from './widths';
+import { measureWidths, type WidthChanges } from './widths';
+
+export interface Comparison {
+  figures: ScoreFigures;
+  /** The measurements behind the figures, before noise is allowed for. */
+  widths: WidthChanges;
+}
 
 export function compareSilhouettes(
   baseline: Silhouette,
   compared: Silhouette,
-): ScoreFigures {
+): Comparison {
   const alignment = align(baseline, compared);
   const widths = measureWidths(baseline, alignment);
   const { confidence, reason, doubt } = judge(baseline, alignment, widths);
   const ranges = scoreRanges(area => {
     const width = widths[area];
-    return (
-      width && {
-        change: width.change,
-        noise: noiseOf(area, alignment.error, doubt),
-      }
-    );
+    if (!width) return undefined;
+    const evidence = {
+      scatter: width.scatter,
+      alignmentError: alignment.error,
+      doubt,
+    };
+    return { change: width.change, noise: noiseOf(area, evidence) };
   });
-  return { ...ranges, confidence, reason };
+  return { figures: { ...ranges, confidence, reason }, widths };
 }

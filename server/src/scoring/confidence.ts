@@ -5,6 +5,7 @@ import type {
 import type { Alignment } from './alignment';
 import { directionTo, distance } from './geometry';
 import { lightDifference } from './light';
+import { outlineBlur } from './outline';
 import type { Silhouette } from './silhouette';
 import {
   FOREARM,
@@ -17,21 +18,28 @@ import {
   type Bone,
   type Skeleton,
 } from './skeleton';
+import { steadyTaper } from './taper';
 import type { WidthChanges } from './widths';
-
-export interface Verdict {
-  confidence: Confidence;
-  reason: ConfidenceReason;
-  /** The worst sign: up to 0 is high confidence, and from 1 it is low. */
-  doubt: number;
-}
 
 interface Sign {
   reason: ConfidenceReason;
-  value: number;
-  /** The values at which confidence falls to medium and to low. */
-  limits: readonly [number, number];
+  /** Above 0 confidence is medium at best, and from 1 it is low. */
+  doubt: number;
 }
+
+export interface Verdict extends Sign {
+  confidence: Confidence;
+}
+
+const sign = (
+  reason: ConfidenceReason,
+  value: number,
+  mediumFrom: number,
+  lowFrom: number,
+): Sign => ({
+  reason,
+  doubt: (value - mediumFrom) / (lowFrom - mediumFrom),
+});
 
 /** In degrees, the larger of the two sides. */
 function swing(before: Skeleton, after: Skeleton, bone: Bone): number {
@@ -55,80 +63,58 @@ const factorBetween = (one: number, other: number): number =>
 const fieldOfView = ({ frame }: Silhouette): number =>
   distance(frame[0]!, frame[2]!);
 
-export function signsOf(
+/** Causes come before their effects: bad light also bends the joints. */
+function signsOf(
   baseline: Silhouette,
   alignment: Alignment,
   widths: WidthChanges,
 ): Sign[] {
-  const { compared } = alignment;
+  const { compared, strayShare, error } = alignment;
   const [before, after] = [baseline.skeleton, compared.skeleton];
-  const trunk = [widths.shoulders, widths.chest, widths.waist, widths.hips];
+  const light = Math.exp(lightDifference(baseline.light, compared.light));
+  const distanceFactor = factorBetween(
+    fieldOfView(baseline),
+    fieldOfView(compared),
+  );
+  const { shoulders, chest, waist, hips } = widths;
+  const trunkAreasMissing = [shoulders, chest, waist, hips].filter(
+    width => !width,
+  ).length;
+  const jointScore = Math.min(...torsoScores(before), ...torsoScores(after));
+  const blur = Math.max(outlineBlur(baseline), outlineBlur(compared));
+  // A body turned away from the camera brings its shoulders together.
+  const turn = factorBetween(
+    spanOf(before, 'shoulder'),
+    spanOf(after, 'shoulder'),
+  );
   return [
-    {
-      reason: 'pose_differs',
-      value: swing(before, after, UPPER_ARM),
-      limits: [8, 16],
-    },
-    {
-      reason: 'pose_differs',
-      value: swing(before, after, FOREARM),
-      limits: [15, 35],
-    },
-    {
-      reason: 'pose_differs',
-      value: swing(before, after, THIGH),
-      limits: [5, 10],
-    },
-    // A body turned away from the camera brings its shoulders together.
-    {
-      reason: 'pose_differs',
-      value: factorBetween(
-        spanOf(before, 'shoulder'),
-        spanOf(after, 'shoulder'),
-      ),
-      limits: [1.15, 1.3],
-    },
-    {
-      reason: 'pose_differs',
-      value: alignment.strayShare,
-      limits: [0.12, 0.25],
-    },
-    { reason: 'pose_differs', value: alignment.error, limits: [0.005, 0.015] },
-    {
-      reason: 'light_differs',
-      value: Math.exp(lightDifference(baseline.light, compared.light)),
-      limits: [1.25, 1.7],
-    },
-    {
-      reason: 'framing_differs',
-      value: factorBetween(fieldOfView(baseline), fieldOfView(compared)),
-      limits: [1.3, 2.2],
-    },
-    {
-      reason: 'framing_differs',
-      value: trunk.filter(width => !width).length,
-      limits: [0, 3],
-    },
-    {
-      reason: 'body_unclear',
-      value: Math.min(...torsoScores(before), ...torsoScores(after)),
-      limits: [0.55, 0.3],
-    },
+    sign('light_differs', light, 1.25, 1.65),
+    sign('pose_differs', swing(before, after, UPPER_ARM), 9, 19),
+    sign('pose_differs', swing(before, after, FOREARM), 15, 35),
+    sign('pose_differs', swing(before, after, THIGH), 5, 10),
+    sign('framing_differs', distanceFactor, 1.3, 2.2),
+    sign('framing_differs', trunkAreasMissing, 0, 3),
+    sign('pose_differs', strayShare, 0.06, 0.18),
+    sign('framing_differs', steadyTaper(widths), 0.04, 0.1),
+    sign('body_unclear', jointScore, 0.55, 0.3),
+    sign('body_unclear', blur, 0.035, 0.07),
+    sign('pose_differs', turn, 1.15, 1.35),
+    sign('pose_differs', error, 0.006, 0.015),
   ];
 }
 
-/** The worst sign decides, and names the reason. */
+/** The worst sign decides, so one good sign never hides a bad one. */
 export function judge(
   baseline: Silhouette,
   alignment: Alignment,
   widths: WidthChanges,
 ): Verdict {
-  const { reason, doubt } = signsOf(baseline, alignment, widths)
-    .map(({ reason, value, limits: [medium, low] }) => ({
-      reason,
-      doubt: (value - medium) / (low - medium),
-    }))
-    .reduce((worst, sign) => (sign.doubt > worst.doubt ? sign : worst));
-  if (doubt <= 0) return { confidence: 'high', reason: 'well_matched', doubt };
-  return { confidence: doubt < 1 ? 'medium' : 'low', reason, doubt };
+  const signs = signsOf(baseline, alignment, widths);
+  const { reason, doubt } = signs.reduce((worst, next) =>
+    next.doubt > worst.doubt ? next : worst,
+  );
+  const cause = signs.find(each => each.doubt >= 1);
+  if (cause) return { confidence: 'low', reason: cause.reason, doubt };
+  if (doubt > 0) return { confidence: 'medium', reason, doubt };
+  return { confidence: 'high', reason: 'well_matched', doubt: 0 };
 }

@@ -1,10 +1,10 @@
+import { sampleLight, sampleMarkings } from './appearance';
 import { between, chain, invert, transform, type Similarity } from './geometry';
-import { describeLight, type LightSamples } from './light';
+import { describeLight } from './light';
 import { INPUT_SIZE, type Networks } from './networks';
-import { cutSquare, mirrorRaster, sample, type Raster } from './raster';
+import { cutSquare, mirrorRaster, type Raster } from './raster';
 import {
   bodyAt,
-  inFrame,
   MASK_SIZE,
   MASK_TO_BODY,
   squareOnSpine,
@@ -70,29 +70,6 @@ function findMask(networks: Networks, square: Raster): Raster {
   return { ...plain, data };
 }
 
-function sampleLight(
-  square: Raster,
-  { mask, frame }: Pick<Silhouette, 'mask' | 'frame'>,
-): LightSamples {
-  const samples: LightSamples = { left: [], right: [], surroundings: [] };
-  const bodyToSquare = invert(MASK_TO_BODY);
-  for (const y of spread(0, 1.5, 60)) {
-    for (const x of spread(-0.7, 0.7, 56)) {
-      if (!inFrame(frame, { x, y })) continue;
-      const at = transform(bodyToSquare, { x, y });
-      const colour = [
-        sample(square, at, 0),
-        sample(square, at, 1),
-        sample(square, at, 2),
-      ] as const;
-      const body = bodyAt(mask, { x, y });
-      if (body > 0.9) samples[x < 0 ? 'left' : 'right'].push(colour);
-      if (body < 0.1) samples.surroundings.push(colour);
-    }
-  }
-  return samples;
-}
-
 /** Undefined unless both models agree that the photo shows a torso. */
 export function findSilhouette(
   networks: Networks,
@@ -124,5 +101,6 @@ export function findSilhouette(
     frame,
     skeleton: moveSkeleton(skeleton, photoToBody),
     light: describeLight(samples),
+    markings: sampleMarkings(square, frame),
   };
 }

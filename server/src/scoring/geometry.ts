@@ -29,7 +29,7 @@ export const between = (p: Point, q: Point, share = 0.5): Point =>
   plus(p, times(minus(q, p), share));
 
 export const distance = (p: Point, q: Point): number =>
-  Math.hypot(p.x - q.x, p.y - q.y);
+  Math.sqrt((p.x - q.x) ** 2 + (p.y - q.y) ** 2);
 
 export const directionTo = (from: Point, to: Point): Point =>
   times(minus(to, from), 1 / (distance(from, to) || 1));

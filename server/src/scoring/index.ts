@@ -28,6 +28,7 @@ export async function loadScorer(modelsDir: string): Promise<Scorer> {
         : { ok: false, reason: 'no_person' };
     },
     compare: (baseline, compared) =>
-      compareSilhouettes(decodeAnalysis(baseline), decodeAnalysis(compared)),
+      compareSilhouettes(decodeAnalysis(baseline), decodeAnalysis(compared))
+        .figures,
   };
 }

@@ -18,6 +18,7 @@ export interface LightSamples {
 
 const CHANNELS = [0, 1, 2] as const;
 const CLIPPED = 250;
+const VISIBLE_GAIN = 0.15;
 // Keeps sensor noise in near-black cloth from reading as a large ratio.
 const BLACK_OFFSET = 6;
 
@@ -42,13 +43,15 @@ export function describeLight(samples: LightSamples): Light {
 }
 
 function gainBetween(from: number[], to: number[]): number {
-  const pairs = from.map((level, index) => [level, to[index]!] as const);
-  const unclipped = pairs.filter(pair => Math.max(...pair) < CLIPPED);
-  // A clipped level understates the gain, unless nothing else is left to go by.
-  const gains = unclipped.map(pair => Math.abs(logRatio(...pair)));
-  if (gains.length > 0) return median(gains);
-  const darkest = Math.min(...from, ...to);
-  return darkest < CLIPPED ? Infinity : 0;
+  const gains = from.map((level, index) =>
+    Math.abs(logRatio(level, to[index]!)),
+  );
+  const unclipped = gains.filter(
+    (_, index) => Math.max(from[index]!, to[index]!) < CLIPPED,
+  );
+  if (unclipped.length > 0) return median(unclipped);
+  // Once everything is white, a visible gain may stand for any larger one.
+  return median(gains) > VISIBLE_GAIN ? Infinity : median(gains);
 }
 
 /**
@@ -56,12 +59,11 @@ function gainBetween(from: number[], to: number[]): number {
  * its surroundings together; other clothes or another wall change only one.
  */
 export function lightDifference(from: Light, to: Light): number {
-  const gains = CHANNELS.map(channel => {
-    const gain = Math.min(
+  const gains = CHANNELS.map(channel =>
+    Math.min(
       gainBetween(from.body[channel]!, to.body[channel]!),
       gainBetween(from.surroundings[channel]!, to.surroundings[channel]!),
-    );
-    return Math.min(gain, 3);
-  });
+    ),
+  );
   return Math.max(...gains, Math.abs(from.sideways - to.sideways));
 }

@@ -1,22 +1,29 @@
 import type { BodyArea } from '../../../contract/scoreTerms';
 
-const FLOOR: Record<BodyArea, number> = {
-  shoulders: 0.05,
-  arms: 0.13,
-  chest: 0.05,
-  waist: 0.05,
-  hips: 0.05,
-  legs: 0.05,
-};
+// Shares of width. An arm is so thin that a pixel or a sleeve's fold is a lot.
+const FLOOR = 0.05;
+const ARM_FLOOR = 0.13;
+
+const PER_ALIGNMENT_ERROR = 6;
+const PER_SCATTER = 0.5;
+const MOST_DOUBT = 1.25;
+
+interface Evidence {
+  scatter: number;
+  alignmentError: number;
+  doubt: number;
+}
 
 /** The change of width that an unchanged body could show in this pair. */
 export function noiseOf(
   area: BodyArea,
-  alignmentError: number,
-  doubt: number,
+  { scatter, alignmentError, doubt }: Evidence,
 ): number {
-  return (
-    Math.hypot(FLOOR[area], 8 * alignmentError) *
-    (1 + Math.min(Math.max(doubt, 0), 2) ** 2 / 2)
+  const noise = Math.hypot(
+    area === 'arms' ? ARM_FLOOR : FLOOR,
+    PER_ALIGNMENT_ERROR * alignmentError,
+    PER_SCATTER * scatter,
   );
+  // Slight doubt costs little; at the edge of low confidence the noise is fourfold.
+  return noise * (1 + 3 * Math.min(doubt, MOST_DOUBT) ** 4);
 }

@@ -1,4 +1,4 @@
-import { directionTo, transform, type Point } from './geometry';
+import { directionTo, scaleOf, transform, type Point } from './geometry';
 import { sample } from './raster';
 import {
   inFrame,
@@ -13,15 +13,20 @@ export interface OutlinePoint extends Point {
 }
 
 const HALF = 127.5;
+const UNDECIDED = 90;
 // Above this are the neck, a collar and hair.
 const TOP = -0.14;
 
+const counts = ({ frame }: Silhouette, at: Point): boolean =>
+  at.y >= TOP && inFrame(frame, at);
+
 /** Where the mask crosses one half between two pixels, inside the photo. */
-export function traceOutline({ mask, frame }: Silhouette): OutlinePoint[] {
+export function traceOutline(silhouette: Silhouette): OutlinePoint[] {
+  const { mask } = silhouette;
   const points: OutlinePoint[] = [];
   const add = (x: number, y: number): void => {
     const at = transform(MASK_TO_BODY, { x, y });
-    if (at.y < TOP || !inFrame(frame, at)) return;
+    if (!counts(silhouette, at)) return;
     const level = (dx: number, dy: number): number =>
       sample(mask, { x: x + dx, y: y + dy });
     const normal = directionTo(
@@ -42,4 +47,20 @@ export function traceOutline({ mask, frame }: Silhouette): OutlinePoint[] {
     }
   }
   return points;
+}
+
+/** How wide the mask's undecided fringe is, in torso lengths. */
+export function outlineBlur(silhouette: Silhouette): number {
+  const undecided = silhouette.mask.data.filter((level, index) => {
+    if (Math.abs(level - HALF) > UNDECIDED) return false;
+    const pixel = {
+      x: (index % MASK_SIZE) + 0.5,
+      y: Math.floor(index / MASK_SIZE) + 0.5,
+    };
+    return counts(silhouette, transform(MASK_TO_BODY, pixel));
+  });
+  return (
+    (scaleOf(MASK_TO_BODY) * undecided.length) /
+    (traceOutline(silhouette).length || 1)
+  );
 }

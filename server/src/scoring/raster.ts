@@ -8,8 +8,10 @@ export interface Raster {
   data: Uint8Array | Float32Array;
 }
 
-export const covers = ({ width, height }: Raster, { x, y }: Point): boolean =>
-  x >= 0 && y >= 0 && x < width && y < height;
+export const covers = (
+  { width, height }: Pick<Raster, 'width' | 'height'>,
+  { x, y }: Point,
+): boolean => x >= 0 && y >= 0 && x < width && y < height;
 
 /** Bilinear; beyond the border the nearest pixel continues. */
 export function sample(raster: Raster, at: Point, channel = 0): number {
@@ -38,7 +40,7 @@ export function cutSquare(
   const { channels } = source;
   const data = new Float32Array(size * size * channels);
   // Shrinking needs several samples a pixel, or fine prints turn into noise.
-  const steps = Math.max(1, Math.round(scaleOf(squareToSource) / 1.5));
+  const steps = Math.max(1, Math.round(scaleOf(squareToSource) / 2));
   for (let row = 0; row < size * steps; row++) {
     for (let column = 0; column < size * steps; column++) {
       const at = transform(squareToSource, {

@@ -1,5 +1,6 @@
 import { invert, transform, type Point, type Similarity } from './geometry';
 import type { Light } from './light';
+import type { Markings } from './markings';
 import { mirrorRaster, sample, type Raster } from './raster';
 import { mirrorSkeleton, type Skeleton } from './skeleton';
 
@@ -11,6 +12,7 @@ export interface Silhouette {
   /** The photo's corners, clockwise from its top left. */
   frame: Point[];
   light: Light;
+  markings: Markings;
 }
 
 export const MASK_SIZE = 256;
@@ -25,9 +27,10 @@ export function squareOnSpine(
   return { a: torsos / pixels, b: 0, shift };
 }
 
-// The mask model was trained on whole bodies with the hips at the centre.
-export const MASK_TO_BODY = squareOnSpine(MASK_SIZE, 4.2, 1);
-const BODY_TO_MASK = invert(MASK_TO_BODY);
+// The mask model expects the hips at the centre. A wider square blurs the gap
+// beside an arm, and a narrower one loses a pale shirt against a pale wall.
+export const MASK_TO_BODY = squareOnSpine(MASK_SIZE, 3.7, 1);
+export const BODY_TO_MASK = invert(MASK_TO_BODY);
 
 /** How likely the point is to be body, 0 to 1. */
 export const bodyAt = (mask: Raster, at: Point): number =>
@@ -48,6 +51,7 @@ export function inFrame(frame: readonly Point[], at: Point): boolean {
 export function mirrorSilhouette(silhouette: Silhouette): Silhouette {
   const { mask, skeleton, frame, light } = silhouette;
   return {
+    ...silhouette,
     mask: mirrorRaster(mask),
     skeleton: mirrorSkeleton(skeleton, 0),
     frame: frame.map(({ x, y }) => ({ x: -x, y })).reverse(),

@@ -20,6 +20,8 @@ export type JointName = (typeof JOINT_NAMES)[number];
 export const SIDES = ['left', 'right'] as const;
 export type Side = (typeof SIDES)[number];
 
+export const OUTWARD: Record<Side, number> = { left: -1, right: 1 };
+
 export interface Joint extends Point {
   /** The model's certainty, 0 to 1. */
   score: number;

@@ -1,57 +1,30 @@
 import type { BodyArea } from '../../../contract/scoreTerms';
 import type { Alignment } from './alignment';
-import {
-  between,
-  directionTo,
-  invert,
-  plus,
-  times,
-  transform,
-  type Point,
-  type Similarity,
-} from './geometry';
-import { bodyAt, inFrame, type Silhouette } from './silhouette';
-import {
-  FOREARM,
-  moveSkeleton,
-  seesBone,
-  SIDES,
-  UPPER_ARM,
-  type Side,
-  type Skeleton,
-} from './skeleton';
-import { mean, median, quantile, spread, sum } from './statistics';
+import { between, directionTo } from './geometry';
+import { runsAlong, viewOf, type Run, type View } from './runs';
+import type { Silhouette } from './silhouette';
+import { OUTWARD, seesBone, SIDES, UPPER_ARM, type Side } from './skeleton';
+import { median, quantile, spread, sum } from './statistics';
 
 export interface WidthChange {
   /** −0.1 is 10% narrower than on Day 1. */
   change: number;
   /** The interquartile range of that change over the area's cuts. */
   scatter: number;
-  /** The share of the area's edges that an arm touches. */
-  touching: number;
 }
 
 /** Undefined for an area that one of the photos does not show. */
 export type WidthChanges = Record<BodyArea, WidthChange | undefined>;
 
-/** A silhouette as seen from Day 1's body space. */
-interface View {
-  skeleton: Skeleton;
-  isBody(at: Point): number;
-  shows(at: Point): boolean;
+interface HalfRow {
+  own: number;
+  arm: number;
 }
 
-/** A stretch of body along a line, as distances from the line's origin. */
-interface Run {
-  start: number;
-  end: number;
-  cutOff: boolean;
-}
-
+/** One width in both photos; NaN where an edge is not surely seen. */
 interface Cut {
   before: number;
   after: number;
-  touching: number;
 }
 
 /** In torso lengths below the shoulders. */
@@ -64,68 +37,14 @@ export const AREA_ROWS = {
 } as const;
 
 const CUTS_PER_AREA = 15;
-const STEP = 0.005;
 const ROW_REACH = 1.2;
 const ARM_REACH = 0.25;
-const OUTWARD = { left: -1, right: 1 };
+const SLIVER = 0.06;
 
-function viewOf(silhouette: Silhouette, toOwn: Similarity): View {
-  return {
-    skeleton: moveSkeleton(silhouette.skeleton, invert(toOwn)),
-    isBody: at => bodyAt(silhouette.mask, transform(toOwn, at)),
-    shows: at => inFrame(silhouette.frame, transform(toOwn, at)),
-  };
-}
+const lengthOf = (run: Run): number => (run.isSure ? run.end - run.start : NaN);
 
-function runsAlong(
-  view: View,
-  origin: Point,
-  direction: Point,
-  reach: number,
-): Run[] {
-  const at = (offset: number): Point => plus(origin, times(direction, offset));
-  const runs: Run[] = [];
-  let start = -reach;
-  let previous = -0.5;
-  for (const offset of spread(
-    -reach,
-    reach + STEP,
-    Math.round((2 * reach) / STEP) + 2,
-  )) {
-    const level =
-      (offset > reach + STEP / 2 ? 0 : view.isBody(at(offset))) - 0.5;
-    const crossing = offset - (STEP * level) / (level - previous);
-    if (level > 0 && previous <= 0) start = crossing;
-    if (level <= 0 && previous > 0) {
-      const cutOff = [start, crossing].some(
-        edge => Math.abs(edge) >= reach || !view.shows(at(edge)),
-      );
-      runs.push({ start, end: crossing, cutOff });
-    }
-    previous = level;
-  }
-  return runs;
-}
-
-/** How far out the arm's middle crosses row `y`; the hand continues the forearm. */
-function armCrossing(
-  skeleton: Skeleton,
-  side: Side,
-  y: number,
-): number | undefined {
-  for (const bone of [UPPER_ARM, FOREARM]) {
-    if (!seesBone(skeleton, bone, side)) return undefined;
-    const [from, to] = [skeleton[bone[0]][side], skeleton[bone[1]][side]];
-    const share = (y - from.y) / (to.y - from.y);
-    if (share >= 0 && share <= (bone === FOREARM ? 1.7 : 1)) {
-      return OUTWARD[side] * between(from, to, share).x;
-    }
-  }
-  return undefined;
-}
-
-/** One side of a row: the trunk or leg alone, and with the arm beside it. */
-function halfRow(view: View, side: Side, y: number) {
+/** Outwards from the spine: the trunk or a leg, and the arm beside it if any. */
+function halfRow(view: View, side: Side, y: number): HalfRow {
   const runs = runsAlong(
     view,
     { x: 0, y },
@@ -134,33 +53,30 @@ function halfRow(view: View, side: Side, y: number) {
   )
     .filter(run => run.end > 0)
     .map(run => ({ ...run, start: Math.max(run.start, 0) }));
-  const own = runs.filter(run => run.start < 0.25);
-  const width = (parts: Run[]): number =>
-    parts.length === 0 || parts.some(run => run.cutOff)
-      ? NaN
-      : sum(parts.map(run => run.end - run.start));
-  const arm = armCrossing(view.skeleton, side, y) ?? Infinity;
+  // A sliver before the main run is the other leg, reaching over the middle.
+  const main = runs.findIndex(run => run.end - run.start > SLIVER);
+  if (main < 0) return { own: NaN, arm: 0 };
+  const beside = runs[main + 1];
   return {
-    alone: width(own),
-    withArm: width(
-      runs.filter(run => run.start < Math.max(0.25, Math.min(arm, 0.7))),
-    ),
-    touchesArm: own.some(run => run.end > arm),
+    own: sum(runs.slice(0, main + 1).map(lengthOf)),
+    arm: beside ? lengthOf(beside) : 0,
   };
 }
 
-/** An arm that touches the trunk in either photo is counted in both. */
+/** An arm that has merged with the trunk in the other photo counts here too. */
+function widthAgainst({ own, arm }: HalfRow, other: HalfRow): number {
+  const mergedThere = other.arm === 0 && other.own > own + arm / 4;
+  return mergedThere ? own + arm : own;
+}
+
 function cutAcrossBody(before: View, after: View, y: number): Cut {
-  const halves = SIDES.map(side => {
-    const [was, is] = [halfRow(before, side, y), halfRow(after, side, y)];
-    return was.touchesArm || is.touchesArm
-      ? { before: was.withArm, after: is.withArm, touching: 1 }
-      : { before: was.alone, after: is.alone, touching: 0 };
-  });
+  const halves = SIDES.map(side => ({
+    was: halfRow(before, side, y),
+    is: halfRow(after, side, y),
+  }));
   return {
-    before: sum(halves.map(half => half.before)),
-    after: sum(halves.map(half => half.after)),
-    touching: mean(halves.map(half => half.touching)),
+    before: sum(halves.map(({ was, is }) => widthAgainst(was, is))),
+    after: sum(halves.map(({ was, is }) => widthAgainst(is, was))),
   };
 }
 
@@ -176,7 +92,7 @@ function armThickness(view: View, side: Side, share: number): number {
     { x: along.y, y: -along.x },
     ARM_REACH,
   ).find(({ start, end }) => start < 0 && end > 0);
-  return run && !run.cutOff ? run.end - run.start : NaN;
+  return run ? lengthOf(run) : NaN;
 }
 
 function summarise(cuts: Cut[]): WidthChange | undefined {
@@ -186,7 +102,6 @@ function summarise(cuts: Cut[]): WidthChange | undefined {
   return {
     change: median(changes),
     scatter: quantile(changes, 0.75) - quantile(changes, 0.25),
-    touching: mean(whole.map(cut => cut.touching)),
   };
 }
 
@@ -207,7 +122,6 @@ export function measureWidths(
     spread(0.65, 1, CUTS_PER_AREA).map(share => ({
       before: armThickness(before, side, share),
       after: armThickness(after, side, share),
-      touching: 0,
     })),
   );
   return {

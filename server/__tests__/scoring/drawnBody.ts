@@ -1,0 +1,168 @@
+import {
+  between,
+  distance,
+  invert,
+  transform,
+  type Point,
+  type Similarity,
+} from '../../src/scoring/geometry';
+import { describeLight, type Colour } from '../../src/scoring/light';
+import { MARKING_ROWS } from '../../src/scoring/markings';
+import {
+  MASK_SIZE,
+  MASK_TO_BODY,
+  type Silhouette,
+} from '../../src/scoring/silhouette';
+import {
+  buildSkeleton,
+  moveSkeleton,
+  OUTWARD,
+  SIDES,
+  type Side,
+} from '../../src/scoring/skeleton';
+import { spread } from '../../src/scoring/statistics';
+import type { BodyArea } from '../../../contract/scoreTerms';
+
+export interface Drawing {
+  /** Factors on each area's width. */
+  widths?: Partial<Record<BodyArea, number>>;
+  /** Degrees from hanging straight down. */
+  arms?: number | Record<Side, number>;
+  /** Moves the drawing within body space, as misplaced joints would. */
+  placement?: Similarity;
+  frame?: Partial<Record<'top' | 'bottom' | 'side', number>>;
+  /** Factors on the brightness of the clothes and of the wall. */
+  clothes?: number;
+  wall?: number;
+  /** Heights of dark stripes across the trunk. */
+  stripes?: number[];
+  jointScore?: number;
+  edgeSoftness?: number;
+}
+
+export const placed = (
+  scale: number,
+  degrees = 0,
+  x = 0,
+  y = 0,
+): Similarity => ({
+  a: scale * Math.cos((degrees * Math.PI) / 180),
+  b: scale * Math.sin((degrees * Math.PI) / 180),
+  shift: { x, y },
+});
+
+function outsideLimb(
+  at: Point,
+  from: Point,
+  to: Point,
+  radius: number,
+): number {
+  const along =
+    ((at.x - from.x) * (to.x - from.x) + (at.y - from.y) * (to.y - from.y)) /
+    distance(from, to) ** 2;
+  return (
+    distance(at, between(from, to, Math.min(Math.max(along, 0), 1))) - radius
+  );
+}
+
+function interpolate(stops: Point[], y: number): number {
+  const next = stops.findIndex(stop => stop.y >= y);
+  if (next <= 0) return stops.at(next)!.x;
+  const [above, below] = [stops[next - 1]!, stops[next]!];
+  return between(above, below, (y - above.y) / (below.y - above.y)).x;
+}
+
+/** A neck-down figure with known widths, drawn straight into a silhouette. */
+export function drawBody(drawing: Drawing = {}): Silhouette {
+  const { arms = 30, placement = placed(1), clothes = 1, wall = 1 } = drawing;
+  const { stripes = [], jointScore = 0.9, edgeSoftness = 0.02 } = drawing;
+  const factor = (area: BodyArea): number => drawing.widths?.[area] ?? 1;
+  const band = (
+    area: BodyArea,
+    halfWidth: number,
+    ...rows: number[]
+  ): Point[] => rows.map(y => ({ x: halfWidth * factor(area), y }));
+  const trunk = [
+    { x: 0.08, y: -0.16 },
+    ...band('shoulders', 0.42, -0.02, 0.2),
+    ...band('chest', 0.33, 0.32, 0.48),
+    ...band('waist', 0.29, 0.56, 0.8),
+    ...band('hips', 0.34, 0.93, 1.15),
+  ];
+
+  const skeleton = buildSkeleton((name, side) => {
+    const angle =
+      ((typeof arms === 'number' ? arms : arms[side]) * Math.PI) / 180;
+    const alongArm = (length: number): Point => ({
+      x: 0.32 + length * Math.sin(angle),
+      y: length * Math.cos(angle),
+    });
+    const { x, y } = {
+      shoulder: alongArm(0),
+      elbow: alongArm(0.6),
+      wrist: alongArm(1.1),
+      hip: { x: 0.19, y: 1 },
+      knee: { x: 0.24, y: 1.9 },
+    }[name];
+    return { x: OUTWARD[side] * x, y, score: jointScore };
+  });
+
+  const { shoulder, wrist, hip, knee } = skeleton;
+  const outside = (at: Point): number =>
+    Math.min(
+      Math.max(Math.abs(at.x) - interpolate(trunk, at.y), at.y - 1.2),
+      ...SIDES.flatMap(side => [
+        outsideLimb(
+          at,
+          between(shoulder[side], wrist[side], 0.1),
+          wrist[side],
+          0.07 * factor('arms'),
+        ),
+        outsideLimb(
+          at,
+          between(hip[side], knee[side], 0.3),
+          knee[side],
+          0.13 * factor('legs'),
+        ),
+      ]),
+    );
+
+  const toDrawing = invert(placement);
+  const data = new Uint8Array(MASK_SIZE * MASK_SIZE).map((_, index) => {
+    const pixel = {
+      x: (index % MASK_SIZE) + 0.5,
+      y: Math.floor(index / MASK_SIZE) + 0.5,
+    };
+    const at = transform(toDrawing, transform(MASK_TO_BODY, pixel));
+    if (Math.abs(at.x) > 1.5 || at.y < -0.6 || at.y > 2.2) return 0;
+    return Math.round(
+      255 * Math.min(Math.max(0.5 - outside(at) / edgeSoftness, 0), 1),
+    );
+  });
+
+  const { top = -0.25, bottom = 1.85, side = 1.2 } = drawing.frame ?? {};
+  const greys = (level: number): Colour[] =>
+    spread(0.7, 1.3, 20).map(share => {
+      const grey = Math.min(level * share, 255);
+      return [grey, grey, grey];
+    });
+  return {
+    mask: { width: MASK_SIZE, height: MASK_SIZE, channels: 1, data },
+    skeleton: moveSkeleton(skeleton, placement),
+    frame: [
+      { x: -side, y: top },
+      { x: side, y: top },
+      { x: side, y: bottom },
+      { x: -side, y: bottom },
+    ].map(corner => transform(placement, corner)),
+    light: describeLight({
+      left: greys(90 * clothes),
+      right: greys(90 * clothes),
+      surroundings: greys(150 * wall),
+    }),
+    markings: MARKING_ROWS.map(row => {
+      const { y } = transform(toDrawing, { x: 0, y: row });
+      return stripes.some(stripe => Math.abs(y - stripe) < 0.03) ? 40 : 120;
+    }),
+  };
+}

@@ -1,0 +1,182 @@
+import sharp from 'sharp';
+import { decodePhoto } from '../../src/scoring/decodePhoto';
+import {
+  chain,
+  invert,
+  minus,
+  transform,
+  type Point,
+  type Similarity,
+} from '../../src/scoring/geometry';
+import { covers, sample, type Raster } from '../../src/scoring/raster';
+import { bodyAt, type Silhouette } from '../../src/scoring/silhouette';
+
+/** A picture as a function, so that edits stack and are drawn only once. */
+export interface Scene {
+  width: number;
+  height: number;
+  levelAt(at: Point, channel: number): number;
+}
+
+export type Edit = (scene: Scene, body: Body) => Scene;
+
+/** Where the body is in the unedited photo. */
+export interface Body {
+  toPhoto: Similarity;
+  mask: Raster;
+}
+
+export async function sceneOf(image: Uint8Array): Promise<Scene> {
+  const photo = await decodePhoto(image);
+  if (!photo) throw new Error('The sample photo is unreadable.');
+  return { ...photo, levelAt: (at, channel) => sample(photo, at, channel) };
+}
+
+export function bodyIn(scene: Scene, { frame, mask }: Silhouette): Body {
+  const top = minus(frame[1]!, frame[0]!);
+  const [a, b] = [top.x / scene.width, top.y / scene.width];
+  return { toPhoto: invert({ a, b, shift: frame[0]! }), mask };
+}
+
+export function jpegOf(scene: Scene): Promise<Buffer> {
+  const { width, height } = scene;
+  const data = new Uint8ClampedArray(width * height * 3);
+  for (let pixel = 0; pixel < width * height; pixel++) {
+    const at = { x: (pixel % width) + 0.5, y: Math.floor(pixel / width) + 0.5 };
+    for (let channel = 0; channel < 3; channel++) {
+      data[pixel * 3 + channel] = scene.levelAt(at, channel);
+    }
+  }
+  return sharp(data, { raw: { width, height, channels: 3 } })
+    .jpeg({ quality: 85 })
+    .toBuffer();
+}
+
+/** Stored on its side with an EXIF tag that says so, as phones do. */
+export const sidewaysWithTag = (image: Uint8Array): Promise<Buffer> =>
+  sharp(image).rotate(270).withMetadata({ orientation: 6 }).jpeg().toBuffer();
+
+function warp(scene: Scene, sourceOf: (at: Point) => Point): Scene {
+  let last = { at: { x: NaN, y: NaN }, source: { x: NaN, y: NaN } };
+  return {
+    ...scene,
+    levelAt(at, channel) {
+      if (at !== last.at) last = { at, source: sourceOf(at) };
+      return scene.levelAt(last.source, channel);
+    },
+  };
+}
+
+interface Framing {
+  zoom?: number;
+  degrees?: number;
+  /** As shares of the picture's width and height. */
+  right?: number;
+  down?: number;
+  size?: readonly [number, number];
+}
+
+/** What the old picture did not show is plain grey. */
+export const reframe =
+  ({ zoom = 1, degrees = 0, right = 0, down = 0, size }: Framing): Edit =>
+  scene => {
+    const [width, height] = size ?? [scene.width, scene.height];
+    const scale = scene.width / width / zoom;
+    const angle = (degrees * Math.PI) / 180;
+    const toSource = chain(
+      {
+        a: 1,
+        b: 0,
+        shift: { x: -width * (0.5 + right), y: -height * (0.5 + down) },
+      },
+      {
+        a: scale * Math.cos(angle),
+        b: scale * Math.sin(angle),
+        shift: { x: scene.width / 2, y: scene.height / 2 },
+      },
+    );
+    const padded: Scene = {
+      width,
+      height,
+      levelAt: (at, channel) =>
+        covers(scene, at) ? scene.levelAt(at, channel) : 150,
+    };
+    return warp(padded, at => transform(toSource, at));
+  };
+
+export const mirror: Edit = scene =>
+  warp(scene, ({ x, y }) => ({ x: scene.width - x, y }));
+
+/** The phone leans forward or back, with a lens as wide as a phone's. */
+export const tilt =
+  (degrees: number): Edit =>
+  scene =>
+    warp(scene, ({ x, y }) => {
+      const [centreX, centreY] = [scene.width / 2, scene.height / 2];
+      const lean = Math.tan((degrees * Math.PI) / 180) / (0.8 * scene.height);
+      const depth = 1 + lean * (y - centreY);
+      return {
+        x: centreX + (x - centreX) / depth,
+        y: centreY + (y - centreY) / depth,
+      };
+    });
+
+export const relight =
+  (gain: number, { gamma = 1, warmth = 0 } = {}): Edit =>
+  scene => ({
+    ...scene,
+    levelAt: (at, channel) =>
+      255 *
+      (scene.levelAt(at, channel) / 255) ** gamma *
+      gain *
+      (1 + warmth * (1 - channel)),
+  });
+
+/** Puts the body before a tiled wall, cut out by the scorer's own mask. */
+export const tiledWall: Edit = (scene, body) => {
+  const toBody = invert(body.toPhoto);
+  return {
+    ...scene,
+    levelAt(at, channel) {
+      const isGrout = at.x % 90 < 5 || at.y % 90 < 5;
+      const wall = isGrout ? 70 : [110, 150, 175][channel]! - at.y / 25;
+      const share = Math.min(
+        Math.max(4 * bodyAt(body.mask, transform(toBody, at)) - 1.5, 0),
+        1,
+      );
+      return share * scene.levelAt(at, channel) + (1 - share) * wall;
+    },
+  };
+};
+
+interface Reshaping {
+  /** The rows that take the whole change, in torso lengths. */
+  rows: readonly [number, number];
+  /** −0.1 is 10% narrower. */
+  change: number;
+  /** Over how many torso lengths the change fades above and below. */
+  fade?: number;
+  /** Past this distance from the spine, things move but keep their width. */
+  reach?: number;
+}
+
+export const reshape =
+  ({
+    rows: [top, bottom],
+    change,
+    fade = 0.18,
+    reach = Infinity,
+  }: Reshaping): Edit =>
+  (scene, { toPhoto }) => {
+    const toBody = invert(toPhoto);
+    return warp(scene, at => {
+      const { x, y } = transform(toBody, at);
+      const outside = Math.min(Math.max(top - y, y - bottom, 0) / fade, 1);
+      const factor = 1 + (change * (1 + Math.cos(Math.PI * outside))) / 2;
+      const stretched = Math.min(Math.abs(x) / factor, reach);
+      return transform(toPhoto, {
+        x: x - Math.sign(x) * stretched * (factor - 1),
+        y,
+      });
+    });
+  };
