@@ -1,0 +1,120 @@
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, Text, View } from 'react-native';
+import { palette } from '../../constants/theme';
+import type { Score } from '../../rules/model';
+import { isDone } from '../../rules/scoreOutlook';
+import { surfaces } from '../../styles/surfaces';
+import { text } from '../../styles/text';
+import { Touchable } from '../Touchable';
+import { chartLayout, GRID_VALUES, PLOT_HEIGHT, yOf } from './chartLayout';
+import { ChartMarks } from './ChartMarks';
+import { DrawIn } from './DrawIn';
+import { spokenRange } from './scoreCopy';
+
+const AXIS_WIDTH = 30;
+const LABEL = { width: 32, height: 16 };
+
+interface ScoreChartProps {
+  scores: readonly Score[];
+  onOpen(dayNumber: number): void;
+}
+
+/** One picture to a screen reader or a keyboard, which reach each score through the list below it. */
+export function ScoreChart({ scores, onOpen }: ScoreChartProps): ReactElement {
+  const [width, setWidth] = useState(0);
+  const done = scores.filter(isDone);
+  const spoken = done.map(
+    ({ dayNumber, figures }) => `Day ${dayNumber}, ${spokenRange(figures)}`,
+  );
+  const anyDoubtful = done.some(({ figures }) => figures.confidence === 'low');
+  return (
+    <View style={styles.chart}>
+      <View
+        accessible
+        role="img"
+        aria-label={`Chart of scores. ${spoken.join('. ')}.`}
+        // A hidden tab measures 0 in a browser, which would draw the chart in again on each return.
+        onLayout={({ nativeEvent: { layout } }) =>
+          layout.width > 0 && setWidth(layout.width - AXIS_WIDTH)
+        }
+        style={styles.plot}
+      >
+        {GRID_VALUES.map(value => (
+          <View
+            key={value}
+            style={[styles.gridRow, { top: yOf(value) - LABEL.height / 2 }]}
+          >
+            <View style={[surfaces.rest, styles.gridLine]} />
+            <Text allowFontScaling={false} style={[styles.label, styles.value]}>
+              {value}
+            </Text>
+          </View>
+        ))}
+        {width > 0 && <Plot scores={scores} width={width} onOpen={onOpen} />}
+      </View>
+      <Text style={text.caption}>
+        By challenge day. Each band is a score’s range, and its dot the middle.
+        {anyDoubtful && ' A hollow dot has low confidence.'}
+      </Text>
+    </View>
+  );
+}
+
+function Plot({
+  scores,
+  width,
+  onOpen,
+}: ScoreChartProps & { width: number }): ReactElement {
+  const layout = chartLayout(scores, width);
+  const { slotWidth, runs, dayLabels } = layout;
+  return (
+    <View aria-hidden style={StyleSheet.absoluteFill}>
+      <DrawIn width={width}>
+        <ChartMarks layout={layout} width={width} />
+      </DrawIn>
+      {dayLabels.map(({ dayNumber, x }) => (
+        <Text
+          key={dayNumber}
+          allowFontScaling={false}
+          style={[styles.label, styles.day, { left: x - LABEL.width / 2 }]}
+        >
+          {dayNumber}
+        </Text>
+      ))}
+      {runs.flat().map(({ dayNumber, x }) => (
+        <Touchable
+          key={dayNumber}
+          tabIndex={-1}
+          onPress={() => onOpen(dayNumber)}
+          style={[styles.slot, { left: x - slotWidth / 2, width: slotWidth }]}
+        />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  chart: { gap: 8 },
+  plot: { height: PLOT_HEIGHT + LABEL.height },
+  gridRow: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    height: LABEL.height,
+    flexDirection: 'row',
+    alignItems: 'center',
+  },
+  gridLine: {
+    height: StyleSheet.hairlineWidth,
+    backgroundColor: palette.hairline,
+  },
+  label: { fontSize: 12, color: palette.secondary },
+  value: { width: AXIS_WIDTH, textAlign: 'right' },
+  day: {
+    position: 'absolute',
+    top: PLOT_HEIGHT,
+    width: LABEL.width,
+    textAlign: 'center',
+  },
+  slot: { position: 'absolute', top: 0, bottom: 0 },
+});
