@@ -6,6 +6,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { parseProjectEnv } from '@expo/env';
 import { writeOutsideOrigins } from '../../server/src/http/outsideOrigins';
+import { copyFaceModel } from '../copyFaceModel';
 import { buildIfStale, shortHash } from './buildIfStale';
 import { DIST, ROOT } from './paths';
 import { precompress } from './precompress';
@@ -81,6 +82,11 @@ export async function buildWeb({
   env = {},
   inputs = [],
 }: WebBuild = {}): Promise<void> {
+  await buildIfStale({
+    outputDir: 'public/models',
+    inputs: ['scripts/copyFaceModel.ts'],
+    build: copyFaceModel,
+  });
   const settings = { ...publicSettings(), ...env };
   const rootFiles = readdirSync(ROOT).filter(name => SOURCE_FILE.test(name));
   await buildIfStale({
