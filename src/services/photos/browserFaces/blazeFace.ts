@@ -7,37 +7,33 @@ import {
 } from '@litertjs/core';
 import { blankCanvas, decodeImage } from '../canvas';
 import type { FaceDetector } from '../faceDetector';
+import { INPUT_SIDE, showsFace } from './detections';
 import { FACE_MODEL_FILE, MODELS_PATH } from './modelFiles';
 import { viewsOf, type SquareView } from './views';
 
-const INPUT_SIDE = 192;
-const ANCHORS = 48 * 48;
-
-function inputFor(
-  image: ImageBitmap,
-  view: SquareView,
-): Float32Array<ArrayBuffer> {
+/** Red, green and blue, from -1 to 1. */
+function tensorOf(image: ImageBitmap, view: SquareView): Tensor {
   const context = blankCanvas({ width: INPUT_SIDE, height: INPUT_SIDE });
   context.scale(INPUT_SIDE / view.side, INPUT_SIDE / view.side);
   context.drawImage(image, -view.left, -view.top);
   const { data } = context.getImageData(0, 0, INPUT_SIDE, INPUT_SIDE);
-  return Float32Array.from(
-    data.filter((_, index) => index % 4 < 3),
-    value => value / 127.5 - 1,
-  );
+  const values = new Float32Array(INPUT_SIDE ** 2 * 3);
+  let next = 0;
+  data.forEach((value, index) => {
+    if (index % 4 < 3) values[next++] = value / 127.5 - 1;
+  });
+  return new Tensor(values, [1, INPUT_SIDE, INPUT_SIDE, 3]);
 }
 
-async function bestScore(
+/** LiteRT frees no tensor by itself. */
+async function run(
   model: CompiledModel,
-  pixels: Float32Array<ArrayBuffer>,
-): Promise<number> {
-  const input = new Tensor(pixels, [1, INPUT_SIDE, INPUT_SIDE, 3]);
+  input: Tensor,
+): Promise<ArrayLike<number>[]> {
   const outputs = await model.run(input).finally(() => input.delete());
-  const arrays = outputs.map(output => output.toTypedArray());
+  const values = outputs.map(output => output.toTypedArray());
   outputs.forEach(output => output.delete());
-  const logits = arrays.find(array => array.length === ANCHORS);
-  if (!logits) throw new Error('The detector gave no answer.');
-  return 1 / (1 + Math.exp(-Math.max(...logits)));
+  return values;
 }
 
 export async function loadBlazeFace(): Promise<FaceDetector> {
@@ -49,7 +45,7 @@ export async function loadBlazeFace(): Promise<FaceDetector> {
     const image = await decodeImage(uri);
     try {
       for (const view of viewsOf(image)) {
-        if ((await bestScore(model, inputFor(image, view))) >= view.threshold)
+        if (showsFace(await run(model, tensorOf(image, view)), view))
           return true;
       }
       return false;

@@ -5,21 +5,29 @@ export interface SquareView {
   left: number;
   top: number;
   side: number;
-  /** The score from which a detection counts as a face. */
-  threshold: number;
 }
 
+/**
+ * The network sees only 192 pixels a side, so it is shown the photo several
+ * ways, and most closely along the top, where a head would be.
+ */
 export function viewsOf({ width, height }: Dimensions): SquareView[] {
+  const long = Math.max(width, height);
   const short = Math.min(width, height);
-  const [spareX, spareY] = [width - short, height - short];
+  const closeUp = (left: number, top: number): SquareView => ({
+    left: left * width,
+    top: top * width,
+    side: 0.6 * width,
+  });
   return [
-    { left: 0, top: 0, side: short, threshold: 0.65 },
-    { left: spareX, top: spareY, side: short, threshold: 0.65 },
-    {
-      left: 0.2 * width,
-      top: -0.2 * width,
-      side: 0.6 * width,
-      threshold: 0.55,
-    },
+    { left: (width - long) / 2, top: (height - long) / 2, side: long },
+    { left: 0, top: -0.1 * short, side: short },
+    { left: width - short, top: height - short, side: short },
+    closeUp(0, 0),
+    closeUp(0.4, 0),
+    // These leave room above the photo for the rest of a face that its edge cuts.
+    closeUp(-0.05, -0.2),
+    closeUp(0.2, -0.2),
+    closeUp(0.45, -0.2),
   ];
 }
