@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
-import { spacing } from '../constants/theme';
+import { palette, spacing } from '../constants/theme';
 import { surfaces } from '../styles/surfaces';
 import { text } from '../styles/text';
 import { GlassDisc } from './GlassDisc';
@@ -9,6 +9,7 @@ export interface PageHeaderProps {
   title: string;
   /** A small upper-case line, such as a date. */
   eyebrow?: string;
+  eyebrowColor?: string;
   onBack?(): void;
   /** At the title's right, such as a menu disc. */
   accessory?: ReactNode;
@@ -17,6 +18,7 @@ export interface PageHeaderProps {
 export function PageHeader({
   title,
   eyebrow,
+  eyebrowColor = palette.secondary,
   onBack,
   accessory,
 }: PageHeaderProps): ReactElement {
@@ -27,7 +29,11 @@ export function PageHeader({
       )}
       <View style={surfaces.row}>
         <View style={surfaces.rest}>
-          {eyebrow && <Text style={text.eyebrow}>{eyebrow}</Text>}
+          {eyebrow && (
+            <Text style={[text.eyebrow, { color: eyebrowColor }]}>
+              {eyebrow}
+            </Text>
+          )}
           <Text role="heading" aria-level={1} style={text.largeTitle}>
             {title}
           </Text>

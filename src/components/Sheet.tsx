@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { Modal, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { palette, radii, spacing } from '../constants/theme';
@@ -22,12 +22,14 @@ export function Sheet({
   onDismiss,
 }: SheetProps): ReactElement {
   const insets = useSafeAreaInsets();
+  // Fixed at opening: a browser's modal that changes its animation midway never counts as shown.
+  const [still] = useState(useReducedMotion());
   return (
     <Modal
       transparent
       statusBarTranslucent
       navigationBarTranslucent
-      animationType={useReducedMotion() ? 'none' : 'fade'}
+      animationType={still ? 'none' : 'fade'}
       aria-label={label}
       onRequestClose={onDismiss}
     >

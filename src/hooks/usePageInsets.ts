@@ -13,5 +13,5 @@ export function usePageInsets(): { top: number; bottom: number } {
   const { top, bottom } = useSafeAreaInsets();
   const underTabBar = useContext(BottomTabBarHeightContext) !== undefined;
   const covered = underTabBar ? tabBarLift(bottom) + sizes.tabBar : bottom;
-  return { top, bottom: covered + spacing.betweenCards };
+  return { top: Math.max(top, 8), bottom: covered + spacing.betweenCards };
 }

@@ -9,6 +9,7 @@ import { HistoryStack } from './stacks/HistoryStack';
 import { ProgressStack } from './stacks/ProgressStack';
 import { SettingsStack } from './stacks/SettingsStack';
 import { TodayStack } from './stacks/TodayStack';
+import { TabScene } from './TabScene';
 import { TabsFrame } from './TabsFrame';
 
 const Tabs = createBottomTabNavigator<TabRoutes>();
@@ -16,11 +17,19 @@ const tabBar = (props: BottomTabBarProps): ReactElement => (
   <FloatingTabBar {...props} />
 );
 
+const scene = ({ children }: { children: ReactElement }): ReactElement => (
+  <TabScene>{children}</TabScene>
+);
+
 // With inline requires, `getComponent` leaves a screen's modules unloaded until it opens.
 export function TabNavigator(): ReactElement {
   return (
     <TabsFrame>
-      <Tabs.Navigator tabBar={tabBar} screenOptions={{ headerShown: false }}>
+      <Tabs.Navigator
+        tabBar={tabBar}
+        screenLayout={scene}
+        screenOptions={{ headerShown: false }}
+      >
         <Tabs.Screen name="TodayTab" component={TodayStack} />
         <Tabs.Screen name="ProgressTab" getComponent={() => ProgressStack} />
         <Tabs.Screen name="HistoryTab" getComponent={() => HistoryStack} />

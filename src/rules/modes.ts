@@ -5,7 +5,7 @@ export const TASKS = {
   workout_1: { label: 'First workout', target: 'Indoors or out' },
   workout_2_outdoor: { label: 'Second workout', target: 'Outdoors' },
   workout: { label: 'Workout', target: 'One session' },
-  training: { label: 'Train', target: 'One session, any weather' },
+  training: { label: 'Train', target: 'In any weather' },
   water_3785ml: { label: 'Water', target: '1 gallon · 3.8 L' },
   water_3000ml: { label: 'Water', target: '3 litres' },
   read_10_pages: { label: 'Read', target: '10 pages' },

@@ -54,10 +54,6 @@ export function ModeDetailScreen({
           title="Each day closes at 03:00"
           detail="A tick after midnight still counts for the day before. Once a day has closed, it cannot be changed."
         />
-        <ListRow
-          title="History lives on this phone only"
-          detail="Days and photos are not backed up. Deleting the app or losing the phone loses them."
-        />
       </GroupedRows>
     </Page>
   );

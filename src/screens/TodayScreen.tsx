@@ -1,8 +1,9 @@
 import { useEffect, type ReactElement } from 'react';
-import { loadEntrances } from '../components/today/Entrance';
+
 import { NoOpenDayPage } from '../components/today/NoOpenDayPage';
 import { OpenDayPage } from '../components/today/OpenDayPage';
 import { Snackbar } from '../components/today/Snackbar';
+import { loadAnimatedParts } from '../components/useAnimatedParts';
 import { useChecklist } from '../hooks/useChecklist';
 import { useOpenDay } from '../hooks/useOpenDay';
 
@@ -14,8 +15,7 @@ export function TodayScreen(): ReactElement {
   const checklist = useChecklist();
 
   useEffect(() => {
-    // Offline in a browser this fails, and things simply appear.
-    const timer = setTimeout(() => loadEntrances().catch(() => {}), SETTLE_MS);
+    const timer = setTimeout(loadAnimatedParts, SETTLE_MS);
     return () => clearTimeout(timer);
   }, []);
 

@@ -65,20 +65,14 @@ const styles = StyleSheet.create({
   },
   badge: { position: 'absolute', top: 4, right: 4 },
   caption: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'baseline',
-    justifyContent: 'space-between',
-    columnGap: 4,
     paddingHorizontal: 6,
     paddingVertical: 3,
   },
   overPhoto: { backgroundColor: palette.captionShade },
   title: {
-    flexShrink: 1,
     fontSize: 12,
     fontWeight: '700',
     color: palette.text,
   },
-  detail: { flexShrink: 1, fontSize: 11, color: palette.text },
+  detail: { fontSize: 11, color: palette.text },
 });

@@ -1,15 +1,13 @@
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet, Text, View } from 'react-native';
 import { palette, sizes, spacing } from '../../constants/theme';
-import { useLazyModule } from '../../hooks/useLazyModule';
+
 import { usePageInsets } from '../../hooks/usePageInsets';
 import { surfaces } from '../../styles/surfaces';
 import { text } from '../../styles/text';
 import { GlassDisc } from '../GlassDisc';
+import { useAnimatedParts } from '../useAnimatedParts';
 import type { PagerProps } from './SwipeZoom';
-
-const loadSwipeZoom = (): Promise<typeof import('./SwipeZoom')> =>
-  import('./SwipeZoom');
 
 interface PhotoViewerProps extends PagerProps {
   title: string;
@@ -33,7 +31,7 @@ export function PhotoViewer({
   children,
   ...pager
 }: PhotoViewerProps): ReactElement {
-  const gestures = useLazyModule(loadSwipeZoom);
+  const gestures = useAnimatedParts();
   const insets = usePageInsets();
   const { index, count, onIndexChange, renderPage } = pager;
   return (

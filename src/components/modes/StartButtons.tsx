@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
+import { Text } from 'react-native';
 import { modeCopy } from '../../constants/modeCopy';
 import { modeHues } from '../../constants/theme';
 import { useOpenDay } from '../../hooks/useOpenDay';
@@ -7,6 +8,7 @@ import { useStartAttempt } from '../../hooks/useStartAttempt';
 import { latestDay } from '../../rules/days';
 import type { Mode } from '../../rules/modes';
 import { isLive } from '../../rules/standing';
+import { text } from '../../styles/text';
 import { CapsuleButton } from '../CapsuleButton';
 import { ConfirmSheet } from '../ConfirmSheet';
 
@@ -32,6 +34,9 @@ export function StartButtons({
 
   return (
     <>
+      <Text style={[text.caption, text.centred]}>
+        Your days and photos live on this phone only, with no backup.
+      </Text>
       <CapsuleButton
         hue={modeHues[mode]}
         label={isLate ? 'Start anyway' : 'Start'}

@@ -1,14 +1,12 @@
 import { useEffect, useState, type ReactNode } from 'react';
 import { motion } from '../../constants/theme';
-import { useLazyModule } from '../../hooks/useLazyModule';
 import { useReducedMotion } from '../../hooks/useReducedMotion';
+import { useAnimatedParts } from '../useAnimatedParts';
 import type { DrawInProps } from './AnimatedDrawIn';
-
-const loadAnimation = () => import('./AnimatedDrawIn');
 
 /** Uncovers its content from the left. If the animation is slow to load, the content is shown still, and stays so. */
 export function DrawIn(props: DrawInProps): ReactNode {
-  const animation = useLazyModule(loadAnimation);
+  const animation = useAnimatedParts();
   const reducedMotion = useReducedMotion();
   const [tooLate, setTooLate] = useState(false);
   useEffect(() => {

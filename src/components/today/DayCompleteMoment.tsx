@@ -1,4 +1,4 @@
-import { useEffect, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { hues, palette, radii, spacing } from '../../constants/theme';
 import { useDayCompletion } from '../../hooks/useDayCompletion';
@@ -9,19 +9,12 @@ import { ControlIcon } from '../Icon';
 import { Ring } from '../Ring';
 import { Entrance } from './Entrance';
 
-const SHOWN_MS = 1800;
 const FROM_SMALL = { offsetY: 0, scale: 0.6 };
 
 /** A closed ring, for a moment. It takes no taps, and the banner says the same to a screen reader. */
 export function DayCompleteMoment(): ReactElement | null {
-  const { dayNumber, dismiss } = useDayCompletion();
-  useEffect(() => {
-    if (dayNumber === null) return undefined;
-    const timer = setTimeout(dismiss, SHOWN_MS);
-    return () => clearTimeout(timer);
-  }, [dayNumber, dismiss]);
-
-  if (dayNumber === null) return null;
+  const dayNumber = useDayCompletion();
+  if (dayNumber === undefined) return null;
   return (
     <View
       aria-hidden

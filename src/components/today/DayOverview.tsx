@@ -1,13 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo, useDeferredValue, type ReactElement } from 'react';
-import { hues } from '../../constants/theme';
 import { useChallenge } from '../../hooks/useChallenge';
 import { useOpenDay } from '../../hooks/useOpenDay';
-import { latestDay } from '../../rules/days';
 import type { Attempt } from '../../rules/model';
 import { isLive } from '../../rules/standing';
-import { wallClock } from '../../rules/wallClock';
-import { formatDate } from '../../rules/wording';
 import { Banner } from '../Banner';
 import { GraceBanner } from './GraceBanner';
 import { RunCard } from './RunCard';
@@ -21,7 +17,6 @@ const Overview = memo(function Overview({
 }): ReactElement {
   const moment = useChallenge(state => state.moment);
   const navigation = useNavigation();
-  const { date } = latestDay(attempt);
   const seeFinish = {
     label: 'See it',
     onPress: () => navigation.navigate('Finish', { attemptId: attempt.id }),
@@ -34,13 +29,6 @@ const Overview = memo(function Overview({
         {...statusCopy(attempt, moment)}
         action={isLive(attempt) ? undefined : seeFinish}
       />
-      {wallClock(moment).date > date && (
-        <Banner
-          hue={hues.purple}
-          icon="weather-night"
-          title={`Still logging ${formatDate(date, 'long')}`}
-        />
-      )}
       <GraceBanner attempt={attempt} />
     </>
   );

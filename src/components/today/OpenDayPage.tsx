@@ -1,8 +1,11 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { hues } from '../../constants/theme';
+import { useChallenge } from '../../hooks/useChallenge';
 import type { Checklist } from '../../hooks/useChecklist';
 import type { DateKey } from '../../rules/calendar';
-import { togglesOf, type Mode } from '../../rules/modes';
+import { MODES, togglesOf, type Mode } from '../../rules/modes';
+import { wallClock } from '../../rules/wallClock';
 import { formatDate } from '../../rules/wording';
 import { LapseWarning } from '../account/LapseWarning';
 import { Page } from '../Page';
@@ -14,6 +17,9 @@ import { SNACKBAR_ROOM } from './Snackbar';
 import { TaskRow } from './TaskRow';
 import { TodayMenu } from './TodayMenu';
 
+/** Up to this many tasks fit the screen at a row's full height. */
+const ROOMY_TASKS = 4;
+
 interface OpenDayPageProps {
   mode: Mode;
   date: DateKey;
@@ -22,22 +28,31 @@ interface OpenDayPageProps {
 
 export function OpenDayPage(props: OpenDayPageProps): ReactElement {
   const { mode, date, checklist } = props;
-  const toggles = togglesOf(mode);
+  const pastMidnight =
+    wallClock(useChallenge(state => state.moment)).date > date;
+  const compact = MODES[mode].tasks.length > ROOMY_TASKS;
   return (
     <>
       <Page
         title="Today"
-        eyebrow={formatDate(date, 'long')}
+        eyebrow={`${pastMidnight ? 'Still logging ' : ''}${formatDate(date, 'long')}`}
+        eyebrowColor={pastMidnight ? hues.orange.text : undefined}
         accessory={<TodayMenu {...props} />}
         contentStyle={styles.page}
       >
         <LapseWarning />
         <DayOverview />
         <View style={styles.checklist}>
-          {toggles.map(task => (
-            <TaskRow key={task} date={date} task={task} checklist={checklist} />
+          {togglesOf(mode).map(task => (
+            <TaskRow
+              key={task}
+              date={date}
+              task={task}
+              compact={compact}
+              checklist={checklist}
+            />
           ))}
-          <PhotoRow date={date} />
+          <PhotoRow date={date} compact={compact} />
           <ScoreWaitingBanner />
         </View>
       </Page>

@@ -12,7 +12,13 @@ import { TintedRow } from '../TintedRow';
 import { CheckDisc } from './CheckDisc';
 
 /** The photo slot. It is done by having a photo, so a tap opens the camera and never ticks it. */
-export function PhotoRow({ date }: { date: DateKey }): ReactElement {
+export function PhotoRow({
+  date,
+  compact,
+}: {
+  date: DateKey;
+  compact: boolean;
+}): ReactElement {
   const file = useOpenDay(day => day.photo?.file);
   const { denied, openSettings } = useCameraAccess();
   const navigation = useNavigation();
@@ -26,7 +32,7 @@ export function PhotoRow({ date }: { date: DateKey }): ReactElement {
 
   return (
     <TintedRow
-      compact
+      compact={compact}
       hue={taskHues.photo}
       icon={taskIcons.photo}
       title={TASKS.photo.label}

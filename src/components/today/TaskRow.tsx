@@ -11,15 +11,21 @@ import { CheckDisc } from './CheckDisc';
 interface TaskRowProps {
   date: DateKey;
   task: ToggleKey;
+  compact: boolean;
   checklist: Checklist;
 }
 
-export function TaskRow({ date, task, checklist }: TaskRowProps): ReactElement {
+export function TaskRow({
+  date,
+  task,
+  compact,
+  checklist,
+}: TaskRowProps): ReactElement {
   const done = useOpenDay(day => day.done.includes(task)) ?? false;
   const { label, target } = TASKS[task];
   return (
     <TintedRow
-      compact
+      compact={compact}
       role="checkbox"
       aria-checked={done}
       hue={taskHues[task]}

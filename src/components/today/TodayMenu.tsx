@@ -1,10 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { Modal, Pressable, StyleSheet } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
 import { radii, sizes, spacing } from '../../constants/theme';
 import type { Checklist } from '../../hooks/useChecklist';
 import { useOpenDay } from '../../hooks/useOpenDay';
+import { usePageInsets } from '../../hooks/usePageInsets';
 import type { DateKey } from '../../rules/calendar';
 import { TASKS, type Mode } from '../../rules/modes';
 import { counted } from '../../rules/wording';
@@ -28,7 +29,7 @@ function OpenMenu({
   const undo = useOpenDay((_, attempt) => attempt.undo) ?? [];
   const last = undo[undo.length - 1];
   const navigation = useNavigation();
-  const { top } = useSafeAreaInsets();
+  const { top } = usePageInsets();
   const closingFirst = (act: () => void) => (): void => {
     onClose();
     act();

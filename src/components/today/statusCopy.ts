@@ -2,18 +2,13 @@ import { missCostCopy } from '../../constants/missCostCopy';
 import { hues } from '../../constants/theme';
 import { DAY_MS, HOUR_MS } from '../../rules/calendar';
 import { clockTrouble, LONGEST_ATTEMPT_YEARS } from '../../rules/clockTrouble';
-import { latestDay, tasksLeft } from '../../rules/days';
+import { dayStatus, latestDay } from '../../rules/days';
 import { closingOf } from '../../rules/deadline';
 import { costOfMiss } from '../../rules/missCost';
 import type { Attempt } from '../../rules/model';
 import { standingOf } from '../../rules/standing';
 import { wallClock, type Moment } from '../../rules/wallClock';
-import {
-  counted,
-  formatDate,
-  formatDuration,
-  formatTime,
-} from '../../rules/wording';
+import { formatDate, formatDuration, formatTime } from '../../rules/wording';
 import type { BannerProps } from '../Banner';
 
 const LAST_HOURS_MS = 5 * HOUR_MS;
@@ -52,7 +47,6 @@ export function statusCopy(attempt: Attempt, moment: Moment): BannerProps {
   const onDay =
     timeLeft > DAY_MS ? ` on ${formatDate(closingDate, 'weekday')}` : '';
   const at = `${formatTime(closesAt, moment.zone)}${onDay}`;
-  const open = tasksLeft(attempt.mode, day).length;
 
   if (state === 'completed') {
     return {
@@ -62,7 +56,7 @@ export function statusCopy(attempt: Attempt, moment: Moment): BannerProps {
       detail: `Day ${day.dayNumber} can be changed until ${at}.`,
     };
   }
-  if (open === 0) {
+  if (dayStatus(attempt.mode, day) === 'complete') {
     return {
       hue: hues.lime,
       icon: 'check-decagram',
@@ -77,8 +71,8 @@ export function statusCopy(attempt: Attempt, moment: Moment): BannerProps {
     return {
       hue: costOfMiss(attempt) === 'reset' ? hues.red : hues.orange,
       icon: 'timer-sand',
-      title: `${paused ? 'Paused · ' : ''}${formatDuration(timeLeft)} left · ${counted(open, 'task')} open`,
-      detail: `Closes at ${at}. ${cost}`,
+      title: `${formatDuration(timeLeft)} left · closes at ${at}`,
+      detail: paused ? `Paused. ${cost}` : cost,
     };
   }
   return paused
