@@ -3,7 +3,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { eventually } from './eventually';
 import { startMailbox, type Mailbox } from './mailbox';
-import { REAL_BUILD, ServerProcess, type Env } from './serverProcess';
+import { REAL_SERVER, ServerProcess, type Env } from './serverProcess';
 import {
   embeddedStorage,
   HAS_SERVICES,
@@ -16,8 +16,8 @@ export interface RealServerOptions {
   env?: Env;
   /** Sends codes through a local SMTP server, in place of printing them. */
   smtp?: boolean;
-  /** The folder of the server's bundle. */
-  build?: string;
+  /** The server's entry file, if not this checkout's build. */
+  script?: string;
   /** Keeps to one embedded process even where PostgreSQL and S3 are at hand. */
   embedded?: boolean;
 }
@@ -65,8 +65,8 @@ export class RealServer {
   }
 
   spawn(env: Env = {}): ServerProcess {
-    const { build = REAL_BUILD } = this.options;
-    const server = new ServerProcess(join(build, 'main.js'), {
+    const { script = REAL_SERVER } = this.options;
+    const server = new ServerProcess(script, {
       DATA_DIR: this.dataDir,
       CODES_PER_CLIENT_PER_HOUR: '1000000',
       ...(this.mailbox && { SMTP_URL: this.mailbox.url }),
@@ -78,9 +78,9 @@ export class RealServer {
     return server;
   }
 
-  async start(): Promise<void> {
+  async start(env: Env = {}): Promise<void> {
     const roles = this.isEmbedded ? ['all'] : ['api', 'api', 'worker'];
-    this.processes = roles.map(ROLE => this.spawn({ ROLE }));
+    this.processes = roles.map(ROLE => this.spawn({ ROLE, ...env }));
     await Promise.all(this.processes.map(server => server.ready()));
   }
 

@@ -22,6 +22,9 @@ answerTasks(
         analysis: Uint8Array.of(invalid ? 101 : FIXED_SCORE.high),
       };
     },
-    compare: (_baseline, [high]) => ({ ...FIXED_SCORE, high: high! }),
+    compare(baseline, [high]) {
+      if (baseline.length !== 1) throw new Error('Not an analysis.');
+      return { ...FIXED_SCORE, high: high! };
+    },
   }),
 );

@@ -6,8 +6,8 @@ import { eventually } from './eventually';
 
 export type Env = Record<string, string>;
 
-export const REAL_BUILD = join(DIST, 'server');
-export const SCRIPTED_BUILD = join(CACHE, 'scripted-server');
+export const REAL_SERVER = join(DIST, 'server/main.js');
+export const SCRIPTED_SERVER = join(CACHE, 'scripted-server/main.js');
 
 export class ServerProcess {
   output = '';

@@ -5,17 +5,17 @@ import {
   type RealServer,
   type RealServerOptions,
 } from './realServer';
-import { SCRIPTED_BUILD } from './serverProcess';
+import { SCRIPTED_SERVER } from './serverProcess';
 
 export function standInTarget({ url }: StandIn): Target {
   return { url, codeSentBy: (_email, ask) => ask().then(() => STAND_IN_CODE) };
 }
 
-/** The real server with the scripted scorer, unless `build` says otherwise. */
+/** The real server with the scripted scorer. */
 export function startScripted(
   options?: RealServerOptions,
 ): Promise<RealServer> {
-  return startRealServer({ build: SCRIPTED_BUILD, ...options });
+  return startRealServer({ script: SCRIPTED_SERVER, ...options });
 }
 
 /** What `toMatchObject` takes for an error reply. */

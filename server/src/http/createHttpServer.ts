@@ -38,14 +38,14 @@ export function createHttpServer(
   });
 
   addSecurityHeaders(app, webRoot);
-  app.register(cors, {
-    origin: corsOrigins,
-    methods: ['GET', 'POST', 'PATCH', 'DELETE'],
-    strictPreflight: false,
-  });
   if (webRoot) addWebFiles(app, webRoot);
 
   app.register(async api => {
+    await api.register(cors, {
+      origin: corsOrigins,
+      methods: ['GET', 'POST', 'PATCH', 'DELETE'],
+      strictPreflight: false,
+    });
     api.addHook('onRequest', async (_request, reply) => {
       reply.header('cache-control', 'no-store');
     });

@@ -63,7 +63,9 @@ export class ScoreWorker {
     const pair = await this.pairOf(job);
     if (!pair) return this.queue.remove(this.queries, [job.id]);
     try {
-      const { baselineId, comparedId, analysis } = pair;
+      const { baselineId, comparedId } = pair;
+      // A retry starts from the photo, in case the stored analysis was the fault.
+      const analysis = job.retryCount === 0 && pair.analysis;
       const { outcome, baselineAnalysis } = await this.thread.score({
         baseline: analysis
           ? { analysis }
