@@ -7,6 +7,7 @@ import { join } from 'node:path';
 import { parseProjectEnv } from '@expo/env';
 import { writeOutsideOrigins } from '../../server/src/http/outsideOrigins';
 import { copyFaceModel } from '../copyFaceModel';
+import { copyFaceModel } from '../copyFaceModel';
 import { buildIfStale, shortHash } from './buildIfStale';
 import { DIST, ROOT } from './paths';
 import { precompress } from './precompress';
@@ -85,6 +86,14 @@ export async function buildWeb({
   await buildIfStale({
     outputDir: 'public/models',
     inputs: ['scripts/copyFaceModel.ts'],
+    build: copyFaceModel,
+  });
+  await buildIfStale({
+    outputDir: 'public/models',
+    inputs: [
+      'scripts/copyFaceModel.ts',
+      'src/services/photos/browserFaces/modelFiles.ts',
+    ],
     build: copyFaceModel,
   });
   const settings = { ...publicSettings(), ...env };
