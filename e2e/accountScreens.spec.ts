@@ -1,15 +1,16 @@
-import AxeBuilder from '@axe-core/playwright';
+import { AxeBuilder } from '@axe-core/playwright';
 import {
   answerQuestions,
   askForCode,
   enterCode,
   heading,
+  dayFour,
   LEAST_READY,
+  NOON,
 } from './support/accountSteps';
-import { attemptOf, expect, test, type Phone } from './support/phone';
+import { clippedText } from './support/largeText';
+import { expect, test, type Phone } from './support/phone';
 import { EMAIL } from './support/signIn';
-
-const NOW = '2027-03-04T15:00:00Z';
 
 async function expectAccessible({ page }: Phone, name: string): Promise<void> {
   await page.evaluate(() =>
@@ -21,6 +22,7 @@ async function expectAccessible({ page }: Phone, name: string): Promise<void> {
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')
     .map(({ id, nodes }) => `${name}: ${id}: ${nodes[0]?.html}`);
   expect.soft(serious).toEqual([]);
+  expect.soft(await clippedText(page)).toEqual([]);
 }
 
 for (const viewport of [
@@ -31,7 +33,7 @@ for (const viewport of [
     test.use({ viewport, contextOptions: { reducedMotion: 'reduce' } });
 
     test('the way in has no serious accessibility fault', async ({ phone }) => {
-      await phone.launch(NOW);
+      await phone.launch(NOON);
       await expect(heading(phone, 'Daykeep')).toBeVisible();
       await expectAccessible(phone, 'welcome');
       await phone.button('Privacy').click();
@@ -56,9 +58,7 @@ for (const viewport of [
     test('Settings and its sheets have no serious accessibility fault', async ({
       phone,
     }) => {
-      await phone.open(NOW, [
-        attemptOf({ mode: 'soft', startDate: '2027-03-04', days: '-' }),
-      ]);
+      await phone.open(NOON, dayFour());
       await phone.openTab('Settings');
       await expect(
         phone.page.getByText('Reminders need the phone app'),

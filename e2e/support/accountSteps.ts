@@ -1,5 +1,6 @@
 import { STAND_IN_CODE } from '../../server/standIn';
-import { expect, type Phone } from './phone';
+import type { Attempt } from '../../src/rules/model';
+import { attemptOf, expect, type Phone } from './phone';
 
 type Screens = Pick<Phone, 'page' | 'button'>;
 
@@ -53,4 +54,41 @@ export async function deleteAccount(phone: Screens): Promise<void> {
 
 export function storedKeys({ page }: Screens): Promise<string[]> {
   return page.evaluate(() => Object.keys(localStorage).sort());
+}
+
+export const NOON = '2027-03-04T12:00:00-05:00';
+
+/** A Soft run whose Day 4 is the date of `NOON`, with its photo taken and nothing ticked. */
+export function dayFour(): Attempt[] {
+  return [attemptOf({ mode: 'soft', startDate: '2027-03-01', days: 'cccp' })];
+}
+
+export async function returnToForeground({ page }: Screens): Promise<void> {
+  await page.evaluate(() =>
+    document.dispatchEvent(new Event('visibilitychange')),
+  );
+}
+
+/** Every call at launch has been answered, so that a fault set up now meets only what follows. */
+export async function launchSettled({ server }: Phone): Promise<void> {
+  await expect
+    .poll(() => server.requests('PATCH /account').at(-1)?.status)
+    .toBe(200);
+}
+
+export async function setReminderHour(
+  phone: Phone,
+  label: string,
+): Promise<void> {
+  const wheel = phone.page.getByLabel('Reminder hour');
+  await phone.openTab('Settings');
+  if (await wheel.isHidden()) await phone.button(/^Daily reminder/).click();
+  await wheel.selectOption({ label });
+}
+
+export function storedText(
+  { page }: Screens,
+  key: string,
+): Promise<string | null> {
+  return page.evaluate(name => localStorage.getItem(name), key);
 }

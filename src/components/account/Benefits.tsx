@@ -8,20 +8,20 @@ const BENEFITS = [
   {
     icon: 'check-bold',
     hue: hues.lime,
-    title: 'A checklist that knows the rules',
-    detail: 'Hard, Medium, Soft or Winter. Days close at 03:00.',
+    title: 'A checklist with rules',
+    detail: 'Four modes. Each day closes at 03:00.',
   },
   {
     icon: 'camera',
     hue: hues.purple,
     title: 'A private photo a day',
-    detail: 'Neck down, never retouched, kept on your phone.',
+    detail: 'Neck down, and never retouched.',
   },
   {
     icon: 'chart-line',
     hue: hues.blue,
     title: 'You against your Day 1',
-    detail: 'A score every five days. Never against anyone else.',
+    detail: 'A score every five days, yours alone.',
   },
 ] as const;
 

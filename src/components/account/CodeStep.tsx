@@ -1,5 +1,5 @@
-import type { ReactElement } from 'react';
-import { Text } from 'react-native';
+import { useEffect, type ReactElement } from 'react';
+import { BackHandler, Platform, Text } from 'react-native';
 import { hues } from '../../constants/theme';
 import type { SignInFlow } from '../../hooks/useSignIn';
 import { text } from '../../styles/text';
@@ -20,11 +20,22 @@ interface CodeStepProps {
 }
 
 export function CodeStep({ flow, sent }: CodeStepProps): ReactElement {
-  const { delivery = 'email' } = flow;
+  const { delivery = 'email', changeAddress } = flow;
+
+  // Android's Back would otherwise close the app.
+  useEffect(() => {
+    if (Platform.OS !== 'android') return undefined;
+    const handler = BackHandler.addEventListener('hardwareBackPress', () => {
+      changeAddress();
+      return true;
+    });
+    return () => handler.remove();
+  }, [changeAddress]);
+
   return (
     <Page
       title="Enter your code"
-      onBack={flow.changeAddress}
+      onBack={changeAddress}
       footer={
         <CapsuleButton
           label="Sign in"
@@ -34,8 +45,9 @@ export function CodeStep({ flow, sent }: CodeStepProps): ReactElement {
       }
     >
       <Text role="status" style={text.explanationBright}>
-        {sent.again ? 'A new code' : 'A six-digit code'} is on its way for{' '}
-        {sent.to}. It works for 10 minutes.
+        {sent.again ? 'A new code' : 'A six-digit code'}{' '}
+        {delivery === 'email' ? 'was sent to' : 'is ready for'} {sent.to}. It
+        works for 10 minutes.
       </Text>
       {delivery !== 'email' && (
         <Banner

@@ -68,7 +68,7 @@ export function EmailStep({ flow }: { flow: SignInFlow }): ReactElement {
           Daykeep
         </Text>
         <Text style={[text.explanationBright, text.centred]}>
-          Finish a 75- or 90-day challenge, one kept day at a time.
+          Finish your 75- or 90-day challenge.
         </Text>
       </View>
       <Benefits />

@@ -13,6 +13,7 @@ export interface SignedInUser {
   userKey: string;
   /** The server no longer accepts this user's tokens, or they are gone. */
   onRefused(): void;
+  onKeychainError(error: unknown): void;
 }
 
 const signedOut = (): ApiError => new ApiError('signed_out', 'Sign in again.');
@@ -26,7 +27,7 @@ const isUnauthorised = (error: unknown): boolean =>
 export function createSignedInCaller(
   send: Caller,
   vault: TokenVault,
-  { userKey, onRefused }: SignedInUser,
+  { userKey, onRefused, onKeychainError }: SignedInUser,
 ): SignedInCaller {
   let tokens: Tokens | null = null;
   let unsaved = false;
@@ -40,17 +41,19 @@ export function createSignedInCaller(
 
   async function save(): Promise<void> {
     if (closed || !tokens) return;
-    unsaved = await vault.write(userKey, tokens).then(
-      () => false,
-      () => true,
-    );
+    unsaved = false;
+    await vault.write(userKey, tokens).catch((error: unknown) => {
+      unsaved = true;
+      onKeychainError(error);
+    });
   }
 
   async function current(): Promise<Tokens> {
     if (closed) throw signedOut();
     if (unsaved) await save();
     if (tokens) return tokens;
-    const stored = await vault.read(userKey).catch(() => {
+    const stored = await vault.read(userKey).catch((error: unknown) => {
+      onKeychainError(error);
       // A locked keychain passes, as being offline does.
       throw new ApiError('unreachable', UNREACHABLE);
     });

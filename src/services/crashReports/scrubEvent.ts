@@ -9,8 +9,8 @@ const PRIVATE_TEXT: [pattern: RegExp, name: string][] = [
   ],
   [/[^\s<>(",;:]+(?:@|%40)[^\s<>)"',;]+/g, '[address]'],
   [/\bBearer\s+[^\s"']+/gi, '[token]'],
-  // Tokens, user keys, attempt ids and photo keys: long unbroken runs with a digit in them.
-  [/(?=[\w.-]*\d)[\w-][\w.-]{23,}/g, '[id]'],
+  // Tokens, user keys and photo keys: very long unbroken runs, or long ones with a digit.
+  [/[\w.-]{40,}|(?=[\w.-]*\d)[\w.-]{24,}/g, '[id]'],
 ];
 const LONGEST_TEXT = 1000;
 

@@ -36,18 +36,18 @@ export function keepReminders(
     });
   }
 
+  // Reading the permission sets its store, which reconciles.
   function reconcileAfresh(): void {
     settled = undefined;
-    reconcile();
     void reminders.readPermission();
   }
 
-  reconcileAfresh();
   const stops = [
     services.onForeground(reconcileAfresh),
     ...[challenge, profile, billing, reminders].map(({ state }) =>
       state.subscribe(reconcile),
     ),
   ];
+  reconcileAfresh();
   return () => stops.forEach(stop => stop());
 }

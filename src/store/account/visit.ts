@@ -38,7 +38,11 @@ export async function openVisit(
       closed ? Promise.resolve(false) : sharedWriter.write(key, value),
   };
   const { userKey } = record;
-  const connection = services.server.connect({ userKey, onRefused });
+  const connection = services.server.connect({
+    userKey,
+    onRefused,
+    onKeychainError: services.reportError,
+  });
   const user = await openUserData(services, writer, userKey, connection);
   const stops: Unsubscribe[] = [user.billing.watch()];
 
