@@ -1,3 +1,4 @@
+const path = require('node:path');
 const { getDefaultConfig } = require('expo/metro-config');
 
 const config = getDefaultConfig(__dirname);
@@ -6,5 +7,16 @@ const config = getDefaultConfig(__dirname);
 config.transformer.getTransformOptions = async () => ({
   transform: { experimentalImportSupport: true, inlineRequires: true },
 });
+
+// The demo and the benchmark's bare page are built from entry files of their own.
+const { DAYKEEP_ENTRY } = process.env;
+const appEntry = path.join(__dirname, 'index.ts');
+
+config.resolver.resolveRequest = (context, name, platform) => {
+  const found = context.resolveRequest(context, name, platform);
+  return DAYKEEP_ENTRY && found.filePath === appEntry
+    ? { ...found, filePath: path.join(__dirname, DAYKEEP_ENTRY) }
+    : found;
+};
 
 module.exports = config;

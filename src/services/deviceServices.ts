@@ -7,11 +7,12 @@ import { createCaller } from './api/caller';
 import { deviceServerAddress } from './api/deviceServerAddress';
 import { deviceTransport } from './api/deviceTransport';
 import { createServerApi } from './api/serverApi';
-import { deviceClock } from './clock';
+import { deviceClock, type Clock } from './clock';
 import { startCrashReports } from './crashReports/crashReports';
 import { openDeviceStorage } from './deviceStorage';
 import { onForeground } from './foreground';
 import { playHaptic } from './haptics';
+import type { DeviceStorage } from './keyValueStorage';
 import { openNetwork } from './network';
 import { openPhotoFiles } from './photos/devicePhotoFiles';
 import { openDeviceNotifier } from './reminders/deviceNotifier';
@@ -20,12 +21,15 @@ import type { Services } from './services';
 import { openDeviceSecrets } from './tokens/deviceSecrets';
 import { createTokenVault } from './tokens/tokenVault';
 
-export function openDeviceServices(): Services {
+export function openDeviceServices(
+  clock: Clock = deviceClock,
+  storage: DeviceStorage = openDeviceStorage(),
+): Services {
   const dsn = process.env.EXPO_PUBLIC_SENTRY_DSN;
   const reportError = dsn
     ? startCrashReports(dsn, () => import('./crashReports/sentry'))
     : () => {};
-  const storage = openDeviceStorage();
+
   const tokens = createTokenVault(openDeviceSecrets(storage));
   const send = createCaller({
     transport: deviceTransport,
@@ -34,18 +38,14 @@ export function openDeviceServices(): Services {
   });
 
   return {
-    clock: deviceClock,
+    clock,
     newId: () => randomUUID(),
     hash: text => digestStringAsync(CryptoDigestAlgorithm.SHA256, text),
     storage,
     tokens,
     network: openNetwork(),
     server: createServerApi(send, tokens),
-    reminders: createReminderService(
-      openDeviceNotifier(),
-      storage,
-      deviceClock,
-    ),
+    reminders: createReminderService(openDeviceNotifier(), storage, clock),
     onForeground,
     playHaptic: feel => playHaptic(feel),
     photoFilesOf: openPhotoFiles,
