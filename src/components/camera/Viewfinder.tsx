@@ -1,7 +1,8 @@
-import { Camera, CameraView } from 'expo-camera';
+import { CameraView } from 'expo-camera';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { STARTING, type LensState } from '../../hooks/useLens';
+import { askForCamera } from '../../services/camera/cameraPermission';
 import type { CameraFault } from '../../services/camera/cameraTerms';
 import type { Profile } from '../../store/profile';
 
@@ -31,8 +32,8 @@ export function Viewfinder({
   useEffect(() => {
     let shown = true;
     onChange(STARTING);
-    Camera.requestCameraPermissionsAsync().then(
-      ({ granted }) => {
+    askForCamera().then(
+      granted => {
         if (granted) setStage('starting');
         else if (shown) onChange(faulty('denied'));
       },

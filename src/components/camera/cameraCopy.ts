@@ -65,7 +65,7 @@ export const noticeCopy = {
     icon: 'camera-off-outline',
     hue: hues.orange,
     title: 'The camera took no picture',
-    detail: 'Try again.',
+    detail: 'Another app or a call may be using it. Try again.',
     alert: true,
   },
   disk_full: {

@@ -9,5 +9,11 @@ export async function readCameraPermission(): Promise<CameraPermission> {
   return canAskAgain ? 'askable' : 'denied';
 }
 
+/** Android pauses the app for a request even when it has nothing to ask, so that is checked first. */
+export async function askForCamera(): Promise<boolean> {
+  if ((await readCameraPermission()) === 'granted') return true;
+  return (await Camera.requestCameraPermissionsAsync()).granted;
+}
+
 export const openCameraSettings: (() => void) | undefined = () =>
   void openSettings();

@@ -1,3 +1,4 @@
+import { latestDay } from '../../rules/days';
 import { amendPhoto, daysWithPhotos } from '../../rules/photos';
 import { sweepCaptures } from '../../services/photos/captures';
 import {
@@ -6,6 +7,7 @@ import {
 } from '../../services/photos/faceCheck';
 import type { PhotoFiles } from '../../services/photos/photoFiles';
 import type { Services } from '../../services/services';
+import type { ChallengeState } from '../challenge/challengeState';
 import type { UserData } from '../userData';
 
 async function checkStored(
@@ -17,10 +19,16 @@ async function checkStored(
   return checkForFace(opened.uri).finally(opened.release);
 }
 
-/** Sweeps leftover captures, and checks unchecked photos again: now, and on each reconnection. */
+function newestFile({
+  attempts: [latest],
+}: ChallengeState): string | undefined {
+  return latest && latestDay(latest).photo?.file;
+}
+
+/** Sweeps leftover captures, and checks unchecked photos again: now, and at each new chance. */
 export function startPhotoUpkeep(
-  { challenge, photoFiles }: UserData,
-  services: Services,
+  { challenge, photoFiles }: Pick<UserData, 'challenge' | 'photoFiles'>,
+  services: Pick<Services, 'network' | 'onForeground'>,
 ): () => void {
   let stopped = false;
   let wasConnected = true;
@@ -42,13 +50,23 @@ export function startPhotoUpkeep(
 
   sweepCaptures();
   let rounds = checkAgain();
-  const stopWatching = services.network.watch(connected => {
-    // A browser fetches its detector, so being back online is a new chance.
-    if (connected && !wasConnected) rounds = rounds.then(checkAgain);
-    wasConnected = connected;
-  });
+  const queueRound = (): void => {
+    rounds = rounds.then(checkAgain);
+  };
+  const stops = [
+    services.onForeground(queueRound),
+    services.network.watch(connected => {
+      // A browser fetches its detector, so being back online is a new chance.
+      if (connected && !wasConnected) queueRound();
+      wasConnected = connected;
+    }),
+    // The detector may have arrived while the user looked at the photo.
+    challenge.state.subscribe((state, before) => {
+      if (newestFile(state) !== newestFile(before)) queueRound();
+    }),
+  ];
   return () => {
     stopped = true;
-    stopWatching();
+    stops.forEach(stop => stop());
   };
 }

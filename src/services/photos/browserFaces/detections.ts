@@ -6,10 +6,6 @@ const ANCHORS = GRID_SIDE ** 2;
 /** An anchor's box as x, y, width and height, then six landmarks. */
 const BOX_VALUES = 16;
 
-// Half a face scores lower than a whole one, and creases and prints that score
-// as much lie further down the picture.
-const WHOLE_FACE_SCORE = 0.65;
-const CUT_FACE_SCORE = 0.48;
 /** A face is cut when its centre is within this share of its height of the top edge. */
 const CUT_DEPTH = 0.25;
 
@@ -32,7 +28,7 @@ export function showsFace(
     if (Number.isNaN(score + centreY + height))
       throw new Error('The detector gave no answer.');
     const cut = centreY < CUT_DEPTH * height;
-    if (score >= (cut ? CUT_FACE_SCORE : WHOLE_FACE_SCORE)) return true;
+    if (score >= view.thresholds[cut ? 'cut' : 'whole']) return true;
   }
   return false;
 }

@@ -1,11 +1,23 @@
 import type { Dimensions } from '../photoFormat';
 
+/** The scores from which a detection counts: of a whole face, and of one that the top edge cuts. */
+interface Thresholds {
+  whole: number;
+  cut: number;
+}
+
 /** A square of the photo, in its pixels. What lies outside the photo is black. */
 export interface SquareView {
   left: number;
   top: number;
   side: number;
+  thresholds: Thresholds;
 }
+
+// Half a face scores lower than a whole one, and creases that score as much lie further down.
+const NEAR: Thresholds = { whole: 0.65, cut: 0.48 };
+// From afar, a print on a shirt or a bare chin looks more like a face.
+const FAR: Thresholds = { whole: 0.72, cut: 0.72 };
 
 /**
  * The network sees only 192 pixels a side, so it is shown the photo several
@@ -14,20 +26,27 @@ export interface SquareView {
 export function viewsOf({ width, height }: Dimensions): SquareView[] {
   const long = Math.max(width, height);
   const short = Math.min(width, height);
-  const closeUp = (left: number, top: number): SquareView => ({
-    left: left * width,
-    top: top * width,
-    side: 0.6 * width,
-  });
+  const square = (
+    left: number,
+    top: number,
+    side: number,
+    thresholds = NEAR,
+  ): SquareView => ({ left, top, side, thresholds });
+  const centred = (side: number, thresholds?: Thresholds): SquareView =>
+    square((width - side) / 2, (height - side) / 2, side, thresholds);
+  const closeUp = (left: number, top: number): SquareView =>
+    square(left * width, top * width, 0.6 * width);
   return [
-    { left: (width - long) / 2, top: (height - long) / 2, side: long },
-    { left: 0, top: -0.1 * short, side: short },
-    { left: width - short, top: height - short, side: short },
+    centred(long),
+    square(0, -0.1 * short, short),
+    square(width - short, height - short, short),
     closeUp(0, 0),
     closeUp(0.4, 0),
     // These leave room above the photo for the rest of a face that its edge cuts.
     closeUp(-0.05, -0.2),
     closeUp(0.2, -0.2),
     closeUp(0.45, -0.2),
+    // The network misses a face that fills its view.
+    centred(2.4 * long, FAR),
   ];
 }
