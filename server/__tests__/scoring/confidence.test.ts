@@ -77,3 +77,17 @@ test('photos that share no part of the body give a valid score that says nothing
     confidence: 'low',
   });
 });
+
+test('a steady taper from shoulders to legs is put down to a tilted phone', () => {
+  const widths = {
+    shoulders: 0.93,
+    chest: 0.97,
+    waist: 1,
+    hips: 1.04,
+    legs: 1.1,
+  };
+  expect(score({ widths })).toMatchObject({
+    low: 0,
+    reason: 'framing_differs',
+  });
+});

@@ -19,6 +19,7 @@ export interface Scene {
 }
 
 export type Edit = (scene: Scene, body: Body) => Scene;
+type FrameEdit = (scene: Scene) => Scene;
 
 /** Where the body is in the unedited photo. */
 export interface Body {
@@ -78,7 +79,7 @@ interface Framing {
 
 /** What the old picture did not show is plain grey. */
 export const reframe =
-  ({ zoom = 1, degrees = 0, right = 0, down = 0, size }: Framing): Edit =>
+  ({ zoom = 1, degrees = 0, right = 0, down = 0, size }: Framing): FrameEdit =>
   scene => {
     const [width, height] = size ?? [scene.width, scene.height];
     const scale = scene.width / width / zoom;

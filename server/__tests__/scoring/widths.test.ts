@@ -69,3 +69,8 @@ test("shoulders cut by the photo's side are not measured", () => {
   expect(shoulders).toBeUndefined();
   expect(waist).toBeDefined();
 });
+
+test('a waist is not measured when the arm that must count with it is cut off', () => {
+  const cutOff = { arms: 8, frame: { side: 0.45 } };
+  expect(measure({ arms: 2 }, cutOff).waist).toBeUndefined();
+});

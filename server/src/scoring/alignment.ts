@@ -29,6 +29,10 @@ interface Candidate extends Pick<Alignment, 'compared' | 'toCompared'> {
 }
 
 const SCALE_STEPS = spread(-0.1, 0.1, 11);
+const SPINE_ENDS = [
+  { x: 0, y: 0 },
+  { x: 0, y: 1 },
+];
 const BAND_HEIGHT = 0.08;
 const LEAST_LEVER = 0.1;
 const WORST_ERROR = 0.1;
@@ -38,13 +42,12 @@ const STRAY_DISTANCE = 0.18;
 // Weights against the outlines' agreement, which is 0 to 1.
 const BONE_SCALE_WEIGHT = 30;
 const MARKINGS_WEIGHT = 0.6;
+// Holding the spines together stops a fit that matches one side only.
+const SPINE_WEIGHT = 40;
 const MIRRORING_COST = 0.1;
 
 /** Bones keep their length, so they tell a slimmer body from a farther one. */
-function scaleOfBones(
-  baseline: Silhouette,
-  compared: Silhouette,
-): number {
+function scaleOfBones(baseline: Silhouette, compared: Silhouette): number {
   const shared = BONES.flatMap(bone =>
     SIDES.filter(side =>
       [baseline, compared].every(({ skeleton }) =>
@@ -121,7 +124,9 @@ function candidateFits(
       extraCost -
       sum(matches.map(({ gap }) => agreement(gap))) / (matches.length || 1) +
       BONE_SCALE_WEIGHT * Math.log(scale / boneScale) ** 2 -
-      MARKINGS_WEIGHT * likeness ** 3;
+      MARKINGS_WEIGHT * likeness ** 3 +
+      SPINE_WEIGHT *
+        sum(SPINE_ENDS.map(end => transform(toCompared, end).x ** 2));
     return { compared, toCompared, matches, cost };
   });
 }

@@ -3,7 +3,7 @@ import { mean, sum } from './statistics';
 import { AREA_ROWS, type WidthChanges } from './widths';
 
 const FEWEST_AREAS = 4;
-const LEAST_EXPLAINED = 0.95;
+const LEAST_EXPLAINED = 0.88;
 
 /**
  * A tilted phone widens one end of the body and narrows the other in a straight

@@ -18,7 +18,7 @@ export type WidthChanges = Record<BodyArea, WidthChange | undefined>;
 
 interface HalfRow {
   own: number;
-  arm: number;
+  arm?: Run & { gap: number };
 }
 
 /** One width in both photos; NaN where an edge is not surely seen. */
@@ -40,6 +40,8 @@ const CUTS_PER_AREA = 15;
 const ROW_REACH = 1.2;
 const ARM_REACH = 0.25;
 const SLIVER = 0.06;
+/** The mask may show a gap this thin in one photo and fill it in the next. */
+const THIN_GAP = 0.035;
 
 const lengthOf = (run: Run): number => (run.isSure ? run.end - run.start : NaN);
 
@@ -55,18 +57,21 @@ function halfRow(view: View, side: Side, y: number): HalfRow {
     .map(run => ({ ...run, start: Math.max(run.start, 0) }));
   // A sliver before the main run is the other leg, reaching over the middle.
   const main = runs.findIndex(run => run.end - run.start > SLIVER);
-  if (main < 0) return { own: NaN, arm: 0 };
+  if (main < 0) return { own: NaN };
   const beside = runs[main + 1];
   return {
     own: sum(runs.slice(0, main + 1).map(lengthOf)),
-    arm: beside ? lengthOf(beside) : 0,
+    arm: beside && { ...beside, gap: beside.start - runs[main]!.end },
   };
 }
 
 /** An arm that has merged with the trunk in the other photo counts here too. */
 function widthAgainst({ own, arm }: HalfRow, other: HalfRow): number {
-  const mergedThere = other.arm === 0 && other.own > own + arm / 4;
-  return mergedThere ? own + arm : own;
+  if (!arm || other.arm) return own;
+  // Otherwise the arm is only elsewhere in the other photo, not in this row.
+  const mergedThere =
+    arm.gap < THIN_GAP || other.own > own + (arm.end - arm.start) / 4;
+  return mergedThere ? own + Math.min(arm.gap, THIN_GAP) + lengthOf(arm) : own;
 }
 
 function cutAcrossBody(before: View, after: View, y: number): Cut {
