@@ -7,7 +7,6 @@ import { join } from 'node:path';
 import { parseProjectEnv } from '@expo/env';
 import { writeOutsideOrigins } from '../../server/src/http/outsideOrigins';
 import { copyFaceModel } from '../copyFaceModel';
-import { copyFaceModel } from '../copyFaceModel';
 import { buildIfStale, shortHash } from './buildIfStale';
 import { DIST, ROOT } from './paths';
 import { precompress } from './precompress';
@@ -83,11 +82,6 @@ export async function buildWeb({
   env = {},
   inputs = [],
 }: WebBuild = {}): Promise<void> {
-  await buildIfStale({
-    outputDir: 'public/models',
-    inputs: ['scripts/copyFaceModel.ts'],
-    build: copyFaceModel,
-  });
   await buildIfStale({
     outputDir: 'public/models',
     inputs: [
