@@ -11,7 +11,7 @@ import { SectionTitle } from '../SectionTitle';
 import { NoScoresYet } from './NoScoresYet';
 import { outlookCopy } from './outlookCopy';
 import { ScoreChart } from './ScoreChart';
-import { WHAT_IT_MEASURES } from './scoreCopy';
+import { confidenceNames, WHAT_IT_MEASURES } from './scoreCopy';
 import { ScoreHeadline } from './ScoreHeadline';
 import { DoneScoreRow, UnfinishedScoreRow } from './ScoreRow';
 
@@ -31,18 +31,21 @@ export function AttemptScores({
   if (scores.length === 0) return <NoScoresYet outlook={outlook} />;
 
   const latest = scores.findLast(isDone);
+  const whatIsNext = (
+    <Banner hue={hues.grey} {...outlookCopy(outlook, false)} />
+  );
   return (
     <>
       {latest && (
         <View style={[surfaces.card, styles.trend]}>
           <ScoreHeadline
-            label={`Transformation Score, Day ${latest.dayNumber}`}
+            label={`Day ${latest.dayNumber} score · ${confidenceNames[latest.figures.confidence]}`}
             figures={latest.figures}
           />
           <ScoreChart scores={scores} onOpen={onOpen} />
         </View>
       )}
-      <Banner hue={hues.grey} {...outlookCopy(outlook, false)} />
+      {latest && whatIsNext}
       <SectionTitle>Scores</SectionTitle>
       <GroupedRows>
         {[...scores]
@@ -63,6 +66,7 @@ export function AttemptScores({
             ),
           )}
       </GroupedRows>
+      {!latest && whatIsNext}
       <Text style={text.explanation}>{WHAT_IT_MEASURES}</Text>
     </>
   );

@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, Text, View } from 'react-native';
+import { StyleSheet, Text, View, type LayoutChangeEvent } from 'react-native';
 import { palette } from '../../constants/theme';
 import type { Score } from '../../rules/model';
 import { isDone } from '../../rules/scoreOutlook';
@@ -22,21 +22,26 @@ interface ScoreChartProps {
 /** One picture to a screen reader or a keyboard, which reach each score through the list below it. */
 export function ScoreChart({ scores, onOpen }: ScoreChartProps): ReactElement {
   const [width, setWidth] = useState(0);
+  const layout = width > 0 ? chartLayout(scores, width) : undefined;
   const done = scores.filter(isDone);
   const spoken = done.map(
     ({ dayNumber, figures }) => `Day ${dayNumber}, ${spokenRange(figures)}`,
   );
   const anyDoubtful = done.some(({ figures }) => figures.confidence === 'low');
+
+  function measure({ nativeEvent }: LayoutChangeEvent): void {
+    // A hidden tab measures 0 in a browser, which would draw the chart in again on each return.
+    if (nativeEvent.layout.width > 0)
+      setWidth(nativeEvent.layout.width - AXIS_WIDTH);
+  }
+
   return (
     <View style={styles.chart}>
       <View
         accessible
         role="img"
         aria-label={`Chart of scores. ${spoken.join('. ')}.`}
-        // A hidden tab measures 0 in a browser, which would draw the chart in again on each return.
-        onLayout={({ nativeEvent: { layout } }) =>
-          layout.width > 0 && setWidth(layout.width - AXIS_WIDTH)
-        }
+        onLayout={measure}
         style={styles.plot}
       >
         {GRID_VALUES.map(value => (
@@ -50,45 +55,37 @@ export function ScoreChart({ scores, onOpen }: ScoreChartProps): ReactElement {
             </Text>
           </View>
         ))}
-        {width > 0 && <Plot scores={scores} width={width} onOpen={onOpen} />}
+        {layout && (
+          <DrawIn width={width}>
+            <ChartMarks layout={layout} width={width} />
+          </DrawIn>
+        )}
+        {layout?.dayLabels.map(({ dayNumber, x }) => (
+          <Text
+            key={dayNumber}
+            allowFontScaling={false}
+            style={[styles.label, styles.day, { left: x - LABEL.width / 2 }]}
+          >
+            {dayNumber}
+          </Text>
+        ))}
       </View>
+      {layout?.runs.flat().map(({ dayNumber, x }) => (
+        <Touchable
+          key={dayNumber}
+          aria-hidden
+          tabIndex={-1}
+          onPress={() => onOpen(dayNumber)}
+          style={[
+            styles.slot,
+            { left: x - layout.slotWidth / 2, width: layout.slotWidth },
+          ]}
+        />
+      ))}
       <Text style={text.caption}>
         By challenge day. Each band is a score’s range, and its dot the middle.
         {anyDoubtful && ' A hollow dot has low confidence.'}
       </Text>
-    </View>
-  );
-}
-
-function Plot({
-  scores,
-  width,
-  onOpen,
-}: ScoreChartProps & { width: number }): ReactElement {
-  const layout = chartLayout(scores, width);
-  const { slotWidth, runs, dayLabels } = layout;
-  return (
-    <View aria-hidden style={StyleSheet.absoluteFill}>
-      <DrawIn width={width}>
-        <ChartMarks layout={layout} width={width} />
-      </DrawIn>
-      {dayLabels.map(({ dayNumber, x }) => (
-        <Text
-          key={dayNumber}
-          allowFontScaling={false}
-          style={[styles.label, styles.day, { left: x - LABEL.width / 2 }]}
-        >
-          {dayNumber}
-        </Text>
-      ))}
-      {runs.flat().map(({ dayNumber, x }) => (
-        <Touchable
-          key={dayNumber}
-          tabIndex={-1}
-          onPress={() => onOpen(dayNumber)}
-          style={[styles.slot, { left: x - slotWidth / 2, width: slotWidth }]}
-        />
-      ))}
     </View>
   );
 }
@@ -116,5 +113,5 @@ const styles = StyleSheet.create({
     width: LABEL.width,
     textAlign: 'center',
   },
-  slot: { position: 'absolute', top: 0, bottom: 0 },
+  slot: { position: 'absolute', top: 0, height: PLOT_HEIGHT },
 });
