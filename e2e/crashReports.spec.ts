@@ -93,7 +93,7 @@ test.describe('with a DSN', () => {
     }
   });
 
-  test('Sentry is no part of launch, and an error from before it loads is kept until it can', async ({
+  test('the app launches without Sentry, and an error from before it loads is kept until it can', async ({
     phone,
     page,
     sentry,
