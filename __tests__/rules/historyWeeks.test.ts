@@ -1,0 +1,33 @@
+import { sampleAttempt } from '../../samples/sampleAttempt';
+import { photoOfEachWeek } from '../../src/rules/comparison';
+import { weekSpans } from '../../src/rules/historyWeeks';
+
+const EMPTY = '-------';
+const soft = (...weeks: string[]) =>
+  sampleAttempt({
+    mode: 'soft',
+    startDate: '2027-01-01',
+    days: weeks.join(''),
+    zone: 'UTC',
+  });
+
+test('a run of empty weeks folds, but not a single one or the latest', () => {
+  const spans = weekSpans(
+    soft('c------', EMPTY, '---p---', EMPTY, EMPTY, EMPTY, '--'),
+  );
+  expect(spans.map(span => [span.firstWeek, span.lastWeek])).toEqual([
+    [6, 6],
+    [3, 5],
+    [2, 2],
+    [1, 1],
+    [0, 0],
+  ]);
+});
+
+test('week by week takes the earliest photo of each week that has one', () => {
+  const weeks = photoOfEachWeek(soft('ccccccc', EMPTY, '--cc'));
+  expect(weeks.map(({ weekIndex, day }) => [weekIndex, day.date])).toEqual([
+    [0, '2027-01-01'],
+    [2, '2027-01-17'],
+  ]);
+});
