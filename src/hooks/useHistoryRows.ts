@@ -1,8 +1,7 @@
-import { useIsFocused } from '@react-navigation/native';
-import { useCallback, useMemo, useState, useSyncExternalStore } from 'react';
-import { useUser } from '../contexts/UserContext';
+import { useCallback, useMemo, useState } from 'react';
 import { weekSpans, type WeekSpan } from '../rules/historyWeeks';
 import type { Attempt } from '../rules/model';
+import { useChallengeInView } from './useChallengeInView';
 
 export type HistoryRow = { key: string; attempt: Attempt } & (
   | { kind: 'attempt'; unfolded: boolean }
@@ -47,17 +46,7 @@ export function useHistoryRows(): {
   rows: HistoryRow[];
   flip(key: string): void;
 } {
-  const { state } = useUser().challenge;
-  const focused = useIsFocused();
-  // Out of view it does not listen, so a tap on Today never pays for History.
-  const subscribe = useCallback(
-    (listener: () => void) => (focused ? state.subscribe(listener) : () => {}),
-    [focused, state],
-  );
-  const attempts = useSyncExternalStore(
-    subscribe,
-    () => state.getState().attempts,
-  );
+  const { attempts } = useChallengeInView();
   const [flipped, setFlipped] = useState<ReadonlySet<string>>(new Set());
 
   const flip = useCallback((key: string): void => {
