@@ -33,7 +33,7 @@ export function traceOutline(silhouette: Silhouette): OutlinePoint[] {
       { x: level(1, 0), y: level(0, 1) },
       { x: level(-1, 0), y: level(0, -1) },
     );
-    points.push({ ...at, normal });
+    points.push({ x: at.x, y: at.y, normal });
   };
   for (let row = 0; row < MASK_SIZE - 1; row++) {
     for (let column = 0; column < MASK_SIZE - 1; column++) {

@@ -30,6 +30,15 @@ const ROUNDS = [
 export const agreement = (gap: number, tolerance = TOLERANCE): number =>
   1 / (1 + (gap / tolerance) ** 2);
 
+const CELLS_PER_ROW = 100;
+const NEIGHBOURS = [-CELLS_PER_ROW, 0, CELLS_PER_ROW].flatMap(row => [
+  row - 1,
+  row,
+  row + 1,
+]);
+const cellOf = (x: number, y: number): number =>
+  Math.floor(y / REACH) * CELLS_PER_ROW + Math.floor(x / REACH);
+
 export type Matcher = (toCompared: Similarity) => Match[];
 
 /** Pairs each of our points with the nearest of theirs that faces the same way. */
@@ -37,12 +46,13 @@ export function matcherFor(
   ours: OutlinePoint[],
   theirs: OutlinePoint[],
 ): Matcher {
-  const nearRow = new Map<number, OutlinePoint[]>();
+  // Each point is listed in its own cell and the eight around it.
+  const nearCell = new Map<number, OutlinePoint[]>();
   for (const point of theirs) {
-    for (const offset of [-1, 0, 1]) {
-      const row = Math.floor(point.y / REACH) + offset;
-      if (!nearRow.has(row)) nearRow.set(row, []);
-      nearRow.get(row)!.push(point);
+    for (const step of NEIGHBOURS) {
+      const cell = cellOf(point.x, point.y) + step;
+      if (!nearCell.has(cell)) nearCell.set(cell, []);
+      nearCell.get(cell)!.push(point);
     }
   }
   return toCompared =>
@@ -50,7 +60,7 @@ export function matcherFor(
       const { x, y } = transform(toCompared, point);
       let nearest: OutlinePoint | undefined;
       let least = REACH * REACH;
-      for (const other of nearRow.get(Math.floor(y / REACH)) ?? []) {
+      for (const other of nearCell.get(cellOf(x, y)) ?? []) {
         const squared =
           (other.x - x) * (other.x - x) + (other.y - y) * (other.y - y);
         if (squared >= least) continue;

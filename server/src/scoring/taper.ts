@@ -3,12 +3,13 @@ import { mean, sum } from './statistics';
 import { AREA_ROWS, type WidthChanges } from './widths';
 
 const FEWEST_AREAS = 4;
-const LEAST_EXPLAINED = 0.88;
+/** The share of the changes that a line explains: for none, and for all, of it. */
+const [CROOKED, STRAIGHT] = [0.94, 0.98];
 
 /**
  * A tilted phone widens one end of the body and narrows the other in a straight
  * line, which a real change rarely does. This is the slope of that line for
- * each torso length, or 0 when the changes do not lie on one.
+ * each torso length, fading to 0 as the changes stray from it.
  */
 export function steadyTaper(widths: WidthChanges): number {
   const points = BODY_AREAS.flatMap(area => {
@@ -26,5 +27,6 @@ export function steadyTaper(widths: WidthChanges): number {
   const changes = centred(points.map(point => point.change));
   const slope = dot(heights, changes) / dot(heights, heights);
   const explained = (slope * dot(heights, changes)) / dot(changes, changes);
-  return explained >= LEAST_EXPLAINED ? Math.abs(slope) : 0;
+  const straightness = (explained - CROOKED) / (STRAIGHT - CROOKED);
+  return straightness > 0 ? Math.abs(slope) * Math.min(straightness, 1) : 0;
 }
