@@ -9,13 +9,13 @@ config.transformer.getTransformOptions = async () => ({
 });
 
 // The demo and the benchmark's bare page are built from entry files of their own.
-const { DAYKEEP_ENTRY } = process.env;
+const otherEntry = process.env.DAYKEEP_ENTRY;
 const appEntry = path.join(__dirname, 'index.ts');
 
 config.resolver.resolveRequest = (context, name, platform) => {
   const found = context.resolveRequest(context, name, platform);
-  return DAYKEEP_ENTRY && found.filePath === appEntry
-    ? { ...found, filePath: path.join(__dirname, DAYKEEP_ENTRY) }
+  return otherEntry && found.filePath === appEntry
+    ? { ...found, filePath: path.join(__dirname, otherEntry) }
     : found;
 };
 
