@@ -37,12 +37,17 @@ async function loadGraph(
   modelsDir: string,
   name: string,
 ): Promise<GraphModel<tf.io.IOHandlerSync>> {
-  const graph = await readFile(join(modelsDir, `${name}.json`), 'utf8');
-  const weights = await readFile(join(modelsDir, `${name}.bin`));
-  return loadGraphModelSync([
-    JSON.parse(graph),
-    new Uint8Array(weights).buffer,
-  ]);
+  const graph: tf.io.ModelJSON = JSON.parse(
+    await readFile(join(modelsDir, `${name}.json`), 'utf8'),
+  );
+  // A file this large is read into an ArrayBuffer of its own.
+  const { buffer } = await readFile(join(modelsDir, `${name}.bin`));
+  const specs = tf.io.getWeightSpecs(graph.weightsManifest);
+  const artifacts = tf.io.getModelArtifactsForJSONSync(graph, specs, buffer);
+  const model = loadGraphModelSync(tf.io.fromMemorySync(artifacts));
+  // The backend has its own copy of the weights, and the model would keep this one.
+  delete artifacts.weightData;
+  return model;
 }
 
 const batchOf = (square: Raster): tf.Tensor =>
