@@ -1,8 +1,12 @@
+import { once } from 'node:events';
 import { existsSync, statSync } from 'node:fs';
+import { connect } from 'node:net';
 import { join } from 'node:path';
 import { signIn } from './support/apiClient';
 import { eventually } from './support/eventually';
+import { scriptedPhoto } from './support/photoFiles';
 import { RealServer } from './support/realServer';
+import { beginUpload } from './support/slowUpload';
 
 let server: RealServer;
 
@@ -30,9 +34,24 @@ test('a second server on the same folder is refused, and the first goes on', asy
   expect(await me.ok('GET /account')).toEqual(me.session.user);
 });
 
-test('SIGTERM stops it cleanly, and its tokens outlive the restart', async () => {
+test('SIGTERM lets an upload finish, waits for no idle connection, and keeps tokens good', async () => {
   const me = await signIn(server);
-  expect(await server.processes[0]!.end('SIGTERM')).toBe(0);
+  const upload = await beginUpload(me, await scriptedPhoto());
+  const unused = connect(Number(new URL(server.url).port), '127.0.0.1');
+  await once(
+    unused.on('error', () => {}),
+    'connect',
+  );
+  await me.ok('GET /account');
+  const exitCode = server.processes[0]!.end('SIGTERM');
+  await eventually(() =>
+    me.call('GET /health').then(
+      () => false,
+      () => true,
+    ),
+  );
+  expect(await upload.finish()).toBe(200);
+  expect(await exitCode).toBe(0);
   expect(existsSync(join(server.dataDir, 'database.lock'))).toBe(false);
   await server.start();
   expect(await me.ok('GET /account')).toEqual(me.session.user);

@@ -3,6 +3,7 @@ import multipart from '@fastify/multipart';
 import fastify, { type FastifyInstance } from 'fastify';
 import type { Backend } from '../backend';
 import { Refusal } from '../refusals';
+import { closeWhenIdle } from './closeWhenIdle';
 import { replyToBrokenRequest, replyWithError } from './errorReplies';
 import { addPublicRoutes } from './publicRoutes';
 import { addSignedInRoutes } from './signedInRoutes';
@@ -29,6 +30,7 @@ export function createHttpServer(
     frameworkErrors: replyWithError,
     clientErrorHandler: replyToBrokenRequest,
   });
+  closeWhenIdle(app);
   app.removeContentTypeParser('text/plain');
   app.setErrorHandler(replyWithError);
   app.setNotFoundHandler(async (request, reply) => {
