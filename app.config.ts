@@ -3,8 +3,8 @@ import type { ExpoConfig } from 'expo/config';
 const BLACK = '#000000';
 const LIME = '#9DEC2C';
 
-const { APP_ID, EAS_PROJECT_ID, SENTRY_AUTH_TOKEN } = process.env;
-const appId = APP_ID || 'app.daykeep';
+const appId = process.env.APP_ID || 'app.daykeep';
+const projectId = process.env.EAS_PROJECT_ID;
 
 const androidPermissions = (...names: string[]): string[] =>
   names.map(name => `android.permission.${name}`);
@@ -71,9 +71,9 @@ const config: ExpoConfig = {
       },
     ],
     // It uploads source maps, and fails a release build that has no token.
-    ...(SENTRY_AUTH_TOKEN ? ['@sentry/react-native/expo'] : []),
+    ...(process.env.SENTRY_AUTH_TOKEN ? ['@sentry/react-native/expo'] : []),
   ],
-  ...(EAS_PROJECT_ID && { extra: { eas: { projectId: EAS_PROJECT_ID } } }),
+  ...(projectId && { extra: { eas: { projectId } } }),
 };
 
 export default config;

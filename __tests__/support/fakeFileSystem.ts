@@ -42,7 +42,7 @@ export const disk = {
 disk.reset();
 
 const parentOf = (uri: string) => uri.slice(0, uri.lastIndexOf('/'));
-const later = () => Promise.resolve().then().then().then();
+export const later = () => Promise.resolve().then().then().then();
 
 class Entry {
   uri: string;

@@ -12,6 +12,7 @@ import { attemptKey } from '../../src/store/storage/keys';
 import { encodeRecord } from '../../src/store/storage/records';
 import { createRecordWriter } from '../../src/store/storage/recordWriter';
 import { USER } from './challengeRig';
+import { later } from './fakeFileSystem';
 import { disk, pictureAt, preparedOf } from './fakePhone';
 
 export const DAY_ONE = '2027-01-11';
@@ -37,6 +38,7 @@ export class PhotoRig {
     const storage = {
       ...memory,
       async setItem(key: string, value: string) {
+        await later();
         disk.beforeChange(`record ${key}`);
         await memory.setItem(key, value);
       },

@@ -27,6 +27,7 @@ export function showsFace(
     const height = (boxes?.[anchor * BOX_VALUES + 3] ?? NaN) * scale;
     if (Number.isNaN(score + centreY + height))
       throw new Error('The detector gave no answer.');
+    if (height < view.thresholds.height * view.side) continue;
     const cut = centreY < CUT_DEPTH * height;
     if (score >= view.thresholds[cut ? 'cut' : 'whole']) return true;
   }

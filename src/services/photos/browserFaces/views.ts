@@ -1,9 +1,13 @@
 import type { Dimensions } from '../photoFormat';
 
-/** The scores from which a detection counts: of a whole face, and of one that the top edge cuts. */
+/** From where a detection counts as a face. */
 interface Thresholds {
+  /** The score of a whole face. */
   whole: number;
+  /** The score of one that the top edge cuts. */
   cut: number;
+  /** Its height, as a share of the view's. */
+  height: number;
 }
 
 /** A square of the photo, in its pixels. What lies outside the photo is black. */
@@ -15,9 +19,9 @@ export interface SquareView {
 }
 
 // Half a face scores lower than a whole one, and creases that score as much lie further down.
-const NEAR: Thresholds = { whole: 0.65, cut: 0.48 };
+const NEAR: Thresholds = { whole: 0.65, cut: 0.48, height: 0 };
 // From afar, a print on a shirt or a bare chin looks more like a face.
-const FAR: Thresholds = { whole: 0.72, cut: 0.72 };
+const FAR: Thresholds = { whole: 0.72, cut: 0.72, height: 0.17 };
 
 /**
  * The network sees only 192 pixels a side, so it is shown the photo several
