@@ -1,4 +1,6 @@
 import { AxeBuilder } from '@axe-core/playwright';
+import { entitlementKey } from '../src/store/account/accountKeys';
+import { encodeRecord } from '../src/store/storage/records';
 import {
   answerQuestions,
   askForCode,
@@ -8,7 +10,7 @@ import {
   LEAST_READY,
   NOON,
 } from './support/accountSteps';
-import { clippedText } from './support/largeText';
+import { clippedText, doubleTextSize } from './support/largeText';
 import { expect, test, type Phone } from './support/phone';
 import { EMAIL } from './support/signIn';
 
@@ -69,6 +71,32 @@ for (const viewport of [
       await phone.button('Close').click();
       await phone.button('Delete account').click();
       await expectAccessible(phone, 'delete');
+    });
+
+    test('a lapse and a second tab have no serious accessibility fault', async ({
+      phone,
+      page,
+      context,
+      server,
+    }) => {
+      await phone.prepare(dayFour());
+      const endsAt = Date.parse('2027-03-04T20:00:00-05:00');
+      const purchase = { plan: 'monthly', paidFrom: 0, hadTrial: true, endsAt };
+      await page.evaluate(stored => Object.assign(localStorage, stored), {
+        [entitlementKey(phone.userKey)]: encodeRecord({ purchase }),
+      });
+      await phone.launch(NOON);
+      await expect(phone.button('Renew')).toBeVisible();
+      await expectAccessible(phone, 'lapse-warning');
+      await phone.waitUntil('2027-03-04T20:05:00-05:00');
+      await expect(phone.button('Subscribe')).toBeEnabled();
+      await expectAccessible(phone, 'lapsed');
+      await doubleTextSize(page);
+      await expectAccessible(phone, 'lapsed-doubled');
+
+      await (await context.newPage()).goto(server.url);
+      await expect(phone.button('Use here')).toBeVisible();
+      await expectAccessible(phone, 'other-tab');
     });
   });
 }

@@ -96,11 +96,11 @@ test('a cancelled plan warns, lapses on screen, and comes back with its data and
 }) => {
   await startTrialOnDayFour(phone);
   await cancel(phone);
-  await expect(page.getByText('Subscription ends in')).toBeHidden();
+  await expect(page.getByText('Your plan ends in')).toBeHidden();
 
   await phone.waitUntil('2027-03-10T12:00:00-05:00');
   await phone.button('Resume').click();
-  await expect(page.getByText(/Subscription ends in 24 h/)).toBeVisible();
+  await expect(page.getByText(/Your plan ends in 24 h/)).toBeVisible();
 
   await phone.waitUntil('2027-03-11T12:05:00-05:00');
   await expect(
@@ -126,7 +126,7 @@ test('Renew on the warning keeps a cancelled plan from lapsing', async ({
   await phone.waitUntil('2027-03-10T12:00:00-05:00');
   await phone.button('Resume').click();
   await phone.button('Renew').click();
-  await expect(page.getByText('Subscription ends in')).toBeHidden();
+  await expect(page.getByText('Your plan ends in')).toBeHidden();
   await phone.reopen('2027-03-12T12:00:00-05:00');
   await expect(phone.button('Resume')).toBeVisible();
 });

@@ -1,5 +1,6 @@
 import type { HttpOutcome } from '../../../src/services/api/transport';
 import { SESSION_KEY } from '../../../src/store/account/accountKeys';
+import { saveAnswers } from '../../../src/store/account/saveAnswers';
 import { userPrefix } from '../../../src/store/storage/keys';
 import {
   AccountRig,
@@ -269,5 +270,15 @@ describe('in the background', () => {
     await rig.reconnect();
     await jest.advanceTimersByTimeAsync(300_000);
     expect(sent()).toEqual([{ reminderHour: 7, timezone: 'America/New_York' }]);
+  });
+});
+
+test('answers are stored, and leave the hour of a run under way alone', async () => {
+  const answers = { training: 'none' };
+  await saveAnswers(rig.user, answers, 1);
+  await rig.launch();
+  expect(rig.user.profile.state.getState()).toMatchObject({
+    reminderHour: 19,
+    questionnaire: { answers, recommendedMode: 'soft', createdAt: 1 },
   });
 });

@@ -21,8 +21,8 @@ export function LapseWarning(): ReactElement | null {
     <Banner
       hue={hues.orange}
       icon="clock-alert"
-      title={`Subscription ends in ${formatDuration(msLeft)}`}
-      detail="Days keep counting after that, and you could not tick them."
+      title={`Your plan ends in ${formatDuration(msLeft)}`}
+      detail="Days go on counting after that, with no way to tick them."
       action={{ label: 'Renew', onPress: () => billing.setRenewal(true) }}
     />
   );
