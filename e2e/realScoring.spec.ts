@@ -38,7 +38,7 @@ test('check 9, on the real server: a real retake, taken offline, is scored as no
       days: 'cccc-',
     });
     const userKey = userKeyOf(EMAIL);
-    const jpeg = picture('intel_B_again.jpg');
+    const jpeg = picture('intel_A_milk.jpg');
     await page.goto(`${real.url}/metadata.json`);
     await page.evaluate(([key, record]) => localStorage.setItem(key, record), [
       attemptKey(userKey, 1),
@@ -57,7 +57,7 @@ test('check 9, on the real server: a real retake, taken offline, is scored as no
     );
     await phone.button('Start 7-day free trial').click();
 
-    await showToCamera(page, picture('intel_B_no.jpg'));
+    await showToCamera(page, picture('intel_A_sorry.jpg'));
     await openWarmCamera(phone);
     await context.setOffline(true);
     await phone.shootAndSave();
