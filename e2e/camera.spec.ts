@@ -146,7 +146,10 @@ test('a photo taken before 03:00 and saved after it completes its own day', asyn
   await openCamera(phone);
   await phone.button('Take photo').click();
   await expect(phone.button('Save')).toBeEnabled();
+  await expect(phone.button('Retake')).toBeEnabled();
   await phone.waitUntil('2027-01-13T03:05:00-05:00');
+  await expect(phone.page.getByText('This day has just ended')).toBeVisible();
+  await expect(phone.button('Retake')).toBeDisabled();
   await phone.button('Save').click();
   await expect(phone.button('Save')).toBeHidden();
 

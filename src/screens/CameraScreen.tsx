@@ -15,6 +15,7 @@ import { useCaptureFlow } from '../hooks/useCaptureFlow';
 import { useChallenge } from '../hooks/useChallenge';
 import { usePageInsets } from '../hooks/usePageInsets';
 import type { RootRoutes } from '../navigation/routes';
+import { refusalFor } from '../rules/checklist';
 import { dayOn } from '../rules/days';
 import { baselineDay } from '../rules/scoreSchedule';
 import { latestAttempt } from '../store/challenge/challengeState';
@@ -29,6 +30,10 @@ export function CameraScreen({
   const attempt = useChallenge(latestAttempt);
   const day = attempt && dayOn(attempt, date);
   const [replaces] = useState(!!day?.photo);
+  const overdue = useChallenge(
+    ({ moment }) =>
+      !!attempt && refusalFor(attempt, date, moment) === 'day_closed',
+  );
   const flow = useCaptureFlow(date);
   const step = useStore(flow.step);
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
@@ -62,7 +67,12 @@ export function CameraScreen({
           <CameraMessage {...refusedCopy(step.refusal)} />
         </CameraLayout>
       ) : 'photo' in step || step.name === 'face' ? (
-        <ReviewPane flow={flow} step={step} replaces={replaces} />
+        <ReviewPane
+          flow={flow}
+          step={step}
+          replaces={replaces}
+          overdue={overdue}
+        />
       ) : (
         <FramingPane
           flow={flow}

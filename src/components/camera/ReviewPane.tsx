@@ -17,6 +17,8 @@ interface ReviewPaneProps {
   step: StepWithPhoto | { name: 'face' };
   /** The day has a photo already. */
   replaces: boolean;
+  /** The day's deadline has passed, so a retake would throw away its last photo. */
+  overdue: boolean;
 }
 
 function noticeFor(step: StepWithPhoto, replaces: boolean): BannerProps {
@@ -32,6 +34,7 @@ export function ReviewPane({
   flow,
   step,
   replaces,
+  overdue,
 }: ReviewPaneProps): ReactElement {
   const blocked = step.name === 'face';
   const saving = step.name === 'saving' || step.name === 'saved';
@@ -42,7 +45,7 @@ export function ReviewPane({
           <CapsuleButton
             label="Retake"
             look={blocked ? 'primary' : 'secondary'}
-            disabled={saving}
+            disabled={saving || (overdue && !blocked)}
             onPress={flow.abandon}
           />
           <CapsuleButton
@@ -69,6 +72,7 @@ export function ReviewPane({
               style={StyleSheet.absoluteFill}
             />
           </PhotoFrame>
+          {overdue && !saving && <Banner {...noticeCopy.too_late_to_retake} />}
           <Banner {...noticeFor(step, replaces)} />
         </>
       )}

@@ -90,6 +90,14 @@ export const noticeCopy = {
     detail:
       'You can save it unchecked. It counts for the day, and stays on this phone until a later check is clear.',
   },
+  too_late_to_retake: {
+    icon: 'clock-alert-outline',
+    hue: hues.yellow,
+    title: 'This day has just ended',
+    detail:
+      'This photo was taken in time, and counts if you save it. It is too late for another.',
+    alert: true,
+  },
   checking: {
     icon: 'shield-search',
     hue: hues.grey,
