@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { scoreFiguresSchema } from '../../../contract/scores';
 import { BODY_AREAS } from '../../../contract/scoreTerms';
 import { scoreRanges, toPoints } from '../../src/scoring/ranges';

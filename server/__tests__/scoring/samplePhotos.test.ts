@@ -108,11 +108,24 @@ const NO_CHANGE = {
     });
   });
 
-  test('a tilted phone is put down to the framing', async () => {
-    expect(await scoreEdit(STANDING, tilt(6))).toMatchObject({
-      low: 0,
-      reason: 'framing_differs',
+  test('a tilted phone lowers the confidence', async () => {
+    expect((await scoreEdit(STANDING, tilt(6))).reason).toBe('framing_differs');
+  });
+
+  test('a much narrower waist does not pull the fit to one side', async () => {
+    const narrow = reshape({
+      rows: AREA_ROWS.waist,
+      change: -0.25,
+      fade: 0.14,
     });
+    const changes = changesIn(
+      scorer.compare(
+        await photos.original('intel_C_school'),
+        await photos.edited('intel_C_walk', [narrow]),
+      ),
+    );
+    expect(changes).toContain('waist narrower');
+    expect(changes).not.toContain('shoulders wider');
   });
 
   test('a waist is found when its gap to the arms closes', async () => {

@@ -4,14 +4,14 @@ import { join } from 'node:path';
 import { copyScoringModels } from '../../../scripts/copyScoringModels';
 import { loadScorer, type Scorer } from '../../src/scoring';
 
-/** Runs `use` on a fresh copy of the models, so that no build is needed. */
+/** Runs `work` on a fresh copy of the models, so that no build is needed. */
 export async function withModels<Result>(
-  use: (modelsDir: string) => Promise<Result>,
+  work: (modelsDir: string) => Promise<Result>,
 ): Promise<Result> {
   const modelsDir = await mkdtemp(join(tmpdir(), 'daykeep-models-'));
   try {
     await copyScoringModels(modelsDir);
-    return await use(modelsDir);
+    return await work(modelsDir);
   } finally {
     await rm(modelsDir, { recursive: true });
   }

@@ -93,11 +93,11 @@ function signsOf(
     sign('pose_differs', swing(before, after, FOREARM), 15, 35),
     sign('pose_differs', swing(before, after, THIGH), 5, 10),
     sign('framing_differs', distanceFactor, 1.3, 2.2),
+    sign('body_unclear', blur, 0.035, 0.07),
     sign('framing_differs', trunkAreasMissing, 0, 3),
     sign('pose_differs', strayShare, 0.06, 0.18),
     sign('framing_differs', steadyTaper(widths), 0.04, 0.1),
     sign('body_unclear', jointScore, 0.55, 0.3),
-    sign('body_unclear', blur, 0.035, 0.07),
     sign('pose_differs', turn, 1.15, 1.35),
     sign('pose_differs', error, 0.006, 0.015),
   ];

@@ -42,6 +42,8 @@ const ARM_REACH = 0.25;
 const SLIVER = 0.06;
 /** The mask may show a gap this thin in one photo and fill it in the next. */
 const THIN_GAP = 0.035;
+/** A gap that is gone was either filled so or closed by the arm: meet halfway. */
+const FILLED_GAP = THIN_GAP / 2;
 
 const lengthOf = (run: Run): number => (run.isSure ? run.end - run.start : NaN);
 
@@ -71,7 +73,9 @@ function widthAgainst({ own, arm }: HalfRow, other: HalfRow): number {
   // Otherwise the arm is only elsewhere in the other photo, not in this row.
   const mergedThere =
     arm.gap < THIN_GAP || other.own > own + (arm.end - arm.start) / 4;
-  return mergedThere ? own + Math.min(arm.gap, THIN_GAP) + lengthOf(arm) : own;
+  return mergedThere
+    ? own + Math.min(arm.gap, FILLED_GAP) + lengthOf(arm)
+    : own;
 }
 
 function cutAcrossBody(before: View, after: View, y: number): Cut {
