@@ -34,9 +34,11 @@ postgres_tool pg_ctl -D data -l log -t 300 -w start \
   -o "-h 127.0.0.1 -p $postgres_port -k '' -N 300"
 
 s3_port=$(free_port)
-# No folder cache: the tests make buckets and list files on the disk itself.
+# The tests change files on the disk itself, so folders are not cached. That makes
+# a large bucket slow, which is why the benchmark sets a cache time.
+export RCLONE_DIR_CACHE_TIME=${RCLONE_DIR_CACHE_TIME:-0}
 rclone serve s3 "$work/s3" --addr "127.0.0.1:$s3_port" --auth-key test,test \
-  --config /dev/null --dir-cache-time 0 --no-cleanup --log-file "$work/s3.log" &
+  --config /dev/null --no-cleanup --log-file "$work/s3.log" &
 s3_pid=$!
 until (: <>"/dev/tcp/127.0.0.1/$s3_port") 2>/dev/null; do
   kill -0 "$s3_pid" || { cat "$work/s3.log"; exit 1; }

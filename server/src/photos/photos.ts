@@ -31,14 +31,13 @@ export class Photos {
   save(userId: string, { image, ...upload }: Upload): Promise<void> {
     return this.files.write(userId, image, async (tx, id) => {
       await lockAccount(tx, userId);
-      await this.refuseIfDeleted(tx, userId, upload);
       const added = await tx
         .insert(photos)
         .values({ id, userId, size: image.length, ...upload })
         .onConflictDoNothing()
         .returning({ id: photos.id });
       if (added.length === 0) return false;
-      await this.refuseIfOverQuota(tx, userId);
+      await this.refuseIfUnwelcome(tx, userId, upload);
       return true;
     });
   }
@@ -99,28 +98,26 @@ export class Photos {
     };
   }
 
-  private async refuseIfDeleted(
+  /** One query for both reasons, as the number of queries bounds uploads. */
+  private async refuseIfUnwelcome(
     tx: Queries,
     userId: string,
     { remoteKey, attemptId }: Omit<Upload, 'image'>,
   ): Promise<void> {
     const names = [photoTombstone(remoteKey), attemptTombstone(attemptId)];
-    const buried = await tx.$count(
-      tombstones,
-      and(eq(tombstones.userId, userId), inArray(tombstones.name, names)),
-    );
-    if (buried > 0) throw new Refusal('photo_deleted');
-  }
-
-  private async refuseIfOverQuota(tx: Queries, userId: string): Promise<void> {
     const { megabytes, photos: maxPhotos } = this.quota;
-    const [usage] = await tx
+    const [found] = await tx
       .select({
-        over: sql<boolean>`count(*) > ${maxPhotos} or sum(${photos.size}) > ${megabytes * 2 ** 20}`,
+        tombstones: tx.$count(
+          tombstones,
+          and(eq(tombstones.userId, userId), inArray(tombstones.name, names)),
+        ),
+        overQuota: sql<boolean>`count(*) > ${maxPhotos} or sum(${photos.size}) > ${megabytes * 2 ** 20}`,
       })
       .from(photos)
       .where(eq(photos.userId, userId));
-    if (usage!.over) {
+    if (found!.tombstones > 0) throw new Refusal('photo_deleted');
+    if (found!.overQuota) {
       throw new Refusal(
         'quota_exceeded',
         `An account holds at most ${maxPhotos} photos and ${megabytes} MB. Delete an old attempt to make room.`,

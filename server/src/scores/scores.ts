@@ -72,12 +72,7 @@ export class Scores {
 
   /** Deletes the scores of photos that are about to go, if they have a job. */
   async dropJobsOf(tx: Queries, whichPhotos: SQL): Promise<void> {
-    const found = await tx
-      .select({ id: photos.id })
-      .from(photos)
-      .where(whichPhotos);
-    const ids = found.map(photo => photo.id);
-    if (ids.length === 0) return;
+    const ids = tx.select({ id: photos.id }).from(photos).where(whichPhotos);
     const dropped = await tx
       .delete(scores)
       .where(
