@@ -108,6 +108,16 @@ const NO_CHANGE = {
     });
   });
 
+  test('a body that fills the photo is badly framed, not missing', async () => {
+    const close = reframe({ size: [1080, 1440], zoom: 1.6 });
+    const filled = await photos.edited('intel_B_again', [close]);
+    expect(scorer.compare(filled, filled)).toMatchObject({
+      low: 0,
+      confidence: 'low',
+      reason: 'framing_differs',
+    });
+  });
+
   test('a tilted phone lowers the confidence', async () => {
     expect((await scoreEdit(STANDING, tilt(6))).reason).toBe('framing_differs');
   });

@@ -92,8 +92,9 @@ export function findSilhouette(
     { x: 0, y: photo.height },
   ].map(corner => transform(photoToBody, corner));
   const samples = sampleLight(square, { mask, frame });
-  // With no wall in view there is no outline.
-  if (Object.values(samples).some(part => part.length < FEWEST_LIGHT_SAMPLES)) {
+  if (
+    Math.min(samples.left.length, samples.right.length) < FEWEST_LIGHT_SAMPLES
+  ) {
     return undefined;
   }
   return {

@@ -35,9 +35,11 @@ const levelsOf = (colours: Colour[]): number[][] =>
 
 export function describeLight(samples: LightSamples): Light {
   const { left, right, surroundings } = samples;
+  const body = levelsOf([...left, ...right]);
   return {
-    body: levelsOf([...left, ...right]),
-    surroundings: levelsOf(surroundings),
+    body,
+    // A body that fills the photo is all there is to judge its light by.
+    surroundings: surroundings.length > 0 ? levelsOf(surroundings) : body,
     sideways: logRatio(mean(left.flat()), mean(right.flat())),
   };
 }

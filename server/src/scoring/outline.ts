@@ -14,6 +14,8 @@ export interface OutlinePoint extends Point {
 
 const HALF = 127.5;
 const UNDECIDED = 90;
+// So that an outline mostly out of the photo is not taken for a blurred one.
+const FEWEST_POINTS = 150;
 // Above this are the neck, a collar and hair.
 const TOP = -0.14;
 
@@ -61,6 +63,6 @@ export function outlineBlur(silhouette: Silhouette): number {
   });
   return (
     (scaleOf(MASK_TO_BODY) * undecided.length) /
-    (traceOutline(silhouette).length || 1)
+    Math.max(traceOutline(silhouette).length, FEWEST_POINTS)
   );
 }
