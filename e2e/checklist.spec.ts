@@ -131,10 +131,11 @@ test.describe('on a hard Day 2', () => {
   }) => {
     await page.clock.pauseAt(at(12, '09:30'));
     await phone.tick('Water', 'Diet');
+    await page.clock.runFor(50);
     await expect(page.getByText('Diet done')).toBeVisible();
-    await page.clock.runFor(7900);
+    await page.clock.runFor(7800);
     await expect(phone.button('Undo')).toBeVisible();
-    await page.clock.runFor(200);
+    await page.clock.runFor(400);
     await expect(phone.button('Undo')).toBeHidden();
 
     await page.clock.resume();
@@ -173,6 +174,11 @@ test.describe('on a hard Day 2', () => {
     expect(await page.evaluate(() => window.name.length)).toBe(8);
   });
 
+  test('the space bar ticks the focused task', async ({ phone }) => {
+    await phone.task('Diet').press('Space');
+    await expect(phone.task('Diet')).toBeChecked();
+  });
+
   test('a double tap ticks once', async ({ phone, page }) => {
     await page.clock.pauseAt(at(12, '09:30'));
     await phone.task('Diet').dblclick();
@@ -195,6 +201,7 @@ test.describe('on a hard Day 2', () => {
     await page.clock.pauseAt(at(12, '09:30'));
     await page.clock.setSystemTime(at(13, '03:05'));
     await phone.task('Diet').click();
+    await page.clock.resume();
     await expect(
       page.getByText('That day has closed, so nothing was changed.'),
     ).toBeVisible();

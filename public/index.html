@@ -24,10 +24,28 @@
       #root {
         display: flex;
       }
+      :is(button, [role='checkbox'], [role='radio'], [role='tab']):active:not(
+          [aria-disabled]
+        ) {
+        opacity: 0.65;
+      }
+      #loading {
+        margin: auto;
+        color: #9dec2c;
+        font:
+          700 26px -apple-system,
+          BlinkMacSystemFont,
+          'Segoe UI',
+          Roboto,
+          Helvetica,
+          Arial,
+          sans-serif;
+      }
     </style>
+    <script async src="/warmUp.js"></script>
   </head>
   <body>
     <noscript>Daykeep needs JavaScript.</noscript>
-    <div id="root"></div>
+    <div id="root"><div id="loading">Daykeep</div></div>
   </body>
 </html>

@@ -1,11 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, Text, View, type PressableProps } from 'react-native';
+import { StyleSheet, Text, View } from 'react-native';
 import { palette, sizes } from '../constants/theme';
 import { surfaces } from '../styles/surfaces';
 import { text } from '../styles/text';
-import { Touchable } from './Touchable';
+import { Touchable, type TouchableProps } from './Touchable';
 
-type ListRowProps = Omit<PressableProps, 'style' | 'children'> & {
+type ListRowProps = Omit<TouchableProps, 'style' | 'children'> & {
   title: string;
   detail?: string;
   leading?: ReactNode;

@@ -1,4 +1,3 @@
-import { Image } from 'expo-image';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { palette } from '../constants/theme';
@@ -6,6 +5,7 @@ import { usePhotoUri } from '../hooks/usePhotoUri';
 import type { PhotoSize } from '../services/photos/photoFiles';
 import { surfaces } from '../styles/surfaces';
 import { SubjectIcon } from './Icon';
+import { Picture } from './Picture';
 
 interface PhotoImageProps {
   file: string;
@@ -24,12 +24,12 @@ export function PhotoImage({
   return (
     <View style={[styles.frame, style]}>
       {/* The key keeps one file's picture from showing for the next. */}
-      <Picture key={`${picture.size}/${picture.file}`} {...picture} />
+      <StoredPicture key={`${picture.size}/${picture.file}`} {...picture} />
     </View>
   );
 }
 
-function Picture({
+function StoredPicture({
   file,
   size,
   label,
@@ -55,17 +55,12 @@ function Picture({
     );
   }
   return (
-    <Image
-      source={{ uri }}
-      recyclingKey={file}
-      cachePolicy="memory"
-      contentFit={fit}
-      loading="eager"
-      draggable={false}
-      accessible={!!label}
-      accessibilityLabel={label ?? ''}
+    <Picture
+      uri={uri}
+      file={file}
+      fit={fit}
+      label={label}
       onError={() => setDamaged(true)}
-      style={StyleSheet.absoluteFill}
     />
   );
 }

@@ -1,12 +1,12 @@
-import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, Text, View, type PressableProps } from 'react-native';
+import { memo, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, Text, View } from 'react-native';
 import { radii, spacing, type Hue } from '../constants/theme';
 import { surfaces } from '../styles/surfaces';
 import { text } from '../styles/text';
 import { SubjectIcon, type SubjectIconName } from './Icon';
-import { Touchable } from './Touchable';
+import { Touchable, type TouchableProps } from './Touchable';
 
-type TintedRowProps = Omit<PressableProps, 'style' | 'children'> & {
+type TintedRowProps = Omit<TouchableProps, 'style' | 'children'> & {
   hue: Hue;
   icon: SubjectIconName;
   title: string;
@@ -17,6 +17,33 @@ type TintedRowProps = Omit<PressableProps, 'style' | 'children'> & {
   /** The checklist's size, at which six rows fit on one screen. */
   compact?: boolean;
 };
+
+type SubjectProps = Pick<
+  TintedRowProps,
+  'hue' | 'icon' | 'title' | 'detail' | 'children'
+>;
+
+// Apart, so that a tick redraws only the row's end.
+const Subject = memo(function Subject({
+  hue,
+  icon,
+  title,
+  detail,
+  children,
+}: SubjectProps): ReactElement {
+  return (
+    <>
+      <View style={styles.icon}>
+        <SubjectIcon name={icon} color={hue.vivid} />
+      </View>
+      <View style={surfaces.rest}>
+        <Text style={text.row}>{title}</Text>
+        <Text style={[styles.detail, { color: hue.text }]}>{detail}</Text>
+        {children}
+      </View>
+    </>
+  );
+});
 
 export function TintedRow({
   hue,
@@ -38,14 +65,9 @@ export function TintedRow({
         { backgroundColor: hue.tint },
       ]}
     >
-      <View style={styles.icon}>
-        <SubjectIcon name={icon} color={hue.vivid} />
-      </View>
-      <View style={surfaces.rest}>
-        <Text style={text.row}>{title}</Text>
-        <Text style={[styles.detail, { color: hue.text }]}>{detail}</Text>
+      <Subject hue={hue} icon={icon} title={title} detail={detail}>
         {children}
-      </View>
+      </Subject>
       {trailing}
     </Touchable>
   );

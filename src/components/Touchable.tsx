@@ -1,14 +1,10 @@
 import type { ReactElement } from 'react';
-import {
-  Pressable,
-  type PressableProps,
-  type StyleProp,
-  type ViewStyle,
-} from 'react-native';
+import { Pressable, type ViewProps } from 'react-native';
 import { surfaces } from '../styles/surfaces';
 
-type TouchableProps = Omit<PressableProps, 'style'> & {
-  style?: StyleProp<ViewStyle>;
+export type TouchableProps = ViewProps & {
+  onPress?(): void;
+  disabled?: boolean;
 };
 
 /** Anything that can be tapped: a button unless given another role, dimmed while pressed. */

@@ -3,12 +3,12 @@ import {
   type BottomTabBarProps,
 } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
+import { TodayScreen } from '../screens/TodayScreen';
+import { SettingsScreen } from '../screens/SettingsScreen';
 import { FloatingTabBar } from './FloatingTabBar';
+import { PreparedHistory } from './PreparedHistory';
 import type { TabRoutes } from './routes';
-import { HistoryStack } from './stacks/HistoryStack';
 import { ProgressStack } from './stacks/ProgressStack';
-import { SettingsStack } from './stacks/SettingsStack';
-import { TodayStack } from './stacks/TodayStack';
 import { TabScene } from './TabScene';
 import { TabsFrame } from './TabsFrame';
 
@@ -22,6 +22,7 @@ const scene = ({ children }: { children: ReactElement }): ReactElement => (
 );
 
 // With inline requires, `getComponent` leaves a screen's modules unloaded until it opens.
+// A tab with one screen has no stack, which would only slow its opening.
 export function TabNavigator(): ReactElement {
   return (
     <TabsFrame>
@@ -30,10 +31,14 @@ export function TabNavigator(): ReactElement {
         screenLayout={scene}
         screenOptions={{ headerShown: false }}
       >
-        <Tabs.Screen name="TodayTab" component={TodayStack} />
+        <Tabs.Screen name="TodayTab" component={TodayScreen} />
         <Tabs.Screen name="ProgressTab" getComponent={() => ProgressStack} />
-        <Tabs.Screen name="HistoryTab" getComponent={() => HistoryStack} />
-        <Tabs.Screen name="SettingsTab" getComponent={() => SettingsStack} />
+        <Tabs.Screen
+          name="HistoryTab"
+          component={PreparedHistory}
+          options={{ lazy: false }}
+        />
+        <Tabs.Screen name="SettingsTab" getComponent={() => SettingsScreen} />
       </Tabs.Navigator>
     </TabsFrame>
   );

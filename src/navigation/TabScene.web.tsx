@@ -5,7 +5,14 @@ import type { ReactElement, ReactNode } from 'react';
 export function TabScene({ children }: { children: ReactNode }): ReactElement {
   const focused = useIsFocused();
   return (
-    <div inert={!focused} style={{ display: 'flex', flex: 1, minHeight: 0 }}>
+    <div
+      style={{
+        display: 'flex',
+        flex: 1,
+        minHeight: 0,
+        visibility: focused ? 'visible' : 'hidden',
+      }}
+    >
       {children}
     </div>
   );

@@ -2,22 +2,16 @@ import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { DateKey } from '../rules/calendar';
 import type { Mode } from '../rules/modes';
 
-export type TodayRoutes = { Today: undefined };
-
 export type ProgressRoutes = {
   Progress: undefined;
   ScoreDetail: { attemptId: string; dayNumber: number };
 };
 
-export type HistoryRoutes = { History: undefined };
-
-export type SettingsRoutes = { Settings: undefined };
-
 export type TabRoutes = {
-  TodayTab: NavigatorScreenParams<TodayRoutes> | undefined;
+  TodayTab: undefined;
   ProgressTab: NavigatorScreenParams<ProgressRoutes> | undefined;
-  HistoryTab: NavigatorScreenParams<HistoryRoutes> | undefined;
-  SettingsTab: NavigatorScreenParams<SettingsRoutes> | undefined;
+  HistoryTab: undefined;
+  SettingsTab: undefined;
 };
 
 export type RootRoutes = {

@@ -1,6 +1,7 @@
 import { addDays } from 'date-fns/addDays';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { formatISO } from 'date-fns/formatISO';
+import { remembering } from './remembering';
 
 /** A calendar date as `YYYY-MM-DD`, so dates compare and sort as text. */
 export type DateKey = string;
@@ -14,9 +15,9 @@ export function noonOf(date: DateKey): Date {
   return new Date(`${date}T12:00:00`);
 }
 
-export function shiftDate(date: DateKey, days: number): DateKey {
-  return formatISO(addDays(noonOf(date), days), { representation: 'date' });
-}
+export const shiftDate = remembering((date: DateKey, days: number): DateKey =>
+  formatISO(addDays(noonOf(date), days), { representation: 'date' }),
+);
 
 export function daysBetween(from: DateKey, to: DateKey): number {
   return differenceInCalendarDays(noonOf(to), noonOf(from));

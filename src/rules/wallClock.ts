@@ -1,4 +1,5 @@
 import { DAY_MS, HOUR_MS, type DateKey } from './calendar';
+import { remembering } from './remembering';
 
 export const ROLLOVER_HOUR = 3;
 
@@ -93,18 +94,8 @@ export function firstInstantAt(
   return { instant: late, exists: false };
 }
 
-const RECENT_ENDS_KEPT = 32;
-const recentEnds = new Map<string, number>();
-
 /** The first instant at which the challenge date in `zone` is later than `date`. */
-export function endOfDate(date: DateKey, zone: string): number {
-  // Every tap asks about the same few dates, and Intl is slow on phones.
-  const key = `${date} ${zone}`;
-  const known = recentEnds.get(key);
-  if (known !== undefined) return known;
-
-  const { instant } = firstInstantAt(date, 24 + ROLLOVER_HOUR, zone);
-  if (recentEnds.size >= RECENT_ENDS_KEPT) recentEnds.clear();
-  recentEnds.set(key, instant);
-  return instant;
-}
+export const endOfDate = remembering(
+  (date: DateKey, zone: string): number =>
+    firstInstantAt(date, 24 + ROLLOVER_HOUR, zone).instant,
+);

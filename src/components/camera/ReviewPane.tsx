@@ -1,9 +1,8 @@
-import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 import type { CaptureFlow, CaptureStep } from '../../store/photos/captureFlow';
 import { Banner, type BannerProps } from '../Banner';
 import { CapsuleButton } from '../CapsuleButton';
+import { Picture } from '../Picture';
 import { ButtonPair } from './ButtonPair';
 import { faceCopy, noticeCopy, REPLACES } from './cameraCopy';
 import { CameraLayout } from './CameraLayout';
@@ -63,13 +62,10 @@ export function ReviewPane({
       ) : (
         <>
           <PhotoFrame>
-            <Image
-              source={{ uri: step.photo.uri }}
-              cachePolicy="none"
-              contentFit="contain"
-              accessible
-              accessibilityLabel="The photo you just took"
-              style={StyleSheet.absoluteFill}
+            <Picture
+              uri={step.photo.uri}
+              fit="contain"
+              label="The photo you just took"
             />
           </PhotoFrame>
           {overdue && !saving && <Banner {...noticeCopy.too_late_to_retake} />}

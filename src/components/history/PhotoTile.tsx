@@ -3,15 +3,14 @@ import {
   StyleSheet,
   Text,
   View,
-  type PressableProps,
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
 import { palette, radii } from '../../constants/theme';
 import { PhotoImage } from '../PhotoImage';
-import { Touchable } from '../Touchable';
+import { Touchable, type TouchableProps } from '../Touchable';
 
-type PhotoTileProps = Omit<PressableProps, 'style' | 'children'> & {
+type PhotoTileProps = Omit<TouchableProps, 'style' | 'children'> & {
   file: string | undefined;
   title: string;
   detail?: string;

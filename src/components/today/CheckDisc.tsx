@@ -27,8 +27,12 @@ export function CheckDisc({
         },
       ]}
     >
-      {done && <ControlIcon name="check" size={26} color={palette.onAccent} />}
-      {!done && openIcon && <ControlIcon name={openIcon} color={hue.text} />}
+      {/* The tick is always there, so that a tap changes colours and lays nothing out. */}
+      <ControlIcon
+        name={done ? 'check' : (openIcon ?? 'check')}
+        size={24}
+        color={done ? palette.onAccent : openIcon ? hue.text : palette.clear}
+      />
     </View>
   );
 }

@@ -1,22 +1,23 @@
 import { useNavigation } from '@react-navigation/native';
-import { memo, useDeferredValue, type ReactElement } from 'react';
-import { useChallenge } from '../../hooks/useChallenge';
-import { useOpenDay } from '../../hooks/useOpenDay';
-import type { Attempt } from '../../rules/model';
+import type { ReactElement } from 'react';
+import { useUser } from '../../contexts/UserContext';
+import { useAfterPaint } from '../../hooks/useAfterPaint';
+import { openDay } from '../../rules/days';
 import { isLive } from '../../rules/standing';
+import { latestAttempt } from '../../store/challenge/challengeState';
 import { Banner } from '../Banner';
 import { GraceBanner } from './GraceBanner';
 import { RunCard } from './RunCard';
 import { statusCopy } from './statusCopy';
 import { WeekRings } from './WeekRings';
 
-const Overview = memo(function Overview({
-  attempt,
-}: {
-  attempt: Attempt;
-}): ReactElement {
-  const moment = useChallenge(state => state.moment);
+/** Everything above the checklist. */
+export function DayOverview(): ReactElement | null {
+  const state = useAfterPaint(useUser().challenge.state);
   const navigation = useNavigation();
+  const attempt = latestAttempt(state);
+  if (!attempt || !openDay(attempt)) return null;
+
   const seeFinish = {
     label: 'See it',
     onPress: () => navigation.navigate('Finish', { attemptId: attempt.id }),
@@ -24,18 +25,12 @@ const Overview = memo(function Overview({
   return (
     <>
       <WeekRings attempt={attempt} />
-      <RunCard attempt={attempt} zone={moment.zone} />
+      <RunCard attempt={attempt} zone={state.moment.zone} />
       <Banner
-        {...statusCopy(attempt, moment)}
+        {...statusCopy(attempt, state.moment)}
         action={isLive(attempt) ? undefined : seeFinish}
       />
       <GraceBanner attempt={attempt} />
     </>
   );
-});
-
-/** Everything above the checklist. It redraws after the tapped row has, so that the tap shows first. */
-export function DayOverview(): ReactElement | null {
-  const attempt = useDeferredValue(useOpenDay((_, open) => open));
-  return attempt ? <Overview attempt={attempt} /> : null;
 }

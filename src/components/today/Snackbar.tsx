@@ -1,8 +1,8 @@
-import { memo, useDeferredValue, useEffect, type ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { AccessibilityInfo, StyleSheet, Text, View } from 'react-native';
-import { useStore } from 'zustand';
 import { palette, radii, sizes, spacing } from '../../constants/theme';
-import type { Checklist, Notice } from '../../hooks/useChecklist';
+import { useAfterPaint } from '../../hooks/useAfterPaint';
+import type { Checklist } from '../../hooks/useChecklist';
 import { usePageInsets } from '../../hooks/usePageInsets';
 import { surfaces } from '../../styles/surfaces';
 import { text } from '../../styles/text';
@@ -16,13 +16,13 @@ const FROM_BELOW = { offsetY: 16, scale: 1 };
 /** What a page leaves free beneath its last row, so that the snackbar covers none. */
 export const SNACKBAR_ROOM = sizes.touch + 4;
 
-const Bar = memo(function Bar({
-  notice,
+/** Offers Undo for eight seconds after each tap, and says why a tap was refused. */
+export function Snackbar({
   checklist,
 }: {
-  notice: Notice | null;
   checklist: Checklist;
 }): ReactElement {
+  const { notice } = useAfterPaint(checklist.notices);
   const { bottom } = usePageInsets();
   const undoDate = notice?.undoDate;
 
@@ -62,18 +62,6 @@ const Bar = memo(function Bar({
       )}
     </View>
   );
-});
-
-/** Offers Undo for eight seconds after each tap, and says why a tap was refused. */
-export function Snackbar({
-  checklist,
-}: {
-  checklist: Checklist;
-}): ReactElement {
-  const notice = useDeferredValue(
-    useStore(checklist.notices, state => state.notice),
-  );
-  return <Bar notice={notice} checklist={checklist} />;
 }
 
 const styles = StyleSheet.create({

@@ -1,0 +1,40 @@
+import type { KeyboardEvent, ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { surfaces } from '../styles/surfaces';
+import type { TouchableProps } from './Touchable';
+
+/**
+ * In a browser, Pressable redraws on hover, focus, press and release, and
+ * ignores the space bar on a checkbox. Here the page's CSS shows the press.
+ */
+export function Touchable({
+  role = 'button',
+  style,
+  onPress,
+  disabled,
+  ...props
+}: TouchableProps): ReactElement {
+  const events = {
+    onClick: () => onPress?.(),
+    onKeyDown(event: KeyboardEvent): void {
+      // A real button turns these keys into a click by itself.
+      if (role === 'button' || ![' ', 'Enter'].includes(event.key)) return;
+      event.preventDefault();
+      onPress?.();
+    },
+  };
+  return (
+    <View
+      {...props}
+      {...((disabled ? {} : events) as object)}
+      role={role}
+      tabIndex={disabled ? -1 : 0}
+      aria-disabled={disabled || undefined}
+      style={[style, disabled ? surfaces.disabled : styles.enabled]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  enabled: { cursor: 'pointer', userSelect: 'none' },
+});
