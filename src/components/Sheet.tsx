@@ -46,7 +46,11 @@ export function Sheet({
             { paddingBottom: insets.bottom + spacing.betweenCards },
           ]}
         >
-          <ScrollView tabIndex={0} contentContainerStyle={styles.content}>
+          <ScrollView
+            tabIndex={0}
+            style={styles.scroller}
+            contentContainerStyle={styles.content}
+          >
             {children}
           </ScrollView>
           <View style={styles.buttons}>{buttons}</View>
@@ -69,6 +73,8 @@ const styles = StyleSheet.create({
     borderTopLeftRadius: radii.sheet,
     borderTopRightRadius: radii.sheet,
   },
+  // A browser focuses it when the sheet opens, and would draw a box around it.
+  scroller: { outlineStyle: 'solid', outlineWidth: 0 },
   content: {
     padding: spacing.betweenSections,
     paddingBottom: spacing.gutter,

@@ -25,10 +25,11 @@ export function Touchable({
   };
   return (
     <View
+      tabIndex={disabled ? -1 : 0}
       {...props}
       {...((disabled ? {} : events) as object)}
       role={role}
-      tabIndex={disabled ? -1 : 0}
+
       aria-disabled={disabled || undefined}
       style={[style, disabled ? surfaces.disabled : styles.enabled]}
     />

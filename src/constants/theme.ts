@@ -86,6 +86,7 @@ export const sizes = {
   disc: 48,
   button: 52,
   tabBar: 62,
+  floatingBar: 380,
   menu: 260,
   /** A phone's width: wider browser windows centre the app. */
   page: 520,

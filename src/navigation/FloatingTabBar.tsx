@@ -4,7 +4,7 @@ import { StyleSheet, Text, View } from 'react-native';
 import { Glass } from '../components/Glass';
 import { SubjectIcon, type SubjectIconName } from '../components/Icon';
 import { Touchable } from '../components/Touchable';
-import { palette, radii, sizes, spacing } from '../constants/theme';
+import { palette, radii, sizes } from '../constants/theme';
 import { tabBarLift } from '../hooks/usePageInsets';
 import { surfaces } from '../styles/surfaces';
 import type { TabRoutes } from './routes';
@@ -23,13 +23,7 @@ export function FloatingTabBar({
   insets,
 }: BottomTabBarProps): ReactElement {
   return (
-    <View
-      style={[
-        styles.dock,
-        surfaces.passThrough,
-        { bottom: tabBarLift(insets.bottom) },
-      ]}
-    >
+    <View style={[surfaces.dock, { bottom: tabBarLift(insets.bottom) }]}>
       <Glass role="tablist" style={styles.bar}>
         {state.routes.map((route, index) => {
           const { label, icon } = TABS[route.name as keyof TabRoutes];
@@ -72,16 +66,10 @@ export function FloatingTabBar({
 }
 
 const styles = StyleSheet.create({
-  dock: {
-    position: 'absolute',
-    left: spacing.gutter,
-    right: spacing.gutter,
-    alignItems: 'center',
-  },
   bar: {
     flexDirection: 'row',
     width: '100%',
-    maxWidth: 380,
+    maxWidth: sizes.floatingBar,
     minHeight: sizes.tabBar,
     padding: 4,
     borderRadius: sizes.tabBar / 2,

@@ -21,6 +21,13 @@ export const surfaces = StyleSheet.create({
   middle: { flexGrow: 1, justifyContent: 'center' },
   pressed: { opacity: 0.65 },
   disabled: { opacity: 0.45 },
-  passThrough: { pointerEvents: 'box-none' },
+  /** Holds a bar that floats over the page, and lets taps beside it through. */
+  dock: {
+    position: 'absolute',
+    left: spacing.gutter,
+    right: spacing.gutter,
+    alignItems: 'center',
+    pointerEvents: 'box-none',
+  },
   untouchable: { pointerEvents: 'none' },
 });

@@ -6,8 +6,8 @@ import { useChallenge } from '../../hooks/useChallenge';
 import { missReportOf } from '../../rules/missedDays';
 import { projectedFinish } from '../../rules/outlook';
 import { daysWithPhotos } from '../../rules/photos';
-import { isLive, standingOf } from '../../rules/standing';
-import { formatDate, plural } from '../../rules/wording';
+import { isLive } from '../../rules/standing';
+import { formatDate } from '../../rules/wording';
 import { latestAttempt } from '../../store/challenge/challengeState';
 import { surfaces } from '../../styles/surfaces';
 import { text } from '../../styles/text';
@@ -17,6 +17,7 @@ import { Explainer } from '../Explainer';
 import { Figure } from '../Figure';
 import { FigureRow } from '../FigureRow';
 import { Sheet } from '../Sheet';
+import { AchievedFigure } from './AchievedFigure';
 import { missedDates, missHeadline, missNotes } from './missCopy';
 import { RestartButtons } from './RestartButtons';
 
@@ -28,7 +29,6 @@ export function MissedDaySheet(): ReactElement | null {
   const report = attempt && missReportOf(attempt);
   if (!report) return null;
 
-  const { daysAchieved } = standingOf(attempt);
   const live = isLive(attempt);
   const wasReset = report.outcome === 'reset';
   return (
@@ -61,13 +61,7 @@ export function MissedDaySheet(): ReactElement | null {
         </View>
       ))}
       <FigureRow>
-        <Figure
-          centred
-          label="Achieved"
-          value={daysAchieved}
-          unit={plural(daysAchieved, 'day')}
-          color={palette.accent}
-        />
+        <AchievedFigure attempt={attempt} />
         {live ? (
           <Figure
             centred

@@ -40,7 +40,9 @@ export function RunCard({
           unit={`of ${lengthDays}`}
           color={hue.text}
         />
-        <Figure label="Streak" value={streak} color={palette.accent} />
+        <View>
+          <Figure label="Streak" value={streak} color={palette.accent} />
+        </View>
       </View>
     </View>
   );
@@ -50,7 +52,8 @@ const styles = StyleSheet.create({
   card: { paddingVertical: 10, paddingLeft: spacing.betweenCards },
   figures: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
+    alignItems: 'flex-end',
+
     justifyContent: 'space-between',
     columnGap: 8,
   },

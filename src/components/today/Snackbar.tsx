@@ -39,10 +39,7 @@ export function Snackbar({
   }, [notice, checklist]);
 
   return (
-    <View
-      role="status"
-      style={[styles.dock, surfaces.passThrough, { bottom: bottom - 6 }]}
-    >
+    <View role="status" style={[surfaces.dock, { bottom: bottom - 6 }]}>
       {notice && (
         <Entrance from={FROM_BELOW} style={styles.width}>
           <Glass style={[surfaces.row, styles.bar]}>
@@ -65,13 +62,7 @@ export function Snackbar({
 }
 
 const styles = StyleSheet.create({
-  dock: {
-    position: 'absolute',
-    left: spacing.gutter,
-    right: spacing.gutter,
-    alignItems: 'center',
-  },
-  width: { width: '100%', maxWidth: 380 },
+  width: { width: '100%', maxWidth: sizes.floatingBar },
   bar: {
     minHeight: sizes.touch,
     paddingLeft: 20,
