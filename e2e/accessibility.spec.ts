@@ -1,5 +1,6 @@
 import { AxeBuilder } from '@axe-core/playwright';
 import type { Page } from '@playwright/test';
+import { cameraScreens } from './support/cameraScreens';
 import { coreScreens } from './support/coreScreens';
 import { clippedText, doubleTextSize } from './support/largeText';
 import { expect, test } from './support/phone';
@@ -20,6 +21,7 @@ async function keepPicture(page: Page, name: string): Promise<void> {
 
 for (const [name, reach] of Object.entries({
   ...coreScreens,
+  ...cameraScreens,
   ...scoreScreens,
 })) {
   test(`${name}: axe finds nothing serious, and no text is clipped when small or doubled`, async ({

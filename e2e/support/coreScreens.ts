@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 import type { Attempt } from '../../src/rules/model';
+import { attemptKey } from '../../src/store/storage/keys';
 import { attemptOf, expect, type Phone } from './phone';
 import { finishedRuns, prepareWithPhotos } from './withPhotos';
 
@@ -172,6 +173,38 @@ export const coreScreens: Record<string, Scene> = {
     /^Day 18/,
     'Delete photo',
   ),
+  async recovered(phone, page) {
+    await prepareWithPhotos(phone, [
+      ...hard(),
+      attemptOf({
+        mode: 'soft',
+        startDate: '2027-01-29',
+        days: '-',
+        sequence: 2,
+      }),
+    ]);
+    await page.evaluate(
+      key => localStorage.setItem(key, '?'),
+      attemptKey(phone.userKey, 1),
+    );
+    await phone.launch('2027-01-29T14:00:00-05:00');
+    await phone.openTab('History');
+    await expect(page.getByText('An attempt can’t be opened')).toBeVisible();
+    await phone.button(/^Recovered/).click();
+    await expect(
+      page.getByRole('img', { name: 'Recovered photo' }),
+    ).toBeVisible();
+  },
+  async 'today-unsaved'(phone, page) {
+    await scene(hard, '01-28T14:00', 'Active')(phone, page);
+    await page.evaluate(() => {
+      Storage.prototype.setItem = () => {
+        throw new DOMException('No room.', 'QuotaExceededError');
+      };
+    });
+    await phone.tick('Diet');
+    await expect(page.getByRole('alert')).toBeVisible();
+  },
   compare: scene(lastDay, '03-26T14:00', 'Side by side', 'History', 'Compare'),
   'compare-divider': scene(
     lastDay,

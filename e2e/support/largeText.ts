@@ -33,9 +33,15 @@ export function clippedText(page: Page): Promise<string[]> {
       if (parentElement.closest('[aria-hidden=true], [inert], option'))
         continue;
 
-      const range = document.createRange();
-      range.selectNode(texts.currentNode);
-      const text = range.getBoundingClientRect();
+      // Word by word, since a space may hang past the end of its line.
+      const words = [...textContent.matchAll(/\S+/g)].map(
+        ({ 0: word, index }) => {
+          const range = document.createRange();
+          range.setStart(texts.currentNode, index);
+          range.setEnd(texts.currentNode, index + word.length);
+          return range.getBoundingClientRect();
+        },
+      );
       const reachable = { x: false, y: false };
       for (
         let box: Element | null = parentElement;
@@ -49,11 +55,17 @@ export function clippedText(page: Page): Promise<string[]> {
         const cutX =
           !reachable.x &&
           overflowX !== 'visible' &&
-          (text.left < edge.left - SLACK || text.right > edge.right + SLACK);
+          words.some(
+            word =>
+              word.left < edge.left - SLACK || word.right > edge.right + SLACK,
+          );
         const cutY =
           !reachable.y &&
           overflowY !== 'visible' &&
-          (text.top < edge.top - SLACK || text.bottom > edge.bottom + SLACK);
+          words.some(
+            word =>
+              word.top < edge.top - SLACK || word.bottom > edge.bottom + SLACK,
+          );
         if (cutX || cutY) {
           clipped.push(textContent);
           break;
