@@ -7,10 +7,17 @@ export interface Network {
 }
 
 export function openNetwork(): Network {
-  // Left on, netinfo would probe a third party's server every minute.
-  NetInfo.configure({ reachabilityShouldRun: () => false });
+  let configured = false;
   return {
-    watch: listener =>
-      NetInfo.addEventListener(state => listener(state.isConnected !== false)),
+    // netinfo loads with the first watcher, after the first frame.
+    watch(listener) {
+      // Left on, it would probe a third party's server every minute.
+      if (!configured)
+        NetInfo.configure({ reachabilityShouldRun: () => false });
+      configured = true;
+      return NetInfo.addEventListener(state =>
+        listener(state.isConnected !== false),
+      );
+    },
   };
 }
