@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { isDeepStrictEqual } from 'node:util';
-import { latestDay } from '../../src/rules/days';
+import { latestDay, openDay } from '../../src/rules/days';
 import { togglesOf } from '../../src/rules/modes';
 import { createMemoryPhotoFiles } from '../../src/services/local/memoryPhotoFiles';
 import { createMemoryStorage } from '../../src/services/local/memoryStorage';
@@ -34,7 +34,8 @@ export async function playStep(
   if (!attempt) return;
 
   const day = latestDay(attempt);
-  const date = step.on ?? day.date;
+  const date = step.on ?? openDay(attempt)?.date;
+  if (!date) return;
   const tapped = togglesOf(attempt.mode).filter(task =>
     step.do === 'toggle'
       ? task === step.task
