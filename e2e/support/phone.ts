@@ -59,6 +59,8 @@ export class Phone {
     this.server.setClock(serverAt);
     await this.page.clock.setSystemTime(at);
     await this.page.goto(this.server.url);
+    // After weeks of fast-forwarding, Playwright's timers stall on a new page until they are nudged.
+    await this.page.clock.fastForward(1);
   }
 
   async storedAttempt(sequence = 1): Promise<Attempt> {
