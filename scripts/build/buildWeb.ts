@@ -95,7 +95,7 @@ export async function buildWeb({
   const rootFiles = readdirSync(ROOT).filter(name => SOURCE_FILE.test(name));
   await buildIfStale({
     outputDir,
-    inputs: [...rootFiles, ...SOURCE_FOLDERS, ...inputs],
+    inputs: [...rootFiles, ...SOURCE_FOLDERS, 'scripts/build', ...inputs],
     settings,
     async build(draftDir) {
       await exportWeb(draftDir, settings);
