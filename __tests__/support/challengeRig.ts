@@ -8,6 +8,7 @@ import {
   openChallengeStore,
   type ChallengeStore,
 } from '../../src/store/challenge/challengeStore';
+import { closableWriter } from '../../src/store/storage/closableWriter';
 import { createRecordWriter } from '../../src/store/storage/recordWriter';
 
 export const USER = 'user';
@@ -25,7 +26,7 @@ export class ChallengeRig {
   /** Runs before each write of a record or a file, and may throw to fail it. */
   beforeWrite: (kind: 'record' | 'file') => void = () => {};
   reads: string[] = [];
-  writer = createRecordWriter(createMemoryStorage());
+  writer = closableWriter(createRecordWriter(createMemoryStorage()));
 
   constructor(
     readonly records = new Map<string, string>(),
@@ -59,7 +60,7 @@ export class ChallengeRig {
       setItem: guarded('record', records.setItem),
       removeItem: guarded('record', records.removeItem),
     };
-    this.writer = createRecordWriter(storage);
+    this.writer = closableWriter(createRecordWriter(storage));
     return openChallengeStore({
       storage,
       writer: this.writer,

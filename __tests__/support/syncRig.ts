@@ -190,7 +190,7 @@ export class SyncRig {
 
   signOut(): void {
     this.stopSync();
-    this.challenge.close();
+    this.phone.writer.close();
   }
 
   /** Keeps only what was stored, as a kill does. */

@@ -2,6 +2,7 @@ import { ApiError } from '../../services/api/api';
 import type { Unsubscribe } from '../../services/foreground';
 import type { Services } from '../../services/services';
 import { startBackgroundWork } from '../backgroundWork';
+import { closableWriter } from '../storage/closableWriter';
 import type { RecordWriter } from '../storage/recordWriter';
 import { openUserData, type UserData } from '../userData';
 import { SESSION_KEY } from './accountKeys';
@@ -27,16 +28,10 @@ export async function openVisit(
   onRefused: () => void,
 ): Promise<Visit> {
   let record = stored;
-  let closed = false;
-  let working = false;
+  let mayBeginWork = true;
   let deleting = false;
 
-  // Work still in flight must not write after a sign-out, or bring a wiped record back.
-  const writer: RecordWriter = {
-    ...sharedWriter,
-    write: (key, value) =>
-      closed ? Promise.resolve(false) : sharedWriter.write(key, value),
-  };
+  const writer = closableWriter(sharedWriter);
   const { userKey } = record;
   const connection = services.server.connect({
     userKey,
@@ -67,8 +62,8 @@ export async function openVisit(
     revokeTokens: connection.close,
 
     beginBackgroundWork() {
-      if (working || closed) return;
-      working = true;
+      if (!mayBeginWork) return;
+      mayBeginWork = false;
       stops.push(
         startBackgroundWork(user, services),
         whenReachable(services, settleDeletion),
@@ -94,8 +89,8 @@ export async function openVisit(
 
     close() {
       stops.splice(0).forEach(stop => stop());
-      user.challenge.close();
-      closed = true;
+      writer.close();
+      mayBeginWork = false;
     },
   };
 }

@@ -8,9 +8,8 @@ export interface UnreadableAttempt {
 }
 
 export interface ChallengeState {
-  /** Newest first. Holds only the latest until `historyLoaded`. */
+  /** Newest first. Holds only the latest until the history is loaded. */
   attempts: Attempt[];
-  historyLoaded: boolean;
   deleted: DeletedAttempt[];
   /** Left in storage exactly as they are. */
   unreadable: UnreadableAttempt[];

@@ -20,8 +20,6 @@ export interface Ledger {
   /** Notes deletes as done. The marker goes when it owes nothing more. */
   settleDeleted(id: string, changes: Partial<DeletedAttempt>): Promise<boolean>;
   flush(): Promise<boolean>;
-  /** Stops all writing, for sign-out: work still in flight must not bring records back. */
-  close(): void;
 }
 
 /** Reads the latest attempt only, so that launch does not slow with history. */
@@ -32,12 +30,10 @@ export async function openLedger(
 ): Promise<Ledger> {
   const unread = attemptSequences(userKey, await storage.getAllKeys());
   let lastSequence = unread[0] ?? 0;
-  let closed = false;
   let loadingHistory: Promise<void> | undefined;
 
   const state = createStore<ChallengeState>(() => ({
     attempts: [],
-    historyLoaded: false,
     deleted: [],
     unreadable: [],
     moment,
@@ -78,7 +74,6 @@ export async function openLedger(
       ),
       deleted: [...deleted, ...found.deleted],
       unreadable: [...unreadable, ...found.unreadable],
-      historyLoaded: unread.length === 0,
     }));
   }
 
@@ -87,7 +82,6 @@ export async function openLedger(
     record: Attempt | DeletedAttempt | null,
     changes: Partial<ChallengeState>,
   ): Promise<boolean> {
-    if (closed) return Promise.resolve(false);
     const stored = writer.write(attemptKey(userKey, sequence), record);
     state.setState(changes);
     return stored;
@@ -98,10 +92,7 @@ export async function openLedger(
   return {
     state,
     loadHistory: () => (loadingHistory ??= read(() => false)),
-    flush: async () => !closed && writer.flush(),
-    close() {
-      closed = true;
-    },
+    flush: writer.flush,
 
     async update(id, change) {
       const current = state.getState();
@@ -109,7 +100,7 @@ export async function openLedger(
       if (!before) return false;
       const after = change(before);
       if (after === before)
-        return !closed && !writer.status.getState().failing && writer.flush();
+        return !writer.status.getState().failing && writer.flush();
       return commit(after.sequence, after, {
         attempts: current.attempts.map(old => (old === before ? after : old)),
       });
