@@ -29,7 +29,6 @@ export function Touchable({
       {...props}
       {...((disabled ? {} : events) as object)}
       role={role}
-
       aria-disabled={disabled || undefined}
       style={[style, disabled ? surfaces.disabled : styles.enabled]}
     />

@@ -7,6 +7,10 @@ export interface MissReport {
   days: DayLog[];
 }
 
+export function hasUnansweredMiss(attempt: Attempt): boolean {
+  return attempt.days.some(day => day.unanswered);
+}
+
 /** One report for all the misses that the user has not been told of. */
 export function missReportOf(attempt: Attempt): MissReport | null {
   const days = attempt.days.filter(day => day.unanswered);
@@ -17,7 +21,7 @@ export function missReportOf(attempt: Attempt): MissReport | null {
 }
 
 export function answerMisses(attempt: Attempt): Attempt {
-  if (!attempt.days.some(day => day.unanswered)) return attempt;
+  if (!hasUnansweredMiss(attempt)) return attempt;
   return {
     ...attempt,
     days: attempt.days.map(day => {

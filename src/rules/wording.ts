@@ -5,7 +5,6 @@ import { wallClock } from './wallClock';
 const DATE_PATTERNS = {
   weekday: 'EEEE',
   weekdayInitial: 'EEEEE',
-  weekdayShort: 'EEE',
   short: 'd MMM',
   withYear: 'd MMM yyyy',
   withWeekday: 'EEE d MMM',

@@ -1,5 +1,4 @@
 import { useEffect, type ReactElement } from 'react';
-
 import { NoOpenDayPage } from '../components/today/NoOpenDayPage';
 import { OpenDayPage } from '../components/today/OpenDayPage';
 import { Snackbar } from '../components/today/Snackbar';

@@ -1,7 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet, Text, View } from 'react-native';
 import { palette, sizes, spacing } from '../../constants/theme';
-
 import { usePageInsets } from '../../hooks/usePageInsets';
 import { surfaces } from '../../styles/surfaces';
 import { text } from '../../styles/text';

@@ -5,7 +5,6 @@ import { comparablePhotos } from '../../rules/comparison';
 import type { Attempt } from '../../rules/model';
 import { daysWithPhotos } from '../../rules/photos';
 import { standingOf } from '../../rules/standing';
-
 import { surfaces } from '../../styles/surfaces';
 import { Explainer } from '../Explainer';
 import { Figure } from '../Figure';

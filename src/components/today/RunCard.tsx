@@ -53,7 +53,6 @@ const styles = StyleSheet.create({
   figures: {
     flexDirection: 'row',
     alignItems: 'flex-end',
-
     justifyContent: 'space-between',
     columnGap: 8,
   },

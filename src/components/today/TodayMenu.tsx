@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { Modal, Pressable, StyleSheet } from 'react-native';
-
 import { radii, sizes, spacing } from '../../constants/theme';
 import type { Checklist } from '../../hooks/useChecklist';
 import { useOpenDay } from '../../hooks/useOpenDay';
