@@ -38,6 +38,12 @@ function closeDueDays(attempt: Attempt, moment: Moment): Attempt {
   return { ...attempt, days, undo: [] };
 }
 
+/** An open day with a tick, short of its promised deadline, can be neither closed nor withdrawn. */
+export function nothingDueInAnyZone(attempt: Attempt, now: number): boolean {
+  const day = openDay(attempt);
+  return !!day && day.done.length > 0 && now < day.deadline;
+}
+
 /**
  * Brings the latest attempt up to `moment`, and returns the same object when
  * nothing was due. The server's time only ever withdraws a rollover.

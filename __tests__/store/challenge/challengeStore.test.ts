@@ -43,6 +43,27 @@ describe('a tap', () => {
     expect(latestOf(store).days.map(day => day.done)).toEqual([[], []]);
   });
 
+  test('past the promised deadline is judged in the zone of that moment', async () => {
+    const store = await rig.play({ do: 'toggle', task: 'diet' });
+    rig.at = '2027-01-12T04:00:00-05:00';
+    rig.zone = 'America/Los_Angeles';
+    expect(store.toggle(DAY_ONE, 'read_10_pages')).toBeNull();
+    rig.zone = 'America/New_York';
+    expect(store.toggle(DAY_ONE, 'workout_1')).toBe('day_closed');
+    expect(standingOf(latestOf(store)).state).toBe('reset');
+  });
+
+  test('on an empty day first withdraws a rollover that a late zone update made false', async () => {
+    await rig.play({ do: 'start', mode: 'soft' });
+    const store = await rig.play({
+      do: 'open',
+      at: '2027-01-12T04:00:00-05:00',
+    });
+    rig.zone = 'America/Los_Angeles';
+    expect(store.toggle('2027-01-12', 'workout')).toBe('day_closed');
+    expect(latestOf(store).days.map(day => day.date)).toEqual([DAY_ONE]);
+  });
+
   test('on Start, doubled, starts one attempt', async () => {
     const store = await rig.open();
     const seen = latestOf(store).id;

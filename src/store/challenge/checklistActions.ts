@@ -37,7 +37,7 @@ export function createChecklistActions(
     date: DateKey,
     change: (attempt: Attempt, now: number) => Attempt,
   ): Refusal | null {
-    const moment = rollover.catchUp();
+    const moment = rollover.catchUpForTap();
     const attempt = latest();
     if (!attempt) return 'day_closed';
     const refusal = refusalFor(attempt, date, moment);
