@@ -1,5 +1,5 @@
-import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import {
   Gesture,
   GestureDetector,
@@ -36,7 +36,9 @@ export function SwipeZoom({
   onIndexChange,
   renderPage,
 }: PagerProps): ReactElement {
-  const [{ width, height }, setSize] = useState({ width: 0, height: 0 });
+  // The stage is as wide as the window, so the photo need not wait for a layout.
+  const { width } = useWindowDimensions();
+  const height = useSharedValue(0);
   const position = useSharedValue(index);
   const zoom = useSharedValue(1);
   const panX = useSharedValue(0);
@@ -60,7 +62,7 @@ export function SwipeZoom({
     .onChange(({ changeX, changeY, numberOfPointers }) => {
       if (zoom.get() > 1) {
         panX.set(withinZoom(panX.get() + changeX, width, zoom.get()));
-        panY.set(withinZoom(panY.get() + changeY, height, zoom.get()));
+        panY.set(withinZoom(panY.get() + changeY, height.get(), zoom.get()));
       } else if (numberOfPointers === 1) {
         position.set(
           clamp(position.get() - changeX / width, -0.1, count - 0.9),
@@ -82,7 +84,9 @@ export function SwipeZoom({
   const pinch = Gesture.Pinch().onChange(({ scaleChange }) => {
     const scale = clamp(zoom.get() * scaleChange, 1, MAX_ZOOM);
     panX.set(withinZoom((panX.get() * scale) / zoom.get(), width, scale));
-    panY.set(withinZoom((panY.get() * scale) / zoom.get(), height, scale));
+    panY.set(
+      withinZoom((panY.get() * scale) / zoom.get(), height.get(), scale),
+    );
     zoom.set(scale);
   });
 
@@ -93,7 +97,7 @@ export function SwipeZoom({
       const scale = zoom.get() > 1 ? 1 : DOUBLE_TAP_ZOOM;
       zoom.set(withTiming(scale, TIMING));
       panX.set(withTiming((width / 2 - x) * (scale - 1), TIMING));
-      panY.set(withTiming((height / 2 - y) * (scale - 1), TIMING));
+      panY.set(withTiming((height.get() / 2 - y) * (scale - 1), TIMING));
     });
 
   const stripStyle = useAnimatedStyle(() => ({
@@ -114,27 +118,21 @@ export function SwipeZoom({
         <View
           collapsable={false}
           style={styles.stage}
-          onLayout={event => setSize(event.nativeEvent.layout)}
+          onLayout={event => height.set(event.nativeEvent.layout.height)}
         >
-          {width > 0 && (
-            <Animated.View
-              style={[
-                StyleSheet.absoluteFill,
-                surfaces.untouchable,
-                stripStyle,
-              ]}
-            >
-              {mounted.map(page => (
-                <View
-                  key={page}
-                  aria-hidden={page !== index}
-                  style={[styles.page, { left: page * width, width }]}
-                >
-                  {renderPage(page)}
-                </View>
-              ))}
-            </Animated.View>
-          )}
+          <Animated.View
+            style={[StyleSheet.absoluteFill, surfaces.untouchable, stripStyle]}
+          >
+            {mounted.map(page => (
+              <View
+                key={page}
+                aria-hidden={page !== index}
+                style={[styles.page, { left: page * width, width }]}
+              >
+                {renderPage(page)}
+              </View>
+            ))}
+          </Animated.View>
         </View>
       </GestureDetector>
     </GestureHandlerRootView>

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import { hues, palette, spacing } from '../../constants/theme';
@@ -8,10 +7,9 @@ import { WEEK_DAYS, weekSlots, type DateSlot } from '../../rules/weeks';
 import { formatDate } from '../../rules/wording';
 import { surfaces } from '../../styles/surfaces';
 import { text } from '../../styles/text';
-import { dayStatusLook } from '../dayStatusLook';
 import { Ring } from '../Ring';
-import { PhotoTile, tileShape } from './PhotoTile';
-import { StatusBadge } from './StatusBadge';
+import { DayTile } from './DayTile';
+import { tileShape } from './PhotoTile';
 import { weekDates } from './weekDates';
 
 /** A week as seven dated slots, and a ring of its complete days in the eighth. */
@@ -22,7 +20,6 @@ export const WeekGrid = memo(function WeekGrid({
   attempt: Attempt;
   weekIndex: number;
 }): ReactElement {
-  const navigation = useNavigation();
   const slots = weekSlots(attempt, weekIndex);
   const complete = slots.filter(
     ({ day }) => day && dayStatus(attempt.mode, day) === 'complete',
@@ -46,19 +43,13 @@ export const WeekGrid = memo(function WeekGrid({
         </View>
       );
     }
-    const status = dayStatus(attempt.mode, day);
     return (
-      <PhotoTile
+      <DayTile
         key={date}
+        attemptId={attempt.id}
+        mode={attempt.mode}
+        day={day}
         style={styles.cell}
-        file={day.photo?.file}
-        title={`Day ${day.dayNumber}`}
-        detail={formatDate(date, 'short')}
-        badge={<StatusBadge status={status} />}
-        aria-label={`Day ${day.dayNumber}, ${formatDate(date, 'short')}, ${dayStatusLook[status].label}, ${day.photo ? 'photo' : 'no photo'}`}
-        onPress={() =>
-          navigation.navigate('Day', { attemptId: attempt.id, date })
-        }
       />
     );
   }
