@@ -1,16 +1,17 @@
-import controlFont from '@expo/vector-icons/build/vendor/react-native-vector-icons/Fonts/Feather.ttf';
-import subjectFont from '@expo/vector-icons/build/vendor/react-native-vector-icons/Fonts/MaterialCommunityIcons.ttf';
-import controlGlyphs from '@expo/vector-icons/build/vendor/react-native-vector-icons/glyphmaps/Feather.json';
-import { loadAsync } from 'expo-font';
 import { memo, type FunctionComponent } from 'react';
 import { StyleSheet, Text } from 'react-native';
 import { create } from 'zustand';
 import { palette } from '../constants/theme';
 import { afterPaint } from '../hooks/afterPaint';
-import { subjectGlyphs } from './subjectGlyphs';
 
-export type ControlIconName = keyof typeof controlGlyphs;
-export type SubjectIconName = keyof typeof subjectGlyphs;
+type IconSets = typeof import('./iconSets');
+export type ControlIconName = keyof IconSets['controls']['glyphMap'];
+export type SubjectIconName = keyof IconSets['subjects']['glyphMap'];
+
+interface IconSet<Name extends string> {
+  glyphMap: Record<Name, number | string>;
+  getFontFamily(): string;
+}
 
 interface IconProps<Name> {
   name: Name;
@@ -18,22 +19,21 @@ interface IconProps<Name> {
   color?: string;
 }
 
-// The package's own components each load the font as they mount, which holds up the first frame.
-const useFontsLoaded = create<boolean>(set => {
-  const show = (): void => set(true);
-  afterPaint(() => {
-    // A slow font is reported as failed, and may still arrive.
-    loadAsync({ controlIcons: controlFont, subjectIcons: subjectFont }).then(
-      show,
-      show,
-    );
-  });
-  return false;
+async function loadIconSets(): Promise<IconSets> {
+  const { controls, subjects } = await import('./iconSets');
+  // A slow font is reported as failed, and may still arrive.
+  await Promise.allSettled([controls.loadFont(), subjects.loadFont()]);
+  return { controls, subjects };
+}
+
+// The fonts and their 7,000 glyph names would hold up the first frame.
+const useIconSets = create<IconSets | undefined>(set => {
+  afterPaint(() => loadIconSets().then(set, () => {}));
+  return undefined;
 });
 
-function iconSet<Name extends string>(
-  fontFamily: string,
-  glyphs: Record<Name, number>,
+function iconOf<Name extends string>(
+  pick: (sets: IconSets) => IconSet<Name>,
   usualSize: number,
 ): FunctionComponent<IconProps<Name>> {
   return memo(function Icon({
@@ -41,7 +41,7 @@ function iconSet<Name extends string>(
     size = usualSize,
     color = palette.text,
   }: IconProps<Name>) {
-    const loaded = useFontsLoaded();
+    const icons = useIconSets(sets => sets && pick(sets));
     return (
       <Text
         aria-hidden
@@ -49,17 +49,17 @@ function iconSet<Name extends string>(
         style={[
           styles.icon,
           { minWidth: size, minHeight: size, fontSize: size, color },
-          loaded && { fontFamily },
+          icons && { fontFamily: icons.getFontFamily() },
         ]}
       >
-        {loaded && String.fromCodePoint(glyphs[name])}
+        {icons && String.fromCodePoint(Number(icons.glyphMap[name]))}
       </Text>
     );
   });
 }
 
-export const ControlIcon = iconSet('controlIcons', controlGlyphs, 22);
-export const SubjectIcon = iconSet('subjectIcons', subjectGlyphs, 26);
+export const ControlIcon = iconOf<ControlIconName>(sets => sets.controls, 22);
+export const SubjectIcon = iconOf<SubjectIconName>(sets => sets.subjects, 26);
 
 const styles = StyleSheet.create({
   icon: { flexShrink: 0, userSelect: 'none' },

@@ -1,0 +1,2 @@
+export { default as controls } from '@expo/vector-icons/Feather';
+export { default as subjects } from '@expo/vector-icons/MaterialCommunityIcons';
