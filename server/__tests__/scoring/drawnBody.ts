@@ -38,6 +38,8 @@ export interface Drawing {
   stripes?: number[];
   jointScore?: number;
   edgeSoftness?: number;
+  /** The least that the mask reads between the trunk and the arms, 0 to 1. */
+  gapHaze?: number;
 }
 
 export const placed = (
@@ -135,8 +137,11 @@ export function drawBody(drawing: Drawing = {}): Silhouette {
     };
     const at = transform(toDrawing, transform(MASK_TO_BODY, pixel));
     if (Math.abs(at.x) > 1.5 || at.y < -0.6 || at.y > 2.2) return 0;
+    const arm = between(shoulder.left, wrist.left, at.y / wrist.left.y);
+    const inGap = at.y > 0 && at.y < 1 && Math.abs(at.x) < Math.abs(arm.x);
+    const least = inGap ? (drawing.gapHaze ?? 0) : 0;
     return Math.round(
-      255 * Math.min(Math.max(0.5 - outside(at) / edgeSoftness, 0), 1),
+      255 * Math.min(Math.max(0.5 - outside(at) / edgeSoftness, least), 1),
     );
   });
 

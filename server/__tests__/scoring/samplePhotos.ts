@@ -1,5 +1,5 @@
-import { readFile } from 'node:fs/promises';
-import { join } from 'node:path';
+import { readdir, readFile } from 'node:fs/promises';
+import { basename, join } from 'node:path';
 import type { Scorer } from '../../src/scoring';
 import { decodeAnalysis } from '../../src/scoring/analysisFormat';
 import { bodyIn, jpegOf, sceneOf, type Edit } from './photoEdits';
@@ -29,6 +29,11 @@ export class SamplePhotos {
     private readonly folder: string,
     private readonly scorer: Scorer,
   ) {}
+
+  async names(): Promise<string[]> {
+    const files = await readdir(join(this.folder, 'neck-down'));
+    return files.map(file => basename(file, '.jpg'));
+  }
 
   read(name: string): Promise<Buffer> {
     return readFile(join(this.folder, 'neck-down', `${name}.jpg`));

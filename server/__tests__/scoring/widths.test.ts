@@ -51,6 +51,24 @@ test('an arm that touches the waist in one photo only stays within the noise', (
   ).toBeLessThan(0.05);
 });
 
+describe('with a hazy gap beside the arms', () => {
+  const hazy = { arms: 12, gapHaze: 0.5 };
+
+  test('the waist is measured together with them', () => {
+    const narrower = { arms: 8.5, gapHaze: 0.5, widths: { waist: 0.85 } };
+    expect(measure(hazy, narrower).waist?.change).toBeCloseTo(-0.1, 1);
+  });
+
+  test('a mask that fills the gap shows no change', () => {
+    const filled = { ...hazy, gapHaze: 1 };
+    expect(measure(hazy, filled).waist?.change).toBeCloseTo(0, 2);
+  });
+
+  test('a gap of another size leaves the waist unmeasured', () => {
+    expect(measure(hazy, { arms: 18 }).waist).toBeUndefined();
+  });
+});
+
 test('arms that lie against the trunk are not measured', () => {
   expect(measure({ arms: 0 }, { arms: 0 }).arms).toBeUndefined();
 });

@@ -21,8 +21,9 @@ export interface View {
 export interface Run {
   start: number;
   end: number;
-  /** False when an end is cut off by the photo's border or lost in haze. */
-  isSure: boolean;
+  /** False for an edge that is cut off by the photo's border or lost in haze. */
+  startIsSure: boolean;
+  endIsSure: boolean;
 }
 
 const STEP = 0.005;
@@ -67,8 +68,12 @@ export function runsAlong(
     const crossing = (step - level / (level - previous)) * STEP;
     if (level > 0 && previous <= 0) start = crossing;
     if (level <= 0 && previous > 0) {
-      const isSure = isSureEdge(start, -1) && isSureEdge(crossing, 1);
-      runs.push({ start, end: crossing, isSure });
+      runs.push({
+        start,
+        end: crossing,
+        startIsSure: isSureEdge(start, -1),
+        endIsSure: isSureEdge(crossing, 1),
+      });
     }
     previous = level;
   }

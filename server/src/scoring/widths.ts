@@ -18,6 +18,8 @@ export type WidthChanges = Record<BodyArea, WidthChange | undefined>;
 
 interface HalfRow {
   own: number;
+  /** The trunk and its arm together, known even where the gap between them is hazy. */
+  withArm: number;
   arm?: Run & { gap: number };
 }
 
@@ -45,7 +47,8 @@ const THIN_GAP = 0.035;
 /** A gap that is gone was either filled so or closed by the arm: meet halfway. */
 const FILLED_GAP = THIN_GAP / 2;
 
-const lengthOf = (run: Run): number => (run.isSure ? run.end - run.start : NaN);
+const lengthOf = (run: Run): number =>
+  run.startIsSure && run.endIsSure ? run.end - run.start : NaN;
 
 /** Outwards from the spine: the trunk or a leg, and the arm beside it if any. */
 function halfRow(view: View, side: Side, y: number): HalfRow {
@@ -56,36 +59,60 @@ function halfRow(view: View, side: Side, y: number): HalfRow {
     ROW_REACH,
   )
     .filter(run => run.end > 0)
-    .map(run => ({ ...run, start: Math.max(run.start, 0) }));
+    .map(run =>
+      run.start < 0 ? { ...run, start: 0, startIsSure: true } : run,
+    );
   // A sliver before the main run is the other leg, reaching over the middle.
   const main = runs.findIndex(run => run.end - run.start > SLIVER);
-  if (main < 0) return { own: NaN };
+  if (main < 0) return { own: NaN, withArm: NaN };
+  const own = sum(runs.slice(0, main + 1).map(lengthOf));
   const beside = runs[main + 1];
+  if (!beside) return { own, withArm: own };
+  const both = sum(runs.slice(0, main + 2).map(run => run.end - run.start));
   return {
-    own: sum(runs.slice(0, main + 1).map(lengthOf)),
-    arm: beside && { ...beside, gap: beside.start - runs[main]!.end },
+    own,
+    withArm: beside.endIsSure ? both : NaN,
+    arm: { ...beside, gap: beside.start - runs[main]!.end },
   };
 }
 
-/** An arm that has merged with the trunk in the other photo counts here too. */
-function widthAgainst({ own, arm }: HalfRow, other: HalfRow): number {
-  if (!arm || other.arm) return own;
+/** Whether the arm that stands apart in one photo lies against the trunk in the other. */
+function mergesIn({ arm }: HalfRow, other: HalfRow): boolean {
+  if (!arm || other.arm) return false;
   // Otherwise the arm is only elsewhere in the other photo, not in this row.
-  const mergedThere =
-    arm.gap < THIN_GAP || other.own > own + (arm.end - arm.start) / 4;
-  return mergedThere
-    ? own + Math.min(arm.gap, FILLED_GAP) + lengthOf(arm)
-    : own;
+  const trunkEdge = arm.start - arm.gap;
+  return (
+    arm.gap < THIN_GAP || other.own > trunkEdge + (arm.end - arm.start) / 4
+  );
+}
+
+function mergedWidth({ own, withArm, arm }: HalfRow): number {
+  const gap = arm?.gap ?? 0;
+  // A gap that is hazy here was filled by the mask there, not closed by the arm.
+  return withArm + (Number.isNaN(own) ? gap : Math.min(gap, FILLED_GAP));
+}
+
+/** An arm that cannot be told from the trunk in one photo counts in both. */
+function halfCut(was: HalfRow, is: HalfRow): Cut {
+  if (mergesIn(was, is) || mergesIn(is, was)) {
+    return { before: mergedWidth(was), after: mergedWidth(is) };
+  }
+  const gapIsHazy = Number.isNaN(was.own + is.own);
+  // A hazy gap that changed its size may be the mask's doing, and tells nothing.
+  const gapIsSteady =
+    was.arm && is.arm && Math.abs(was.arm.gap - is.arm.gap) < THIN_GAP;
+  return gapIsHazy && gapIsSteady
+    ? { before: was.withArm, after: is.withArm }
+    : { before: was.own, after: is.own };
 }
 
 function cutAcrossBody(before: View, after: View, y: number): Cut {
-  const halves = SIDES.map(side => ({
-    was: halfRow(before, side, y),
-    is: halfRow(after, side, y),
-  }));
+  const halves = SIDES.map(side =>
+    halfCut(halfRow(before, side, y), halfRow(after, side, y)),
+  );
   return {
-    before: sum(halves.map(({ was, is }) => widthAgainst(was, is))),
-    after: sum(halves.map(({ was, is }) => widthAgainst(is, was))),
+    before: sum(halves.map(half => half.before)),
+    after: sum(halves.map(half => half.after)),
   };
 }
 
