@@ -1,10 +1,8 @@
 import { memo, type FunctionComponent } from 'react';
 import { StyleSheet, Text } from 'react-native';
-import { create } from 'zustand';
 import { palette } from '../constants/theme';
-import { afterPaint } from '../hooks/afterPaint';
+import { useIconSets, type IconSets } from '../hooks/useIconSets';
 
-type IconSets = typeof import('./iconSets');
 export type ControlIconName = keyof IconSets['controls']['glyphMap'];
 export type SubjectIconName = keyof IconSets['subjects']['glyphMap'];
 
@@ -19,19 +17,7 @@ interface IconProps<Name> {
   color?: string;
 }
 
-async function loadIconSets(): Promise<IconSets> {
-  const { controls, subjects } = await import('./iconSets');
-  // A slow font is reported as failed, and may still arrive.
-  await Promise.allSettled([controls.loadFont(), subjects.loadFont()]);
-  return { controls, subjects };
-}
-
-// The fonts and their 7,000 glyph names would hold up the first frame.
-const useIconSets = create<IconSets | undefined>(set => {
-  afterPaint(() => loadIconSets().then(set, () => {}));
-  return undefined;
-});
-
+/** An icon keeps its place while its set loads, so that nothing moves. */
 function iconOf<Name extends string>(
   pick: (sets: IconSets) => IconSet<Name>,
   usualSize: number,
