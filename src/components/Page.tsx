@@ -1,4 +1,3 @@
-import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement, ReactNode } from 'react';
 import {
   KeyboardAvoidingView,
@@ -11,6 +10,7 @@ import {
 import { palette, spacing } from '../constants/theme';
 import { usePageInsets } from '../hooks/usePageInsets';
 import { surfaces } from '../styles/surfaces';
+import { FadeAbove } from './FadeAbove';
 import { PageHeader, type PageHeaderProps } from './PageHeader';
 
 type PageProps = Partial<PageHeaderProps> & {
@@ -55,10 +55,7 @@ export function Page({
             { paddingBottom: insets.bottom },
           ]}
         >
-          <LinearGradient
-            colors={[palette.clear, palette.page]}
-            style={[styles.fade, surfaces.untouchable]}
-          />
+          <FadeAbove ground={palette.page} />
           {footer}
         </View>
       )}
@@ -74,5 +71,4 @@ const styles = StyleSheet.create({
     gap: spacing.betweenCards,
   },
   footer: { paddingHorizontal: spacing.gutter, paddingTop: 4, gap: 8 },
-  fade: { position: 'absolute', left: 0, right: 0, top: -20, height: 20 },
 });

@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { palette, radii, spacing } from '../constants/theme';
 import { useReducedMotion } from '../hooks/useReducedMotion';
 import { surfaces } from '../styles/surfaces';
+import { FadeAbove } from './FadeAbove';
 
 interface SheetProps {
   label: string;
@@ -53,7 +54,10 @@ export function Sheet({
           >
             {children}
           </ScrollView>
-          <View style={styles.buttons}>{buttons}</View>
+          <View style={styles.buttons}>
+            <FadeAbove ground={palette.card} />
+            {buttons}
+          </View>
         </View>
       </View>
     </Modal>
