@@ -1,5 +1,7 @@
+import { dayStatus, isClosed, latestDay } from './days';
 import type { Attempt } from './model';
-import { daysByWeek } from './weeks';
+import { MODES } from './modes';
+import { daysByWeek, type DateSlot } from './weeks';
 
 /** One week, or a run of weeks without a photo. */
 export interface WeekSpan {
@@ -21,4 +23,22 @@ export function weekSpans(attempt: Attempt): WeekSpan[] {
     lastWeek = firstWeek - 1;
   }
   return spans;
+}
+
+/** A week's complete days, out of those that the attempt has had or still can have in it. */
+export function weekTally(
+  attempt: Attempt,
+  slots: readonly DateSlot[],
+): { complete: number; outOf: number } {
+  const last = latestDay(attempt);
+  const logged = slots.flatMap(({ day }) => day ?? []);
+  const datesAhead = slots.filter(({ date }) => date > last.date).length;
+  const daysToGo = isClosed(last)
+    ? 0
+    : MODES[attempt.mode].lengthDays - last.dayNumber;
+  return {
+    complete: logged.filter(day => dayStatus(attempt.mode, day) === 'complete')
+      .length,
+    outOf: logged.length + Math.min(datesAhead, daysToGo),
+  };
 }

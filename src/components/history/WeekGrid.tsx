@@ -1,9 +1,9 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import { hues, palette, spacing } from '../../constants/theme';
-import { dayStatus } from '../../rules/days';
+import { weekTally } from '../../rules/historyWeeks';
 import type { Attempt } from '../../rules/model';
-import { WEEK_DAYS, weekSlots, type DateSlot } from '../../rules/weeks';
+import { weekSlots, type DateSlot } from '../../rules/weeks';
 import { formatDate } from '../../rules/wording';
 import { surfaces } from '../../styles/surfaces';
 import { text } from '../../styles/text';
@@ -21,9 +21,7 @@ export const WeekGrid = memo(function WeekGrid({
   weekIndex: number;
 }): ReactElement {
   const slots = weekSlots(attempt, weekIndex);
-  const complete = slots.filter(
-    ({ day }) => day && dayStatus(attempt.mode, day) === 'complete',
-  ).length;
+  const { complete, outOf } = weekTally(attempt, slots);
 
   function tile({ date, day }: DateSlot): ReactElement {
     if (!day) {
@@ -73,12 +71,12 @@ export const WeekGrid = memo(function WeekGrid({
           <Ring
             size={40}
             stroke={7}
-            filled={complete / WEEK_DAYS}
+            filled={complete / outOf}
             hue={hues.lime}
           />
           <Text
             style={[text.caption, text.centred]}
-          >{`${complete} of ${WEEK_DAYS}`}</Text>
+          >{`${complete} of ${outOf}`}</Text>
         </View>
       </View>
     </View>
