@@ -1,5 +1,3 @@
-import { spawn } from 'node:child_process';
-import { once } from 'node:events';
 import { readdirSync } from 'node:fs';
 import { mkdir } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
@@ -11,8 +9,7 @@ import { buildIfStale, shortHash } from './buildIfStale';
 import { compileEagerly } from './compileEagerly';
 import { DIST, ROOT } from './paths';
 import { precompress } from './precompress';
-
-type Env = Record<string, string | undefined>;
+import { runExpo, type Env } from './runExpo';
 
 const SOURCE_FOLDERS = [
   'src',
@@ -49,40 +46,21 @@ async function exportWeb(outputDir: string, settings: Env): Promise<void> {
   // set of them gets a cache of its own.
   const temp = join(tmpdir(), `daykeep-metro-${shortHash([ROOT, settings])}`);
   await mkdir(temp, { recursive: true, mode: 0o700 });
-  const expo = spawn(
-    process.execPath,
-    [
-      require.resolve('expo/bin/cli'),
-      'export',
-      '-p',
-      'web',
-      '--output-dir',
-      outputDir,
-    ],
+  const status = await runExpo(
+    ['export', '-p', 'web', '--output-dir', outputDir],
+    ['ignore', 2, 2],
     {
-      cwd: ROOT,
-      stdio: ['ignore', 2, 2],
-      env: {
-        ...process.env,
-        NODE_ENV: 'production',
-        EXPO_OFFLINE: '1',
-        EXPO_NO_TELEMETRY: '1',
-        TMPDIR: temp,
-        TEMP: temp,
-        ...settings,
-      },
+      NODE_ENV: 'production',
+      EXPO_OFFLINE: '1',
+      TMPDIR: temp,
+      TEMP: temp,
+      ...settings,
     },
   );
-  const [status] = await once(expo, 'exit');
   if (status !== 0) throw new Error('The web export failed.');
 }
 
-/** Exports the production web app, unless `outputDir` is already current. */
-export async function buildWeb({
-  outputDir = join(DIST, 'web'),
-  env = {},
-  inputs = [],
-}: WebBuild = {}): Promise<void> {
+export async function publishFaceModel(): Promise<void> {
   await buildIfStale({
     outputDir: 'public/models',
     inputs: [
@@ -91,6 +69,15 @@ export async function buildWeb({
     ],
     build: copyFaceModel,
   });
+}
+
+/** Exports the production web app, unless `outputDir` is already current. */
+export async function buildWeb({
+  outputDir = join(DIST, 'web'),
+  env = {},
+  inputs = [],
+}: WebBuild = {}): Promise<void> {
+  await publishFaceModel();
   const settings = { ...publicSettings(), ...env };
   const rootFiles = readdirSync(ROOT).filter(name => SOURCE_FILE.test(name));
   await buildIfStale({
