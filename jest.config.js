@@ -1,3 +1,7 @@
 module.exports = {
-  projects: ['<rootDir>/__tests__', '<rootDir>/server'],
+  projects: [
+    '<rootDir>/__tests__',
+    '<rootDir>/__tests__/jest.android.config.js',
+    '<rootDir>/server',
+  ],
 };

@@ -5,8 +5,6 @@ import { UserContext } from '../../src/contexts/UserContext';
 import type { OpenedPhoto } from '../../src/services/photos/photoFiles';
 import type { UserData } from '../../src/store/userData';
 
-jest.mock('../../src/components/Icon', () => ({ SubjectIcon: () => null }));
-
 function showPhoto(first: string) {
   const waiting = new Map<string, (opened: OpenedPhoto | null) => void>();
   const released: string[] = [];

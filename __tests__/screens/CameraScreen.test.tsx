@@ -16,31 +16,12 @@ import { CameraScreen } from '../../src/screens/CameraScreen';
 import { onForeground } from '../../src/services/foreground';
 import type { Services } from '../../src/services/services';
 import type { UserData } from '../../src/store/userData';
+import { takePicture } from '../support/fakeCamera';
 import { DAY_ONE, photosOf, PhotoRig, settle } from '../support/photoRig';
 
-const mockTakePicture = jest.fn(async () => ({
-  uri: await captureOf('a body'),
-}));
-
-jest.mock('expo-camera', () => ({
-  Camera: {
-    getCameraPermissionsAsync: jest.fn(),
-    requestCameraPermissionsAsync: jest.fn(),
-  },
-  CameraView({ ref, ...props }: { ref: unknown }) {
-    const React = require('react');
-    React.useImperativeHandle(ref, () => ({
-      takePictureAsync: mockTakePicture,
-    }));
-    return React.createElement('CameraView', { ...props, testID: 'camera' });
-  },
-}));
+jest.mock('expo-camera', () => require('../support/fakeCamera'));
 jest.mock('expo-linking', () => ({ openSettings: jest.fn() }));
 jest.mock('@callstack/liquid-glass', () => ({ isLiquidGlassSupported: false }));
-jest.mock('../../src/components/Icon', () => ({
-  SubjectIcon: () => null,
-  ControlIcon: () => null,
-}));
 
 // The first render compiles much of React Native.
 jest.setTimeout(60_000);
@@ -94,7 +75,7 @@ async function openCamera() {
 beforeEach(() => {
   jest.useFakeTimers();
   permission = { granted: true, canAskAgain: true };
-  mockTakePicture.mockClear();
+  takePicture.mockClear();
   request.mockReset();
   (Camera.getCameraPermissionsAsync as jest.Mock).mockImplementation(
     async () => permission,
@@ -145,7 +126,7 @@ test.each([
   await interrupt();
   await after(() => jest.advanceTimersByTime(3000));
 
-  expect(mockTakePicture).not.toHaveBeenCalled();
+  expect(takePicture).not.toHaveBeenCalled();
   expect(screen.queryByText('The camera took no picture')).toBeNull();
 });
 

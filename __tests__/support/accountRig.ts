@@ -51,7 +51,10 @@ export class AccountRig {
   private foregroundListeners = new Set<() => void>();
   private networkListeners = new Set<(connected: boolean) => void>();
 
-  constructor(private openNotifier: () => Notifier = createRecordingNotifier) {
+  constructor(
+    private openNotifier: () => Notifier = createRecordingNotifier,
+    private openPhotoFiles?: Services['photoFilesOf'],
+  ) {
     this.services = this.openServices();
   }
 
@@ -191,6 +194,7 @@ export class AccountRig {
         },
       },
       photoFilesOf: userKey => {
+        if (this.openPhotoFiles) return this.openPhotoFiles(userKey);
         if (!this.photos.has(userKey)) this.photos.set(userKey, new Map());
         return createMemoryPhotoFiles(this.photos.get(userKey));
       },

@@ -35,6 +35,14 @@ export const cameraScreens: Record<string, Scene> = {
   'camera-framing': camera('Same spot and clothes', {
     after: phone => expect(phone.button('Take photo')).toBeEnabled(),
   }),
+  'camera-countdown': camera('10 s', {
+    async after(phone, page) {
+      await phone.button('Self-timer: off').click();
+      await phone.button('Self-timer: 3 seconds').click();
+      await shoot(phone);
+      await expect(page.getByRole('timer')).toBeVisible();
+    },
+  }),
   'camera-review': camera('No face found', { after: shoot }),
   'camera-unchecked': camera('Face check unavailable', {
     before: page => page.route('**/models/**', route => route.abort()),

@@ -2,8 +2,6 @@ import { fireEvent, render, screen } from '@testing-library/react-native';
 import { Text } from 'react-native';
 import { CrashBoundary } from '../../../src/components/account/CrashBoundary';
 
-jest.mock('../../../src/components/Icon', () => ({ SubjectIcon: () => null }));
-
 test('a screen that crashes is reported, and shows a way back', () => {
   jest.spyOn(console, 'error').mockImplementation(() => {});
   const fault = new Error('A fault.');

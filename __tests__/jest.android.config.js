@@ -1,0 +1,7 @@
+// The main project resolves modules as iOS does.
+module.exports = {
+  ...require('./jest.config'),
+  displayName: 'android',
+  preset: 'jest-expo/android',
+  testMatch: ['<rootDir>/__tests__/App.test.tsx'],
+};
