@@ -95,3 +95,17 @@ test.each([
   const widths = { shoulders, chest, waist, hips, legs, arms: undefined };
   expect(judge(dayOne, align(dayOne, dayOne), widths).reason).toBe(reason);
 });
+
+test.each([
+  [2, 'low'],
+  [1, 'high'],
+])(
+  'before a wall that is white in both photos, a body %d times as bright gives %s confidence',
+  (clothes, confidence) => {
+    const { figures } = compareSilhouettes(
+      drawBody({ wall: 5 }),
+      drawBody({ wall: 5, clothes }),
+    );
+    expect(figures.confidence).toBe(confidence);
+  },
+);

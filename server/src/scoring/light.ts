@@ -44,7 +44,8 @@ export function describeLight(samples: LightSamples): Light {
   };
 }
 
-function gainBetween(from: number[], to: number[]): number {
+/** Undefined for something that is white in both photos, which tells nothing. */
+function gainBetween(from: number[], to: number[]): number | undefined {
   const gains = from.map((level, index) =>
     Math.abs(logRatio(level, to[index]!)),
   );
@@ -53,7 +54,7 @@ function gainBetween(from: number[], to: number[]): number {
   );
   if (unclipped.length > 0) return median(unclipped);
   // Once everything is white, a visible gain may stand for any larger one.
-  return median(gains) > VISIBLE_GAIN ? Infinity : median(gains);
+  return median(gains) > VISIBLE_GAIN ? Infinity : undefined;
 }
 
 /**
@@ -61,11 +62,11 @@ function gainBetween(from: number[], to: number[]): number {
  * its surroundings together; other clothes or another wall change only one.
  */
 export function lightDifference(from: Light, to: Light): number {
-  const gains = CHANNELS.map(channel =>
-    Math.min(
-      gainBetween(from.body[channel]!, to.body[channel]!),
-      gainBetween(from.surroundings[channel]!, to.surroundings[channel]!),
-    ),
-  );
+  const gains = CHANNELS.map(channel => {
+    const known = (['body', 'surroundings'] as const).flatMap(
+      part => gainBetween(from[part][channel]!, to[part][channel]!) ?? [],
+    );
+    return known.length > 0 ? Math.min(...known) : 0;
+  });
   return Math.max(...gains, Math.abs(from.sideways - to.sideways));
 }
