@@ -1,4 +1,4 @@
-import { CACHE, captureOf, disk } from '../support/fakePhone';
+import { CACHE, disk } from '../support/fakePhone';
 import {
   NavigationContainer,
   createNavigationContainerRef,
