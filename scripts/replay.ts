@@ -1,7 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import { resolve } from 'node:path';
 import { playScenario } from './replay/playScenario';
-import { parseScenarios } from './replay/scenarioFormat';
+import { parseScenarios, unknownTaskNotices } from './replay/scenarioFormat';
 
 async function replay(file: string | undefined): Promise<void> {
   if (!file) throw new Error('Usage: npm run -s replay -- FILE');
@@ -11,6 +11,7 @@ async function replay(file: string | undefined): Promise<void> {
   for (const scenario of parseScenarios(new TextDecoder().decode(bytes))) {
     const { states, failures } = await playScenario(scenario);
     console.log(JSON.stringify({ name: scenario.name, states }));
+    for (const notice of unknownTaskNotices(scenario)) console.error(notice);
     for (const failure of failures) {
       console.error(failure);
       process.exitCode = 1;

@@ -30,7 +30,7 @@ describe('npm run replay', () => {
   const folder = mkdtempSync(join(tmpdir(), 'replay-'));
   afterAll(() => rmSync(folder, { recursive: true }));
 
-  function replay(step: object) {
+  function replay(...steps: object[]) {
     const start = {
       at: '2027-01-11T08:00:00Z',
       zone: 'UTC',
@@ -40,7 +40,7 @@ describe('npm run replay', () => {
     const file = join(folder, 'case.json');
     writeFileSync(
       file,
-      `\uFEFF${JSON.stringify([{ name: 'one', steps: [{ ...start, ...step }] }])}`,
+      `\uFEFF${JSON.stringify([{ name: 'one', steps: steps.map(step => ({ ...start, ...step })) }])}`,
     );
     return spawnSync('npm', ['run', '-s', 'replay', '--', file], {
       encoding: 'utf8',
@@ -60,6 +60,25 @@ describe('npm run replay', () => {
     const { status, stderr } = replay({ expect: { streak: 3 } });
     expect(status).toBe(1);
     expect(stderr).toMatch(/step 1 .*streak is 0, expected 3/);
+  });
+
+  test('reads its words in any letter case', () => {
+    const { status, stderr } = replay(
+      { do: 'Start ', mode: 'SOFT' },
+      { do: 'PHOTO' },
+      { do: 'toggle', task: ' Workout' },
+      { do: 'deletephoto', expect: { done: ['workout'] } },
+    );
+    expect([status, stderr]).toEqual([0, '']);
+  });
+
+  test('goes on past a task that no mode has, and says so', () => {
+    const { status, stderr } = replay(
+      {},
+      { do: 'toggle', task: 'water', expect: { done: [] } },
+    );
+    expect(status).toBe(0);
+    expect(stderr).toMatch(/step 2: "water" changes nothing.*water_3000ml/);
   });
 
   test('names what is wrong with a file', () => {
