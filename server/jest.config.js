@@ -1,6 +1,8 @@
 module.exports = {
   displayName: 'server',
   testEnvironment: 'node',
+  // The scorer's loops call Math, and a global is slow to reach from Jest's sandbox.
+  sandboxInjectedGlobals: ['Math', 'Number'],
   testMatch: ['<rootDir>/__tests__/**/*.test.ts'],
   globalSetup: '<rootDir>/__tests__/support/buildForTests.ts',
   setupFilesAfterEnv: ['<rootDir>/__tests__/support/allowSlowMachines.ts'],

@@ -30,6 +30,8 @@ export interface Drawing {
   arms?: number | Record<Side, number>;
   /** Moves the drawing within body space, as misplaced joints would. */
   placement?: Similarity;
+  /** How much nearer the camera each torso length down the body is, as a share of its distance. */
+  lean?: number;
   frame?: Partial<Record<'top' | 'bottom' | 'side', number>>;
   /** Factors on the brightness of the clothes and of the wall. */
   clothes?: number;
@@ -129,13 +131,20 @@ export function drawBody(drawing: Drawing = {}): Silhouette {
       ]),
     );
 
-  const toDrawing = invert(placement);
+  const { lean = 0 } = drawing;
+  const inPerspective = ({ x, y }: Point, nearing: number): Point => {
+    const depth = 1 - nearing * (y - 0.8);
+    return { x: x / depth, y: 0.8 + (y - 0.8) / depth };
+  };
+  const unplace = invert(placement);
+  const toDrawing = (at: Point): Point =>
+    inPerspective(transform(unplace, at), -lean);
   const data = new Uint8Array(MASK_SIZE * MASK_SIZE).map((_, index) => {
     const pixel = {
       x: (index % MASK_SIZE) + 0.5,
       y: Math.floor(index / MASK_SIZE) + 0.5,
     };
-    const at = transform(toDrawing, transform(MASK_TO_BODY, pixel));
+    const at = toDrawing(transform(MASK_TO_BODY, pixel));
     if (Math.abs(at.x) > 1.5 || at.y < -0.6 || at.y > 2.2) return 0;
     const arm = between(shoulder.left, wrist.left, at.y / wrist.left.y);
     const inGap = at.y > 0 && at.y < 1 && Math.abs(at.x) < Math.abs(arm.x);
@@ -153,7 +162,13 @@ export function drawBody(drawing: Drawing = {}): Silhouette {
     });
   return {
     mask: { width: MASK_SIZE, height: MASK_SIZE, channels: 1, data },
-    skeleton: moveSkeleton(skeleton, placement),
+    skeleton: moveSkeleton(
+      buildSkeleton((name, side) => ({
+        ...skeleton[name][side],
+        ...inPerspective(skeleton[name][side], lean),
+      })),
+      placement,
+    ),
     frame: [
       { x: -side, y: top },
       { x: side, y: top },
@@ -166,7 +181,7 @@ export function drawBody(drawing: Drawing = {}): Silhouette {
       surroundings: greys(150 * wall),
     }),
     markings: MARKING_ROWS.map(row => {
-      const { y } = transform(toDrawing, { x: 0, y: row });
+      const { y } = toDrawing({ x: 0, y: row });
       return stripes.some(stripe => Math.abs(y - stripe) < 0.03) ? 40 : 120;
     }),
   };

@@ -118,9 +118,16 @@ const NO_CHANGE = {
     });
   });
 
-  test('a tilted phone lowers the confidence', async () => {
-    expect((await scoreEdit(STANDING, tilt(6))).reason).toBe('framing_differs');
-  });
+  test.each([8, -11])(
+    'a phone tilted by %d° is no change, and lowers the confidence',
+    async degrees => {
+      expect(await scoreEdit(STANDING, tilt(degrees))).toMatchObject({
+        low: 0,
+        confidence: 'medium',
+        reason: 'framing_differs',
+      });
+    },
+  );
 
   test('a much narrower waist does not pull the fit to one side', async () => {
     const narrow = reshape({

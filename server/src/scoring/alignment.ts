@@ -11,24 +11,36 @@ import { agreement, fitNear, matcherFor, type Match } from './outlineFit';
 import { inFrame, mirrorSilhouette, type Silhouette } from './silhouette';
 import { BONES, seesBone, SIDES } from './skeleton';
 import { median, spread, sum } from './statistics';
+import { tiltSilhouette } from './tilt';
 
-export interface Alignment {
-  /** The compared silhouette, mirrored if that fits Day 1 clearly better. */
+export interface Overlay {
+  /** The compared silhouette, mirrored or tilted if that fits Day 1 clearly better. */
   compared: Silhouette;
   /** From Day 1's body space to the compared one's. */
   toCompared: Similarity;
+}
+
+export interface Alignment extends Overlay {
+  /** How far the compared silhouette was tilted to match Day 1, in degrees. */
+  tilt: number;
+  /** The best overlay with no tilt. */
+  untilted: Overlay;
   /** The typical gap that no change of width explains, in torso lengths. */
   error: number;
   /** The share of either outline with nothing near it in the other photo. */
   strayShare: number;
 }
 
-interface Candidate extends Pick<Alignment, 'compared' | 'toCompared'> {
+interface Candidate extends Overlay {
   matches: Match[];
   cost: number;
 }
 
+type TiltedCandidate = Candidate & Pick<Alignment, 'tilt'>;
+
 const SCALE_STEPS = spread(-0.1, 0.1, 11);
+const COARSE_TILTS = [-18, -9, 9, 18];
+const FINE_TILTS = [-3, 3];
 const SPINE_ENDS = [
   { x: 0, y: 0 },
   { x: 0, y: 1 },
@@ -45,6 +57,12 @@ const MARKINGS_WEIGHT = 0.6;
 // Holding the spines together stops a fit that matches one side only.
 const SPINE_WEIGHT = 40;
 const MIRRORING_COST = 0.1;
+// A tilt can also explain away a real change, so it has to earn its place.
+const tiltingCost = (degrees: number): number =>
+  degrees === 0 ? 0 : 0.03 + 0.008 * Math.abs(degrees);
+
+const cheaper = <Fit extends Candidate>(one: Fit, other: Fit): Fit =>
+  other.cost < one.cost ? other : one;
 
 /** Bones keep their length, so they tell a slimmer body from a farther one. */
 function scaleOfBones(baseline: Silhouette, compared: Silhouette): number {
@@ -101,11 +119,7 @@ function strayShareOf(
   return strays.length / (points.length || 1);
 }
 
-function candidateFits(
-  baseline: Silhouette,
-  compared: Silhouette,
-  extraCost: number,
-): Candidate[] {
+function bestFit(baseline: Silhouette, compared: Silhouette): Candidate {
   const shared = traceOutline(baseline).filter(
     (point, index) => index % 2 === 0 && inFrame(compared.frame, point),
   );
@@ -121,28 +135,49 @@ function candidateFits(
       scale,
     );
     const cost =
-      extraCost -
-      sum(matches.map(({ gap }) => agreement(gap))) / (matches.length || 1) +
+      -sum(matches.map(({ gap }) => agreement(gap))) / (matches.length || 1) +
       BONE_SCALE_WEIGHT * Math.log(scale / boneScale) ** 2 -
       MARKINGS_WEIGHT * likeness ** 3 +
       SPINE_WEIGHT *
         sum(SPINE_ENDS.map(end => transform(toCompared, end).x ** 2));
     return { compared, toCompared, matches, cost };
+  }).reduce(cheaper);
+}
+
+/** Far from the true tilt all fits are equally poor, so the whole span is tried first. */
+function bestTilt(baseline: Silhouette, untilted: Candidate): TiltedCandidate {
+  const fitAt = (tilt: number): TiltedCandidate => ({
+    ...bestFit(baseline, tiltSilhouette(untilted.compared, tilt)),
+    tilt,
   });
+  const coarse = [{ ...untilted, tilt: 0 }, ...COARSE_TILTS.map(fitAt)];
+  const nearest = coarse.reduce(cheaper).tilt;
+  return [...coarse, ...FINE_TILTS.map(step => fitAt(nearest + step))]
+    .map(fit => ({ ...fit, cost: fit.cost + tiltingCost(fit.tilt) }))
+    .reduce(cheaper);
 }
 
 /**
  * Lays the compared outline on Day 1's by shift, turn and uniform scale. A
- * front camera or a mirror flips the picture, so both ways round are tried.
+ * front camera or a mirror flips the picture, so both ways round are tried, and
+ * a propped phone never leans the same way twice, so tilts are tried too.
  */
 export function align(baseline: Silhouette, other: Silhouette): Alignment {
-  const { compared, toCompared, matches } = [
-    ...candidateFits(baseline, other, 0),
-    ...candidateFits(baseline, mirrorSilhouette(other), MIRRORING_COST),
-  ].reduce((best, fit) => (fit.cost < best.cost ? fit : best));
+  const plain = bestFit(baseline, other);
+  const mirrored = bestFit(baseline, mirrorSilhouette(other));
+  const untilted =
+    mirrored.cost + MIRRORING_COST < plain.cost ? mirrored : plain;
+  const { compared, toCompared, matches, tilt } = bestTilt(baseline, untilted);
   const strayShare = Math.max(
     strayShareOf(baseline, compared, toCompared),
     strayShareOf(compared, baseline, invert(toCompared)),
   );
-  return { compared, toCompared, strayShare, error: unexplainedGap(matches) };
+  return {
+    compared,
+    toCompared,
+    tilt,
+    untilted,
+    strayShare,
+    error: unexplainedGap(matches),
+  };
 }

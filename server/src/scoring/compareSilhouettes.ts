@@ -18,6 +18,7 @@ export function compareSilhouettes(
 ): Comparison {
   const alignment = align(baseline, compared);
   const widths = measureWidths(baseline, alignment);
+  const untiltedWidths = measureWidths(baseline, alignment.untilted);
   const { confidence, reason, doubt } = judge(baseline, alignment, widths);
   const ranges = scoreRanges(area => {
     const width = widths[area];
@@ -25,6 +26,7 @@ export function compareSilhouettes(
     const evidence = {
       scatter: width.scatter,
       alignmentError: alignment.error,
+      tiltEffect: width.change - (untiltedWidths[area] ?? width).change,
       doubt,
     };
     return { change: width.change, noise: noiseOf(area, evidence) };

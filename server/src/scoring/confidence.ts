@@ -18,7 +18,6 @@ import {
   type Bone,
   type Skeleton,
 } from './skeleton';
-import { steadyTaper } from './taper';
 import type { WidthChanges } from './widths';
 
 interface Sign {
@@ -69,7 +68,7 @@ function signsOf(
   alignment: Alignment,
   widths: WidthChanges,
 ): Sign[] {
-  const { compared, strayShare, error } = alignment;
+  const { compared, tilt, strayShare, error } = alignment;
   const [before, after] = [baseline.skeleton, compared.skeleton];
   const light = Math.exp(lightDifference(baseline.light, compared.light));
   const distanceFactor = factorBetween(
@@ -96,7 +95,7 @@ function signsOf(
     sign('body_unclear', blur, 0.035, 0.07),
     sign('framing_differs', trunkAreasMissing, 0, 3),
     sign('pose_differs', strayShare, 0.06, 0.18),
-    sign('framing_differs', steadyTaper(widths), 0.04, 0.1),
+    sign('framing_differs', Math.abs(tilt), 3, 18),
     sign('body_unclear', jointScore, 0.55, 0.3),
     sign('pose_differs', turn, 1.15, 1.35),
     sign('pose_differs', error, 0.006, 0.015),

@@ -20,11 +20,12 @@ const edgesOf = (markings: Markings): number[] =>
     return Math.sign(step) * Math.sqrt(Math.abs(step));
   });
 
-function edgeAt(edges: number[], y: number): number {
+/** Between the rows, and `NaN` where the photo shows none. */
+export function markingAt(levels: Markings, y: number): number {
   const position = (y - TOP) / ROW_STEP;
   const row = Math.floor(position);
   const share = position - row;
-  return (edges[row] ?? NaN) * (1 - share) + (edges[row + 1] ?? NaN) * share;
+  return (levels[row] ?? NaN) * (1 - share) + (levels[row + 1] ?? NaN) * share;
 }
 
 /** Near 1 when the markings repeat at this scale, and low for other clothes. */
@@ -38,7 +39,7 @@ export function markingsLikeness(
     let [product, ourPower, theirPower] = [0, 0, 0];
     MARKING_ROWS.forEach((y, row) => {
       const our = ours[row]!;
-      const their = edgeAt(theirs, PIVOT + (y - PIVOT) * scale + shift);
+      const their = markingAt(theirs, PIVOT + (y - PIVOT) * scale + shift);
       if (Number.isNaN(our + their)) return;
       product += our * their;
       ourPower += our ** 2;

@@ -1,5 +1,5 @@
 import type { BodyArea } from '../../../contract/scoreTerms';
-import type { Alignment } from './alignment';
+import type { Overlay } from './alignment';
 import { between, directionTo } from './geometry';
 import { runsAlong, viewOf, type Run, type View } from './runs';
 import type { Silhouette } from './silhouette';
@@ -143,7 +143,7 @@ function summarise(cuts: Cut[]): WidthChange | undefined {
 
 export function measureWidths(
   baseline: Silhouette,
-  { compared, toCompared }: Pick<Alignment, 'compared' | 'toCompared'>,
+  { compared, toCompared }: Overlay,
 ): WidthChanges {
   const before = viewOf(baseline, { a: 1, b: 0, shift: { x: 0, y: 0 } });
   const after = viewOf(compared, toCompared);

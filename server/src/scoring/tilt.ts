@@ -1,0 +1,62 @@
+import {
+  between,
+  distance,
+  invert,
+  minus,
+  plus,
+  times,
+  transform,
+  type Point,
+} from './geometry';
+import { MARKING_ROWS, markingAt } from './markings';
+import { bodyAt, MASK_SIZE, MASK_TO_BODY, type Silhouette } from './silhouette';
+import { bodySpaceOf, buildSkeleton, moveSkeleton } from './skeleton';
+
+/** A phone's usual 26 mm lens, in heights of an upright photo. */
+const FOCAL_LENGTH = 0.75;
+
+/** The silhouette as a tilted phone would have seen it. A positive angle enlarges the legs. */
+export function tiltSilhouette(
+  silhouette: Silhouette,
+  degrees: number,
+): Silhouette {
+  const { mask, skeleton, frame, markings } = silhouette;
+  const lean =
+    Math.tan((degrees * Math.PI) / 180) /
+    (FOCAL_LENGTH * distance(frame[0]!, frame[3]!));
+  const middle = between(frame[0]!, frame[2]!);
+  const project = (point: Point, by: number): Point =>
+    plus(
+      middle,
+      times(minus(point, middle), 1 / (1 - by * (point.y - middle.y))),
+    );
+
+  const tilted = buildSkeleton((name, side) => ({
+    ...skeleton[name][side],
+    ...project(skeleton[name][side], lean),
+  }));
+  const fromBody = bodySpaceOf(tilted);
+  const toBody = invert(fromBody);
+  const sourceOf = (point: Point): Point =>
+    project(transform(fromBody, point), -lean);
+  return {
+    ...silhouette,
+    skeleton: moveSkeleton(tilted, toBody),
+    frame: frame.map(corner => transform(toBody, project(corner, lean))),
+    mask: {
+      ...mask,
+      data: mask.data.map((_, index) => {
+        const pixel = {
+          x: (index % MASK_SIZE) + 0.5,
+          y: Math.floor(index / MASK_SIZE) + 0.5,
+        };
+        return Math.round(
+          255 * bodyAt(mask, sourceOf(transform(MASK_TO_BODY, pixel))),
+        );
+      }),
+    },
+    markings: MARKING_ROWS.map(y =>
+      markingAt(markings, sourceOf({ x: 0, y }).y),
+    ),
+  };
+}
