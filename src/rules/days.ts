@@ -10,6 +10,11 @@ export function latestDay(attempt: Pick<Attempt, 'days'>): DayLog {
   return day;
 }
 
+/** The days of the mode's length that lie past the latest one. */
+export function daysAhead(attempt: Attempt): number {
+  return MODES[attempt.mode].lengthDays - latestDay(attempt).dayNumber;
+}
+
 export function isClosed(day: DayLog): boolean {
   return day.closedAt !== undefined;
 }

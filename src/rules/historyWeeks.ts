@@ -1,6 +1,5 @@
-import { dayStatus, isClosed, latestDay } from './days';
+import { daysAhead, dayStatus, isClosed, latestDay } from './days';
 import type { Attempt } from './model';
-import { MODES } from './modes';
 import { daysByWeek, type DateSlot } from './weeks';
 
 /** One week, or a run of weeks without a photo. */
@@ -33,9 +32,7 @@ export function weekTally(
   const last = latestDay(attempt);
   const logged = slots.flatMap(({ day }) => day ?? []);
   const datesAhead = slots.filter(({ date }) => date > last.date).length;
-  const daysToGo = isClosed(last)
-    ? 0
-    : MODES[attempt.mode].lengthDays - last.dayNumber;
+  const daysToGo = isClosed(last) ? 0 : daysAhead(attempt);
   return {
     complete: logged.filter(day => dayStatus(attempt.mode, day) === 'complete')
       .length,

@@ -2,9 +2,8 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { palette } from '../../constants/theme';
-import { dayStatus, latestDay, type DayStatus } from '../../rules/days';
+import { daysAhead, dayStatus, type DayStatus } from '../../rules/days';
 import type { Attempt } from '../../rules/model';
-import { MODES } from '../../rules/modes';
 import { dayStatusLook } from '../dayStatusLook';
 
 const CELL = 10;
@@ -24,7 +23,7 @@ type Mark = keyof typeof MARKS;
 
 /** Every day of an attempt at a glance, as one path a status. */
 export function DayMap({ attempt }: { attempt: Attempt }): ReactElement {
-  const ahead = MODES[attempt.mode].lengthDays - latestDay(attempt).dayNumber;
+  const ahead = daysAhead(attempt);
   const cells: Mark[] = [
     ...attempt.days.map(day => dayStatus(attempt.mode, day)),
     ...Array<Mark>(Math.max(0, ahead)).fill('ahead'),
