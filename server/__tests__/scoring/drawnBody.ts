@@ -10,7 +10,7 @@ import { describeLight, type Colour } from '../../src/scoring/light';
 import { MARKING_ROWS } from '../../src/scoring/markings';
 import {
   MASK_SIZE,
-  MASK_TO_BODY,
+  maskPointAt,
   type Silhouette,
 } from '../../src/scoring/silhouette';
 import {
@@ -18,6 +18,7 @@ import {
   moveSkeleton,
   OUTWARD,
   SIDES,
+  warpSkeleton,
   type Side,
 } from '../../src/scoring/skeleton';
 import { spread } from '../../src/scoring/statistics';
@@ -140,11 +141,7 @@ export function drawBody(drawing: Drawing = {}): Silhouette {
   const toDrawing = (at: Point): Point =>
     inPerspective(transform(unplace, at), -lean);
   const data = new Uint8Array(MASK_SIZE * MASK_SIZE).map((_, index) => {
-    const pixel = {
-      x: (index % MASK_SIZE) + 0.5,
-      y: Math.floor(index / MASK_SIZE) + 0.5,
-    };
-    const at = toDrawing(transform(MASK_TO_BODY, pixel));
+    const at = toDrawing(maskPointAt(index));
     if (Math.abs(at.x) > 1.5 || at.y < -0.6 || at.y > 2.2) return 0;
     const arm = between(shoulder.left, wrist.left, at.y / wrist.left.y);
     const inGap = at.y > 0 && at.y < 1 && Math.abs(at.x) < Math.abs(arm.x);
@@ -163,10 +160,7 @@ export function drawBody(drawing: Drawing = {}): Silhouette {
   return {
     mask: { width: MASK_SIZE, height: MASK_SIZE, channels: 1, data },
     skeleton: moveSkeleton(
-      buildSkeleton((name, side) => ({
-        ...skeleton[name][side],
-        ...inPerspective(skeleton[name][side], lean),
-      })),
+      warpSkeleton(skeleton, joint => inPerspective(joint, lean)),
       placement,
     ),
     frame: [

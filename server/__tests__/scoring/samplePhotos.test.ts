@@ -1,4 +1,3 @@
-import type { ScoreFigures } from '../../../contract/scores';
 import type { Scorer } from '../../src/scoring';
 import { AREA_ROWS } from '../../src/scoring/widths';
 import {
@@ -10,6 +9,7 @@ import {
   tilt,
   type Edit,
 } from './photoEdits';
+import { changesIn } from './changesIn';
 import { orderedPairs, POSES, RETAKES, SamplePhotos } from './samplePhotos';
 import { temporaryScorer } from './temporaryScorer';
 
@@ -22,11 +22,6 @@ if (!folder) {
 
 const STANDING = 'codait_tada_photo';
 const PEOPLE = [STANDING, 'intel_A_milk', 'intel_B_again', 'intel_C_book'];
-
-const changesIn = ({ areas }: ScoreFigures): string[] =>
-  areas
-    .filter(({ low }) => low > 0)
-    .map(({ area, change }) => `${area} ${change}`);
 
 const NO_CHANGE = {
   low: 0,
@@ -118,7 +113,7 @@ const NO_CHANGE = {
     });
   });
 
-  test.each([8, -11])(
+  test.each([6, 8, -11])(
     'a phone tilted by %d° is no change, and lowers the confidence',
     async degrees => {
       expect(await scoreEdit(STANDING, tilt(degrees))).toMatchObject({

@@ -1,14 +1,11 @@
 import { compareSilhouettes } from '../../src/scoring/compareSilhouettes';
+import { changesIn } from './changesIn';
 import { drawBody, type Drawing } from './drawnBody';
 
 const stripes = [0.05, 0.45, 0.9, 1.3];
 const scoreOf = (drawing: Drawing) =>
   compareSilhouettes(drawBody({ stripes }), drawBody({ stripes, ...drawing }))
     .figures;
-const changesIn = (drawing: Drawing) =>
-  scoreOf(drawing)
-    .areas.filter(({ low }) => low > 0)
-    .map(({ area, change }) => `${area} ${change}`);
 
 test.each([0.08, -0.08, 0.16, -0.16])(
   'a lean of %d is no change, with medium confidence',
@@ -24,7 +21,7 @@ test.each([0.08, -0.08, 0.16, -0.16])(
 test.each([0.09, -0.09])(
   'a narrower waist is found through a lean of %d',
   lean => {
-    expect(changesIn({ lean, widths: { waist: 0.88 } })).toEqual([
+    expect(changesIn(scoreOf({ lean, widths: { waist: 0.88 } }))).toEqual([
       'waist narrower',
     ]);
   },
@@ -41,7 +38,7 @@ test('allowing for a lean widens the range of the areas that it moved', () => {
 });
 
 test('changes at both ends of the trunk are not taken for a lean', () => {
-  expect(changesIn({ widths: { chest: 1.1, hips: 0.88 } })).toEqual([
+  expect(changesIn(scoreOf({ widths: { chest: 1.1, hips: 0.88 } }))).toEqual([
     'chest wider',
     'hips narrower',
   ]);

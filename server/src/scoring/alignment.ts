@@ -6,7 +6,7 @@ import {
   type Similarity,
 } from './geometry';
 import { markingsLikeness } from './markings';
-import { traceOutline } from './outline';
+import { traceOutline, type OutlinePoint } from './outline';
 import { agreement, fitNear, matcherFor, type Match } from './outlineFit';
 import { inFrame, mirrorSilhouette, type Silhouette } from './silhouette';
 import { BONES, seesBone, SIDES } from './skeleton';
@@ -119,8 +119,12 @@ function strayShareOf(
   return strays.length / (points.length || 1);
 }
 
-function bestFit(baseline: Silhouette, compared: Silhouette): Candidate {
-  const shared = traceOutline(baseline).filter(
+function bestFit(
+  baseline: Silhouette,
+  baselineOutline: OutlinePoint[],
+  compared: Silhouette,
+): Candidate {
+  const shared = baselineOutline.filter(
     (point, index) => index % 2 === 0 && inFrame(compared.frame, point),
   );
   const match = matcherFor(shared, traceOutline(compared));
@@ -145,9 +149,12 @@ function bestFit(baseline: Silhouette, compared: Silhouette): Candidate {
 }
 
 /** Far from the true tilt all fits are equally poor, so the whole span is tried first. */
-function bestTilt(baseline: Silhouette, untilted: Candidate): TiltedCandidate {
+function bestTilt(
+  untilted: Candidate,
+  fitOf: (compared: Silhouette) => Candidate,
+): TiltedCandidate {
   const fitAt = (tilt: number): TiltedCandidate => ({
-    ...bestFit(baseline, tiltSilhouette(untilted.compared, tilt)),
+    ...fitOf(tiltSilhouette(untilted.compared, tilt)),
     tilt,
   });
   const coarse = [{ ...untilted, tilt: 0 }, ...COARSE_TILTS.map(fitAt)];
@@ -163,11 +170,14 @@ function bestTilt(baseline: Silhouette, untilted: Candidate): TiltedCandidate {
  * a propped phone never leans the same way twice, so tilts are tried too.
  */
 export function align(baseline: Silhouette, other: Silhouette): Alignment {
-  const plain = bestFit(baseline, other);
-  const mirrored = bestFit(baseline, mirrorSilhouette(other));
+  const outline = traceOutline(baseline);
+  const fitOf = (silhouette: Silhouette): Candidate =>
+    bestFit(baseline, outline, silhouette);
+  const plain = fitOf(other);
+  const mirrored = fitOf(mirrorSilhouette(other));
   const untilted =
     mirrored.cost + MIRRORING_COST < plain.cost ? mirrored : plain;
-  const { compared, toCompared, matches, tilt } = bestTilt(baseline, untilted);
+  const { compared, toCompared, matches, tilt } = bestTilt(untilted, fitOf);
   const strayShare = Math.max(
     strayShareOf(baseline, compared, toCompared),
     strayShareOf(compared, baseline, invert(toCompared)),

@@ -18,7 +18,8 @@ export function compareSilhouettes(
 ): Comparison {
   const alignment = align(baseline, compared);
   const widths = measureWidths(baseline, alignment);
-  const untiltedWidths = measureWidths(baseline, alignment.untilted);
+  const untiltedWidths =
+    alignment.tilt === 0 ? widths : measureWidths(baseline, alignment.untilted);
   const { confidence, reason, doubt } = judge(baseline, alignment, widths);
   const ranges = scoreRanges(area => {
     const width = widths[area];

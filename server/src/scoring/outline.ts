@@ -4,6 +4,7 @@ import {
   inFrame,
   MASK_SIZE,
   MASK_TO_BODY,
+  maskPointAt,
   type Silhouette,
 } from './silhouette';
 
@@ -55,11 +56,7 @@ export function traceOutline(silhouette: Silhouette): OutlinePoint[] {
 export function outlineBlur(silhouette: Silhouette): number {
   const undecided = silhouette.mask.data.filter((level, index) => {
     if (Math.abs(level - HALF) > UNDECIDED) return false;
-    const pixel = {
-      x: (index % MASK_SIZE) + 0.5,
-      y: Math.floor(index / MASK_SIZE) + 0.5,
-    };
-    return counts(silhouette, transform(MASK_TO_BODY, pixel));
+    return counts(silhouette, maskPointAt(index));
   });
   return (
     (scaleOf(MASK_TO_BODY) * undecided.length) /

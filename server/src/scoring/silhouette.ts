@@ -32,6 +32,13 @@ export function squareOnSpine(
 export const MASK_TO_BODY = squareOnSpine(MASK_SIZE, 3.7, 1);
 export const BODY_TO_MASK = invert(MASK_TO_BODY);
 
+/** The centre of the mask's pixel at `index`, in body space. */
+export const maskPointAt = (index: number): Point =>
+  transform(MASK_TO_BODY, {
+    x: (index % MASK_SIZE) + 0.5,
+    y: Math.floor(index / MASK_SIZE) + 0.5,
+  });
+
 /** How likely the point is to be body, 0 to 1. */
 export const bodyAt = (mask: Raster, at: Point): number =>
   sample(mask, transform(BODY_TO_MASK, at)) / 255;

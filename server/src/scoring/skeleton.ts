@@ -48,12 +48,18 @@ export function buildSkeleton(
 export const otherSide = (side: Side): Side =>
   side === 'left' ? 'right' : 'left';
 
-export function moveSkeleton(skeleton: Skeleton, by: Similarity): Skeleton {
+export function warpSkeleton(
+  skeleton: Skeleton,
+  warp: (joint: Point) => Point,
+): Skeleton {
   return buildSkeleton((name, side) => ({
-    ...transform(by, skeleton[name][side]),
+    ...warp(skeleton[name][side]),
     score: skeleton[name][side].score,
   }));
 }
+
+export const moveSkeleton = (skeleton: Skeleton, by: Similarity): Skeleton =>
+  warpSkeleton(skeleton, joint => transform(by, joint));
 
 /** Reflects the skeleton in the vertical line at `axisX`. */
 export function mirrorSkeleton(skeleton: Skeleton, axisX: number): Skeleton {

@@ -9,8 +9,8 @@ import {
   type Point,
 } from './geometry';
 import { MARKING_ROWS, markingAt } from './markings';
-import { bodyAt, MASK_SIZE, MASK_TO_BODY, type Silhouette } from './silhouette';
-import { bodySpaceOf, buildSkeleton, moveSkeleton } from './skeleton';
+import { bodyAt, maskPointAt, type Silhouette } from './silhouette';
+import { bodySpaceOf, moveSkeleton, warpSkeleton } from './skeleton';
 
 /** A phone's usual 26 mm lens, in heights of an upright photo. */
 const FOCAL_LENGTH = 0.75;
@@ -31,10 +31,7 @@ export function tiltSilhouette(
       times(minus(point, middle), 1 / (1 - by * (point.y - middle.y))),
     );
 
-  const tilted = buildSkeleton((name, side) => ({
-    ...skeleton[name][side],
-    ...project(skeleton[name][side], lean),
-  }));
+  const tilted = warpSkeleton(skeleton, joint => project(joint, lean));
   const fromBody = bodySpaceOf(tilted);
   const toBody = invert(fromBody);
   const sourceOf = (point: Point): Point =>
@@ -45,15 +42,9 @@ export function tiltSilhouette(
     frame: frame.map(corner => transform(toBody, project(corner, lean))),
     mask: {
       ...mask,
-      data: mask.data.map((_, index) => {
-        const pixel = {
-          x: (index % MASK_SIZE) + 0.5,
-          y: Math.floor(index / MASK_SIZE) + 0.5,
-        };
-        return Math.round(
-          255 * bodyAt(mask, sourceOf(transform(MASK_TO_BODY, pixel))),
-        );
-      }),
+      data: mask.data.map((_, index) =>
+        Math.round(255 * bodyAt(mask, sourceOf(maskPointAt(index)))),
+      ),
     },
     markings: MARKING_ROWS.map(y =>
       markingAt(markings, sourceOf({ x: 0, y }).y),
