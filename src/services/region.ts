@@ -6,10 +6,13 @@ export interface Region {
   /** ISO 3166, such as `US`. */
   country(): string | undefined;
   usesOunces(): boolean;
+  /** A date in any other year is written with its year. */
+  thisYear(): number;
 }
 
 export const deviceRegion: Region = {
   uses12Hours: () => getCalendars()[0].uses24hourClock === false,
   country: () => getLocales()[0].regionCode ?? undefined,
   usesOunces: () => getLocales()[0].measurementSystem === 'us',
+  thisYear: () => new Date().getFullYear(),
 };

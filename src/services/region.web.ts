@@ -10,4 +10,5 @@ export const deviceRegion: Region = {
       .hour12 === true,
   country,
   usesOunces: () => country() === 'US',
+  thisYear: () => new Date().getFullYear(),
 };
