@@ -1,6 +1,7 @@
 import { userSchema } from '../../contract/account';
 import { tokensSchema, verifyReplySchema } from '../../contract/auth';
 import { healthSchema } from '../../contract/health';
+import { attemptListSchema } from '../../contract/records';
 import { remoteKeyFor } from '../../contract/remoteKey';
 import { FIXED_SCORE, startStandIn } from '../standIn';
 import {
@@ -17,6 +18,9 @@ import { refusal, standInTarget, startScripted } from './support/suiteServer';
 
 const MB = 2 ** 20;
 const takenAt = '2027-03-01T08:30:00.000Z';
+
+const record = { version: 2, value: { note: 'A private note' } };
+const first = { baseRevision: null, revision: 'one', record };
 
 async function standIn() {
   const server = await startStandIn();
@@ -119,7 +123,12 @@ describe.each([
       'DELETE /account',
       'POST /photos',
       'DELETE /photos/key',
+      'GET /photos/key',
+      'GET /attempts',
+      'GET /attempts/id',
+      'PUT /attempts/id',
       'DELETE /attempts/id',
+      'POST /baselines',
       'POST /scores',
       'GET /scores/id',
     ])('%s needs an access token', async route => {
@@ -151,15 +160,29 @@ describe.each([
       expect(userSchema.parse(await me.ok('GET /account'))).toEqual(expected);
     });
 
+    test('settings are absent at first, then replaced whole', async () => {
+      expect(await me.ok('GET /account')).not.toHaveProperty('settings');
+      await me.ok('PATCH /account', { settings: { units: 'metric' } });
+      const settings = { name: 'a\u0000\ud83d' };
+      await me.ok('PATCH /account', { settings });
+      await me.ok('PATCH /account', { reminderHour: 6 });
+      const { user } = (await signIn(server, me.session.user.email)).session;
+      expect(user.settings).toEqual(settings);
+    });
+
     test('once deleted, its tokens are dead and its address starts empty', async () => {
       const pair = await me.uploadPair();
       const { id } = await me.score(pair);
+      await me.ok('PUT /attempts/a', first);
       expect((await me.call('DELETE /account')).status).toBe(204);
       expect((await me.call('GET /account')).status).toBe(401);
       expect((await guest.call('POST /auth/refresh', me.session)).status).toBe(
         401,
       );
       const reborn = await signIn(server, me.session.user.email);
+      expect(reborn.session.user.id).not.toBe(me.session.user.id);
+      expect((await me.call('GET /account')).status).toBe(401);
+      expect(await reborn.ok('GET /attempts')).toEqual({ attempts: [] });
       expect((await reborn.call(`GET /scores/${id}`)).status).toBe(404);
       expect((await reborn.call('POST /scores', pair)).status).toBe(404);
     });
@@ -195,10 +218,32 @@ describe.each([
       }
     });
 
-    test('no endpoint gives a photo back', async () => {
-      expect(await me.call(`GET /photos/${await me.upload()}`)).toMatchObject(
-        refusal(404, 'not_found'),
+    test.each(['jpeg', 'png'] as const)(
+      'a %s comes back as it was sent, uncached, until it is deleted',
+      async format => {
+        const image = await blankWall().toFormat(format).toBuffer();
+        const key = await me.upload(image);
+        const reply = await me.download(key);
+        expect(reply.headers.get('content-type')).toBe(`image/${format}`);
+        expect(reply.headers.get('cache-control')).toBe('no-store');
+        expect(Buffer.from(await reply.arrayBuffer())).toEqual(image);
+        await me.ok(`DELETE /photos/${key}`);
+        expect(await me.call(`GET /photos/${key}`)).toMatchObject(
+          refusal(404, 'photo_not_found'),
+        );
+      },
+    );
+
+    test('a new phone can fetch 150 photos at once', async () => {
+      const image = await scriptedPhoto();
+      const key = await me.upload(image);
+      const sizes = await Promise.all(
+        Array.from(
+          { length: 150 },
+          async () => (await (await me.download(key)).arrayBuffer()).byteLength,
+        ),
       );
+      expect(sizes).toEqual(Array(150).fill(image.length));
     });
 
     test.each([
@@ -227,6 +272,132 @@ describe.each([
         (await me.call(`DELETE /photos/${doomed.baselineKey}`)).status,
       ).toBe(404);
       expect((await me.score(kept)).state).toBe('done');
+    });
+  });
+
+  describe('records', () => {
+    const conflict = refusal(409, 'revision_conflict');
+    const deleted = refusal(410, 'attempt_deleted');
+    const list = async () =>
+      attemptListSchema
+        .parse(await me.ok('GET /attempts'))
+        .attempts.sort((a, b) => a.id.localeCompare(b.id));
+
+    test('the list has records and deletions, and no attempt with only photos', async () => {
+      await me.upload({}, { attemptId: 'photos-only' });
+      await me.ok('PUT /attempts/a', first);
+      await me.ok('DELETE /attempts/never-sent');
+      expect(await list()).toEqual([
+        { id: 'a', revision: 'one' },
+        { id: 'never-sent', revision: null, deleted: true },
+      ]);
+      expect(await me.call('GET /attempts/photos-only')).toMatchObject(
+        refusal(404, 'attempt_not_found'),
+      );
+      expect(await me.call('PUT /attempts/never-sent', first)).toMatchObject(
+        deleted,
+      );
+    });
+
+    test('a record comes back exactly, whatever its notes hold', async () => {
+      const value = {
+        z: 'a\u0000b \ud83d \udc00 \\u0000 😀 \u2028',
+        a: [null, 0.1, '__proto__'],
+      };
+      await me.ok('PUT /attempts/a', { ...first, record: value });
+      expect(JSON.stringify(await me.ok('GET /attempts/a'))).toBe(
+        JSON.stringify({ revision: 'one', record: value }),
+      );
+    });
+
+    test('a save must build on the stored revision, and can be repeated', async () => {
+      const second = { baseRevision: 'one', revision: 'two', record: {} };
+      expect(await me.call('PUT /attempts/a', second)).toMatchObject(conflict);
+      for (const save of [first, first, second, second]) {
+        expect((await me.call('PUT /attempts/a', save)).status).toBe(204);
+      }
+      for (const stale of [first, { ...second, revision: 'three' }]) {
+        expect(await me.call('PUT /attempts/a', stale)).toMatchObject(conflict);
+      }
+      expect(await me.ok('GET /attempts/a')).toEqual({
+        revision: 'two',
+        record: {},
+      });
+    });
+
+    test('of eight phones that save at once, one wins', async () => {
+      const replies = await Promise.all(
+        [...'01234567'].map(revision =>
+          me.call('PUT /attempts/a', { ...first, revision }),
+        ),
+      );
+      const statuses = replies.map(reply => reply.status);
+      expect([...statuses].sort()).toEqual([204, ...Array(7).fill(409)]);
+      expect(await list()).toEqual([
+        { id: 'a', revision: String(statuses.indexOf(204)) },
+      ]);
+    });
+
+    test.each(['older', ''])(
+      'a delete from revision "%s" leaves the record and its photos',
+      async base => {
+        const key = await me.upload({}, { attemptId: 'a' });
+        await me.ok('PUT /attempts/a', first);
+        expect(
+          await me.call(`DELETE /attempts/a?baseRevision=${base}`),
+        ).toMatchObject(conflict);
+        expect(await list()).toEqual([{ id: 'a', revision: 'one' }]);
+        expect((await me.download(key)).status).toBe(200);
+      },
+    );
+
+    test.each(['?baseRevision=one', ''])(
+      'DELETE /attempts/a%s is final, and can be repeated',
+      async query => {
+        await me.ok('PUT /attempts/a', first);
+        await me.ok(`DELETE /attempts/a${query}`);
+        await me.ok(`DELETE /attempts/a${query}`);
+        expect(await me.call('GET /attempts/a')).toMatchObject(deleted);
+        expect(await me.call('PUT /attempts/a', first)).toMatchObject(deleted);
+        expect(await list()).toEqual([
+          { id: 'a', revision: null, deleted: true },
+        ]);
+      },
+    );
+
+    test('a record of 4 MB is kept, and one over 5 MB is refused', async () => {
+      const save = (megabytes: number) =>
+        me.call('PUT /attempts/a', {
+          ...first,
+          record: { note: 'a'.repeat(megabytes * MB) },
+        });
+      expect(await save(5)).toMatchObject(refusal(413, 'too_large'));
+      expect((await save(4)).status).toBe(204);
+      expect(await me.ok('GET /attempts/a')).toHaveProperty(
+        'record.note.length',
+        4 * MB,
+      );
+    });
+  });
+
+  describe('baselines', () => {
+    test('a check is queued, then usable, and scoring goes on from it', async () => {
+      const pair = await me.uploadPair();
+      expect(await me.ok('POST /baselines', pair)).toEqual({ state: 'queued' });
+      expect(await me.checkBaseline(pair)).toEqual({ state: 'usable' });
+      expect((await me.score(pair)).state).toBe('done');
+      expect(await me.ok('POST /baselines', pair)).toEqual({ state: 'usable' });
+    });
+
+    test('the photo must still exist, in the named attempt', async () => {
+      const pair = await me.uploadPair();
+      await me.checkBaseline(pair);
+      const unknown = refusal(404, 'photo_not_found');
+      expect(
+        await me.call('POST /baselines', { ...pair, attemptId: 'other' }),
+      ).toMatchObject(unknown);
+      await me.ok(`DELETE /photos/${pair.baselineKey}`);
+      expect(await me.call('POST /baselines', pair)).toMatchObject(unknown);
     });
   });
 
@@ -278,9 +449,14 @@ describe.each([
     test('can neither read, score nor delete my data', async () => {
       const pair = await me.uploadPair();
       const mine = await me.score(pair);
+      await me.ok('PUT /attempts/attempt', first);
       const other = await signIn(server);
       const theirs = await other.uploadPair();
+      expect(await other.ok('GET /attempts')).toEqual({ attempts: [] });
       for (const reply of [
+        await other.call('GET /attempts/attempt'),
+        await other.call(`GET /photos/${pair.baselineKey}`),
+        await other.call('POST /baselines', pair),
         await other.call(`GET /scores/${mine.id}`),
         await other.call('POST /scores', pair),
         await other.call('POST /scores', {
@@ -291,10 +467,15 @@ describe.each([
       ]) {
         expect(reply.status).toBe(404);
       }
+      await other.ok('PUT /attempts/attempt', { ...first, record: {} });
       await other.ok('DELETE /attempts/attempt');
       await me.upload();
       await other.ok('DELETE /account');
       expect(await me.askForScore(pair)).toEqual(mine);
+      expect(await me.ok('GET /attempts/attempt')).toEqual({
+        revision: 'one',
+        record,
+      });
     });
 
     test('can use my photo key without touching my photo', async () => {
@@ -336,6 +517,12 @@ describe.each([
         'comparedKey',
       ],
       ['DELETE /photos/..%2F..%2Fsigning-secret', undefined, 'remoteKey'],
+      ['PATCH /account', { settings: [] }, 'settings'],
+      ['PUT /attempts/a', { ...first, record: null }, 'record'],
+      ['PUT /attempts/a', { ...first, revision: 'a\u0000' }, 'revision'],
+      ['PUT /attempts/a', { revision: 'one', record }, 'baseRevision'],
+      ['POST /baselines', { attemptId: 'a' }, 'baselineKey'],
+      ['DELETE /attempts/a?baseRevision=%00', undefined, 'baseRevision'],
       ['DELETE /attempts/%25', undefined, 'id'],
       ['GET /scores/%E0%A4%A', undefined, 'url'],
     ])('%s with %j names %s', async (route, body, cause) => {

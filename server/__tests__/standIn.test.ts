@@ -73,6 +73,39 @@ test('a failed or invalid score is done when asked for after recovery', async ()
   });
 });
 
+test('a baseline can be made unusable', async () => {
+  standIn.setBaselineMode('no_person_in_baseline');
+  expect(await me.checkBaseline(await me.uploadPair())).toEqual({
+    state: 'unusable',
+    reason: 'no_person_in_baseline',
+  });
+});
+
+test('it can answer as a proxy does while the server is away', async () => {
+  standIn.fail('DELETE /account', 'badGateway');
+  const reply = await fetch(`${standIn.url}/account`, {
+    method: 'DELETE',
+    headers: me.headers,
+  });
+  expect([reply.status, await reply.text()]).toEqual([
+    502,
+    '<h1>Bad Gateway</h1>',
+  ]);
+  expect(standIn.accounts()).toHaveLength(1);
+});
+
+test('it can be rolled back', async () => {
+  const save = { baseRevision: null, revision: 'one', record: {} };
+  await me.ok('PUT /attempts/early', save);
+  const key = await me.upload();
+  const rollBack = standIn.backUp();
+  await me.ok('PUT /attempts/late', save);
+  await me.ok(`DELETE /photos/${key}`);
+  rollBack();
+  expect(standIn.records()).toMatchObject([{ id: 'early' }]);
+  expect((await me.download(key)).status).toBe(200);
+});
+
 test('its clock can be set', async () => {
   standIn.setClock('2030-05-01T03:00:00.000Z');
   expect(await me.ok('GET /health')).toEqual({

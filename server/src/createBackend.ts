@@ -8,6 +8,7 @@ import type { Backend } from './backend';
 import type { Queries } from './db/database';
 import type { LooseFiles } from './photos/looseFiles';
 import { Photos } from './photos/photos';
+import { Records } from './records/records';
 import type { Scores } from './scores/scores';
 import type { Settings } from './settings';
 
@@ -34,6 +35,7 @@ export async function createBackend(
     megabytes: settings.QUOTA_MB,
     photos: settings.QUOTA_PHOTOS,
   });
+  const records = new Records(queries, photos);
   const accounts = new Accounts(queries, codes, sessions, photos);
   return {
     health: () => ({
@@ -48,9 +50,14 @@ export async function createBackend(
     changeAccount: (user, changes) => accounts.change(user, changes),
     deleteAccount: user => accounts.delete(user),
     savePhoto: (user, upload) => photos.save(user.id, upload),
+    readPhoto: (user, remoteKey) => photos.read(user.id, remoteKey),
     deletePhoto: (user, remoteKey) => photos.deleteOne(user.id, remoteKey),
-    deleteAttempt: (user, attemptId) =>
-      photos.deleteAttempt(user.id, attemptId),
+    listAttempts: user => records.list(user.id),
+    readRecord: (user, id) => records.read(user.id, id),
+    saveRecord: (user, id, request) => records.save(user.id, id, request),
+    deleteAttempt: (user, id, baseRevision) =>
+      records.delete(user.id, id, baseRevision),
+    checkBaseline: (user, request) => scores.checkBaseline(user.id, request),
     requestScore: (user, request) => scores.request(user.id, request),
     readScore: (user, id) => scores.read(user.id, id),
   };

@@ -1,5 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { verifyReplySchema, type VerifyReply } from '../../../contract/auth';
+import {
+  baselineReplySchema,
+  type BaselineReply,
+  type BaselineRequest,
+} from '../../../contract/baselines';
 import { photoReplySchema } from '../../../contract/photos';
 import {
   scoreReplySchema,
@@ -114,6 +119,22 @@ export class SignedIn extends ApiClient {
       baselineKey: await this.upload(baseline, { attemptId }),
       comparedKey: await this.upload(compared, { attemptId, dayNumber: '5' }),
     };
+  }
+
+  download(remoteKey: string): Promise<Response> {
+    return fetch(`${this.target.url}/photos/${remoteKey}`, {
+      headers: this.headers,
+    });
+  }
+
+  /** Asks until the check has ended. */
+  checkBaseline(request: BaselineRequest): Promise<BaselineReply> {
+    return eventually(async () => {
+      const reply = baselineReplySchema.parse(
+        await this.ok('POST /baselines', request),
+      );
+      return reply.state === 'queued' ? undefined : reply;
+    });
   }
 
   async askForScore(request: ScoreRequest): Promise<ScoreReply> {

@@ -7,11 +7,15 @@ import { Refusal } from '../refusals';
 /** No row means that the account was deleted while its request ran. */
 export function toUser(row: typeof users.$inferSelect | undefined): User {
   if (!row) throw new Refusal('unauthorized');
-  return { ...row, createdAt: row.createdAt.toISOString() };
+  return {
+    ...row,
+    createdAt: row.createdAt.toISOString(),
+    settings: row.settings ?? undefined,
+  };
 }
 
 /**
- * Every change to an account's photos and scores takes this lock first, so
+ * Every change to an account's records, photos and scores takes this lock first, so
  * uploads, score requests and deletions happen one after another.
  */
 export async function lockAccount(tx: Queries, userId: string): Promise<void> {

@@ -12,15 +12,23 @@ import {
   unique,
   uuid,
 } from 'drizzle-orm/pg-core';
+import type { JsonObject } from '../../../contract/jsonObject';
 import type { ScorerFailure } from '../../../contract/scoreTerms';
 import type { ScoreFigures } from '../../../contract/scores';
 
 export type ScoreOutcome =
   | { state: 'queued' }
   | ({ state: 'done' } & ScoreFigures)
+  | { state: 'usable' }
   | { state: 'failed'; reason: ScorerFailure };
 
 const bytes = customType<{ data: Uint8Array }>({ dataType: () => 'bytea' });
+// Not jsonb, which refuses the NUL or half of an emoji that a note can hold.
+const jsonText = customType<{ data: JsonObject; driverData: string }>({
+  dataType: () => 'text',
+  toDriver: value => JSON.stringify(value),
+  fromDriver: text => JSON.parse(text),
+});
 const instant = (name: string) => timestamp(name, { withTimezone: true });
 const randomId = () => uuid('id').primaryKey().defaultRandom();
 const owner = () =>
@@ -28,9 +36,7 @@ const owner = () =>
     .notNull()
     .references(() => users.id, { onDelete: 'cascade' });
 const photo = (name: string) =>
-  uuid(name)
-    .notNull()
-    .references(() => photos.id, { onDelete: 'cascade' });
+  uuid(name).references(() => photos.id, { onDelete: 'cascade' });
 
 export const users = pgTable('users', {
   id: randomId(),
@@ -38,6 +44,7 @@ export const users = pgTable('users', {
   createdAt: instant('created_at').notNull().defaultNow(),
   reminderHour: smallint('reminder_hour').notNull(),
   timezone: text('timezone').notNull(),
+  settings: jsonText('settings'),
 });
 
 export const signInCodes = pgTable('sign_in_codes', {
@@ -65,6 +72,19 @@ export const rateLimits = pgTable('rate_limits', {
   expire: bigint('expire', { mode: 'number' }),
 });
 
+/** A deleted attempt keeps its row, without revision or record, for good. */
+export const attempts = pgTable(
+  'attempts',
+  {
+    userId: owner(),
+    id: text('id').notNull(),
+    revision: text('revision'),
+    record: jsonText('record'),
+    size: integer('size').notNull(),
+  },
+  table => [primaryKey({ columns: [table.userId, table.id] })],
+);
+
 export const photos = pgTable(
   'photos',
   {
@@ -86,7 +106,8 @@ export const scores = pgTable(
   'scores',
   {
     id: randomId(),
-    baselineId: photo('baseline_id'),
+    baselineId: photo('baseline_id').notNull(),
+    /** Null in the check of a baseline alone, which ends as usable or failed. */
     comparedId: photo('compared_id'),
     /** The one job that may finish this score; null once it has. */
     jobId: uuid('job_id').unique(),
@@ -98,7 +119,7 @@ export const scores = pgTable(
   ],
 );
 
-/** Recent deletions, which refuse an upload that was still on its way. */
+/** Photos deleted lately, kept so that an upload still on its way is refused. */
 export const tombstones = pgTable(
   'tombstones',
   {

@@ -2,21 +2,24 @@ import sharp from 'sharp';
 import { Refusal } from '../refusals';
 
 const MAX_MEGAPIXELS = 25;
-const SIGNATURES = [
-  Buffer.from('ffd8ff', 'hex'),
-  Buffer.from('89504e470d0a1a0a', 'hex'),
-];
+const SIGNATURES = {
+  'image/jpeg': Buffer.from('ffd8ff', 'hex'),
+  'image/png': Buffer.from('89504e470d0a1a0a', 'hex'),
+};
 export const SIGNATURE_BYTES = 8;
 
 // The cache would keep users' photos in memory after their deletion.
 sharp.cache(false);
 
+export function imageTypeOf(start: Uint8Array): string | undefined {
+  return Object.entries(SIGNATURES).find(([, signature]) =>
+    signature.equals(start.subarray(0, signature.length)),
+  )?.[0];
+}
+
 /** Runs before any decoder sees the file, whatever type the client claims. */
 export function checkSignature(start: Buffer): void {
-  const known = SIGNATURES.some(signature =>
-    signature.equals(start.subarray(0, signature.length)),
-  );
-  if (!known) {
+  if (!imageTypeOf(start)) {
     throw new Refusal('unsupported_type', 'The photo must be a JPEG or PNG.');
   }
 }

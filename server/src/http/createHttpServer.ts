@@ -45,7 +45,7 @@ export function createHttpServer(
   app.register(async api => {
     await api.register(cors, {
       origin: corsOrigins,
-      methods: ['GET', 'POST', 'PATCH', 'DELETE'],
+      methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'],
       strictPreflight: false,
     });
     api.addHook('onRequest', async (_request, reply) => {

@@ -1,13 +1,21 @@
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import * as z from 'zod/mini';
 import { accountChangesSchema, type User } from '../../../contract/account';
+import { baselineRequestSchema } from '../../../contract/baselines';
 import { attemptIdSchema, remoteKeySchema } from '../../../contract/photos';
+import {
+  deleteAttemptQuerySchema,
+  recordRequestSchema,
+} from '../../../contract/records';
 import { scoreRequestSchema } from '../../../contract/scores';
 import type { Backend } from '../backend';
 import { Refusal } from '../refusals';
+import { imageTypeOf } from './checkImage';
 import { parseInput } from './parseInput';
 import { checkUploadHeaders, readUpload } from './readUpload';
 import { UploadSlots } from './uploadSlots';
+
+const MAX_RECORD_BYTES = 5 * 2 ** 20;
 
 const photoPath = z.object({ remoteKey: remoteKeySchema });
 const attemptPath = z.object({ id: attemptIdSchema });
@@ -64,17 +72,50 @@ export function addSignedInRoutes(
     });
   });
 
+  app.get('/photos/:remoteKey', async (request, reply) => {
+    const { remoteKey } = parseInput(photoPath, request.params);
+    const image = await backend.readPhoto(userOf(request), remoteKey);
+    reply.type(imageTypeOf(image) ?? 'application/octet-stream');
+    return image;
+  });
+
   app.delete('/photos/:remoteKey', async (request, reply) => {
     const { remoteKey } = parseInput(photoPath, request.params);
     await backend.deletePhoto(userOf(request), remoteKey);
     reply.status(204);
   });
 
+  app.get('/attempts', async request => backend.listAttempts(userOf(request)));
+
+  app.get('/attempts/:id', async request => {
+    const { id } = parseInput(attemptPath, request.params);
+    return backend.readRecord(userOf(request), id);
+  });
+
+  app.put(
+    '/attempts/:id',
+    { bodyLimit: MAX_RECORD_BYTES },
+    async (request, reply) => {
+      const { id } = parseInput(attemptPath, request.params);
+      const body = parseInput(recordRequestSchema, request.body);
+      await backend.saveRecord(userOf(request), id, body);
+      reply.status(204);
+    },
+  );
+
   app.delete('/attempts/:id', async (request, reply) => {
     const { id } = parseInput(attemptPath, request.params);
-    await backend.deleteAttempt(userOf(request), id);
+    const query = parseInput(deleteAttemptQuerySchema, request.query);
+    await backend.deleteAttempt(userOf(request), id, query.baseRevision);
     reply.status(204);
   });
+
+  app.post('/baselines', async request =>
+    backend.checkBaseline(
+      userOf(request),
+      parseInput(baselineRequestSchema, request.body),
+    ),
+  );
 
   app.post('/scores', async request =>
     backend.requestScore(

@@ -4,7 +4,8 @@ import type { FastifyInstance, FastifyRequest } from 'fastify';
 import { readOutsideOrigins } from './outsideOrigins';
 
 const HASHED_NAME = /[.-][0-9a-f]{32}[.@]/;
-const API_PATH = /^\/(health|auth|account|photos|attempts|scores)(\/|$)/;
+const API_PATH =
+  /^\/(health|auth|account|photos|attempts|baselines|scores)(\/|$)/;
 
 /** True for a person opening one of the app's screens by its address. */
 export function isScreenRequest(request: FastifyRequest): boolean {

@@ -9,8 +9,8 @@ const UPLOAD_GRACE_SECONDS = 15 * 60;
 const REMOVAL_BATCH = 32;
 
 /**
- * The ledger that ties files to rows. Every file is named by a photo row or by
- * a row here at every instant, so no crash leaves one that nothing will remove.
+ * The photo files. At every moment a file is named by a photo row or by a row
+ * in `loose_files`, so a crash never leaves one that nothing will remove.
  */
 export class LooseFiles {
   constructor(
@@ -20,7 +20,7 @@ export class LooseFiles {
 
   /**
    * Writes a file, which stays only if `record` returns true. `record` runs in
-   * the transaction that takes the file off the ledger.
+   * the transaction that deletes the file's `loose_files` row.
    */
   async write(
     userId: string,
@@ -35,29 +35,38 @@ export class LooseFiles {
       await this.store.write(id, content);
       kept = await this.queries.transaction(async tx => {
         if (!(await record(tx, id))) return false;
-        await this.adopt(tx, id);
+        await this.markAsKept(tx, id);
         return true;
       });
     } finally {
-      // By the ledger, not by name: a commit that seemed to fail may have held.
+      // A commit that seemed to fail may have gone through, so the file is
+      // removed only if its `loose_files` row is still there.
       if (!kept) await this.abandon(eq(looseFiles.id, id));
     }
   }
 
+  read(id: string): Promise<Uint8Array> {
+    return this.store.read(id);
+  }
+
   /** Call in the transaction that deletes the files' photo rows. */
-  async condemn(tx: Queries, userId: string, ids: string[]): Promise<void> {
+  async markForRemoval(
+    tx: Queries,
+    userId: string,
+    ids: string[],
+  ): Promise<void> {
     if (ids.length === 0) return;
     await tx.insert(looseFiles).values(ids.map(id => ({ id, userId })));
   }
 
-  removeCondemnedOf(userId: string): Promise<void> {
-    return this.removeCondemned(eq(looseFiles.userId, userId));
+  removeMarkedOf(userId: string): Promise<void> {
+    return this.removeMarked(eq(looseFiles.userId, userId));
   }
 
   /** Finishes what a crash or an outage of the store left undone. */
   async sweep(): Promise<void> {
     await this.abandon(lt(looseFiles.keepUntil, NOW));
-    await this.removeCondemned();
+    await this.removeMarked();
   }
 
   /** Only for a process that starts and knows that it is the only one. */
@@ -65,7 +74,7 @@ export class LooseFiles {
     return this.abandon(isNotNull(looseFiles.keepUntil));
   }
 
-  private async adopt(tx: Queries, id: string): Promise<void> {
+  private async markAsKept(tx: Queries, id: string): Promise<void> {
     const [row] = await tx
       .delete(looseFiles)
       .where(and(eq(looseFiles.id, id), isNotNull(looseFiles.keepUntil)))
@@ -82,7 +91,7 @@ export class LooseFiles {
     await this.remove(rows);
   }
 
-  private async removeCondemned(which?: SQL): Promise<void> {
+  private async removeMarked(which?: SQL): Promise<void> {
     const rows = await this.queries
       .select({ id: looseFiles.id })
       .from(looseFiles)

@@ -1,8 +1,8 @@
-import { and, eq, inArray, sql, type SQL } from 'drizzle-orm';
+import { and, eq, isNull, sql, type SQL } from 'drizzle-orm';
 import { lockAccount } from '../accounts/userRows';
 import type { Upload } from '../backend';
 import { secondsFromNow, type Queries } from '../db/database';
-import { photos, tombstones } from '../db/schema';
+import { attempts, photos, tombstones } from '../db/schema';
 import { Refusal } from '../refusals';
 import type { Scores } from '../scores/scores';
 import type { LooseFiles } from './looseFiles';
@@ -14,10 +14,10 @@ export interface Quota {
   photos: number;
 }
 
-type Step = (tx: Queries) => Promise<void>;
+/** More work for the transaction that deletes photos. Throwing undoes it all. */
+type Step = (tx: Queries, photoCount: number) => Promise<void>;
 
 const photoTombstone = (remoteKey: string): string => `photo:${remoteKey}`;
-const attemptTombstone = (attemptId: string): string => `attempt:${attemptId}`;
 
 export class Photos {
   constructor(
@@ -37,25 +37,47 @@ export class Photos {
         .onConflictDoNothing()
         .returning({ id: photos.id });
       if (added.length === 0) return false;
-      await this.refuseIfUnwelcome(tx, userId, upload);
+      await this.refuseIfDeletedOrFull(tx, userId, upload);
       return true;
     });
+  }
+
+  async read(userId: string, remoteKey: string): Promise<Uint8Array> {
+    const id = await this.idOf(userId, remoteKey);
+    try {
+      return await this.files.read(id);
+    } catch (error) {
+      // If the photo was deleted meanwhile, this makes the reply a 404.
+      await this.idOf(userId, remoteKey);
+      throw error;
+    }
   }
 
   async deleteOne(userId: string, remoteKey: string): Promise<void> {
     const deleted = await this.delete(
       userId,
       eq(photos.remoteKey, remoteKey),
-      this.bury(userId, photoTombstone(remoteKey)),
+      async tx => {
+        const name = photoTombstone(remoteKey);
+        const expiresAt = secondsFromNow(TOMBSTONE_SECONDS);
+        await tx
+          .insert(tombstones)
+          .values({ userId, name, expiresAt })
+          .onConflictDoNothing();
+      },
     );
     if (deleted === 0) throw new Refusal('photo_not_found');
   }
 
-  async deleteAttempt(userId: string, attemptId: string): Promise<void> {
+  async deleteOfAttempt(
+    userId: string,
+    attemptId: string,
+    inSameTransaction: Step,
+  ): Promise<void> {
     await this.delete(
       userId,
       eq(photos.attemptId, attemptId),
-      this.bury(userId, attemptTombstone(attemptId)),
+      inSameTransaction,
     );
   }
 
@@ -68,55 +90,67 @@ export class Photos {
     which: SQL | undefined,
     inSameTransaction: Step | undefined,
   ): Promise<number> {
-    const doomed = and(eq(photos.userId, userId), which)!;
+    const chosen = and(eq(photos.userId, userId), which)!;
     const deleted = await this.queries.transaction(async tx => {
       await lockAccount(tx, userId);
-      await this.scores.dropJobsOf(tx, doomed);
+      await this.scores.dropJobsOf(tx, chosen);
       const rows = await tx
         .delete(photos)
-        .where(doomed)
+        .where(chosen)
         .returning({ id: photos.id });
-      await this.files.condemn(
+      await this.files.markForRemoval(
         tx,
         userId,
         rows.map(row => row.id),
       );
-      await inSameTransaction?.(tx);
+      await inSameTransaction?.(tx, rows.length);
       return rows.length;
     });
     // Even with nothing deleted: this may be the retry of a failed removal.
-    await this.files.removeCondemnedOf(userId);
+    await this.files.removeMarkedOf(userId);
     return deleted;
   }
 
-  private bury(userId: string, name: string): Step {
-    return async tx => {
-      await tx
-        .insert(tombstones)
-        .values({ userId, name, expiresAt: secondsFromNow(TOMBSTONE_SECONDS) })
-        .onConflictDoNothing();
-    };
+  private async idOf(userId: string, remoteKey: string): Promise<string> {
+    const [photo] = await this.queries
+      .select({ id: photos.id })
+      .from(photos)
+      .where(and(eq(photos.userId, userId), eq(photos.remoteKey, remoteKey)));
+    if (!photo) throw new Refusal('photo_not_found');
+    return photo.id;
   }
 
-  /** One query for both reasons, as the number of queries bounds uploads. */
-  private async refuseIfUnwelcome(
+  /** One query checks both, because each extra query slows every upload. */
+  private async refuseIfDeletedOrFull(
     tx: Queries,
     userId: string,
     { remoteKey, attemptId }: Omit<Upload, 'image'>,
   ): Promise<void> {
-    const names = [photoTombstone(remoteKey), attemptTombstone(attemptId)];
     const { megabytes, photos: maxPhotos } = this.quota;
     const [found] = await tx
       .select({
         tombstones: tx.$count(
           tombstones,
-          and(eq(tombstones.userId, userId), inArray(tombstones.name, names)),
+          and(
+            eq(tombstones.userId, userId),
+            eq(tombstones.name, photoTombstone(remoteKey)),
+          ),
+        ),
+        deletedAttempts: tx.$count(
+          attempts,
+          and(
+            eq(attempts.userId, userId),
+            eq(attempts.id, attemptId),
+            isNull(attempts.revision),
+          ),
         ),
         overQuota: sql<boolean>`count(*) > ${maxPhotos} or sum(${photos.size}) > ${megabytes * 2 ** 20}`,
       })
       .from(photos)
       .where(eq(photos.userId, userId));
-    if (found!.tombstones > 0) throw new Refusal('photo_deleted');
+    if (found!.tombstones + found!.deletedAttempts > 0) {
+      throw new Refusal('photo_deleted');
+    }
     if (found!.overQuota) {
       throw new Refusal(
         'quota_exceeded',

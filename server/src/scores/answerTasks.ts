@@ -24,6 +24,7 @@ async function score(
     const { outcome } = await score(scorer, { baseline: first, compared });
     return { outcome, baselineAnalysis: first.analysis };
   }
+  if (!compared) return { outcome: { state: 'usable' } };
   const later = await scorer.analyse(compared);
   if (!later.ok) return { outcome: failure(later.reason, 'photo') };
   const figures = scorer.compare(baseline.analysis, later.analysis);

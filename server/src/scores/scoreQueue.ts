@@ -41,13 +41,15 @@ export class ScoreQueue {
     await this.boss.createQueue(QUEUE);
   }
 
-  async add(tx: Queries, id: string): Promise<void> {
+  /** The more jobs an account has waiting, the further back its next one goes. */
+  async add(tx: Queries, id: string, alreadyWaiting: number): Promise<void> {
     await this.boss.send(
       QUEUE,
       {},
       {
         id,
         db: within(tx),
+        priority: -alreadyWaiting,
         expireInSeconds: this.timeoutSeconds,
         // The worker decides when to give up, as it must also fail the score.
         retryLimit: 1_000_000,

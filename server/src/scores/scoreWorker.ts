@@ -70,7 +70,7 @@ export class ScoreWorker {
         baseline: analysis
           ? { analysis }
           : { image: await this.store.read(baselineId) },
-        compared: await this.store.read(comparedId),
+        compared: comparedId ? await this.store.read(comparedId) : null,
       });
       if (baselineAnalysis) {
         await this.queries

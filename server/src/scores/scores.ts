@@ -1,10 +1,14 @@
 import { randomUUID } from 'node:crypto';
-import { and, eq, inArray, isNotNull, or, type SQL } from 'drizzle-orm';
+import { and, eq, inArray, isNotNull, isNull, or, type SQL } from 'drizzle-orm';
 import * as z from 'zod/mini';
+import type {
+  BaselineReply,
+  BaselineRequest,
+} from '../../../contract/baselines';
 import type { ScoreReply, ScoreRequest } from '../../../contract/scores';
 import { lockAccount } from '../accounts/userRows';
 import type { Queries } from '../db/database';
-import { photos, scores } from '../db/schema';
+import { photos, scores, type ScoreOutcome } from '../db/schema';
 import { Refusal } from '../refusals';
 import type { ScoreQueue } from './scoreQueue';
 
@@ -12,6 +16,15 @@ import type { ScoreQueue } from './scoreQueue';
 const MAX_QUEUED_PER_ACCOUNT = 100;
 
 const scoreIdSchema = z.guid();
+
+type ScoreRow = typeof scores.$inferSelect;
+type Pair = Pick<ScoreRow, 'baselineId' | 'comparedId'>;
+
+function toScoreReply(id: string, outcome: ScoreOutcome): ScoreReply {
+  // Only the check of a baseline ends this way, and that is no score.
+  if (outcome.state === 'usable') throw new Refusal('score_not_found');
+  return { id, ...outcome };
+}
 
 export class Scores {
   constructor(
@@ -24,35 +37,48 @@ export class Scores {
   async request(userId: string, request: ScoreRequest): Promise<ScoreReply> {
     const reply = await this.queries.transaction(async tx => {
       await lockAccount(tx, userId);
-      const { baselineId, comparedId } = await this.findPair(
+      const { attemptId, baselineKey, comparedKey } = request;
+      const [baselineId, comparedId] = await this.photoIds(
         tx,
         userId,
-        request,
+        attemptId,
+        [baselineKey, comparedKey],
       );
-      const [known] = await tx
-        .select()
-        .from(scores)
-        .where(
-          and(
-            eq(scores.baselineId, baselineId),
-            eq(scores.comparedId, comparedId),
-          ),
-        );
+      const pair = { baselineId: baselineId!, comparedId: comparedId! };
+      const known = await this.find(tx, pair);
       if (known && known.outcome.state !== 'failed') {
-        return { id: known.id, ...known.outcome };
+        return toScoreReply(known.id, known.outcome);
       }
-      await this.refuseIfBacklogged(tx, userId);
-      const queued = {
-        jobId: randomUUID(),
-        outcome: { state: 'queued' },
-      } as const;
       const id = known?.id ?? randomUUID();
-      await tx
-        .insert(scores)
-        .values({ id, baselineId, comparedId, ...queued })
-        .onConflictDoUpdate({ target: scores.id, set: queued });
-      await this.queue.add(tx, queued.jobId);
-      return { id, ...queued.outcome };
+      await this.enqueue(tx, userId, id, pair);
+      return { id, state: 'queued' } as const;
+    });
+    if (reply.state === 'queued') this.onQueued();
+    return reply;
+  }
+
+  /** Queues the analysis of a Day 1 photo, or says how it went. */
+  async checkBaseline(
+    userId: string,
+    { attemptId, baselineKey }: BaselineRequest,
+  ): Promise<BaselineReply> {
+    const reply = await this.queries.transaction<BaselineReply>(async tx => {
+      await lockAccount(tx, userId);
+      const [baselineId] = await this.photoIds(tx, userId, attemptId, [
+        baselineKey,
+      ]);
+      const pair = { baselineId: baselineId!, comparedId: null };
+      const known = await this.find(tx, pair);
+      if (!known) await this.enqueue(tx, userId, randomUUID(), pair);
+      if (!known || known.outcome.state === 'queued')
+        return { state: 'queued' };
+      if (known.outcome.state !== 'failed') return { state: 'usable' };
+      const { reason } = known.outcome;
+      // Our own fault says nothing about the photo, so the next ask starts again.
+      if (reason === 'scorer_error') {
+        await tx.delete(scores).where(eq(scores.id, known.id));
+      }
+      return { state: 'unusable', reason };
     });
     if (reply.state === 'queued') this.onQueued();
     return reply;
@@ -67,7 +93,7 @@ export class Scores {
       .innerJoin(photos, eq(photos.id, scores.baselineId))
       .where(and(eq(scores.id, id), eq(photos.userId, userId)));
     if (!score) throw new Refusal('score_not_found');
-    return { id: score.id, ...score.outcome };
+    return toScoreReply(score.id, score.outcome);
   }
 
   /** Deletes the scores of photos that are about to go, if they have a job. */
@@ -88,11 +114,12 @@ export class Scores {
     );
   }
 
-  private async findPair(
+  private async photoIds(
     tx: Queries,
     userId: string,
-    { attemptId, baselineKey, comparedKey }: ScoreRequest,
-  ): Promise<{ baselineId: string; comparedId: string }> {
+    attemptId: string,
+    keys: string[],
+  ): Promise<string[]> {
     const found = await tx
       .select({ id: photos.id, remoteKey: photos.remoteKey })
       .from(photos)
@@ -100,18 +127,40 @@ export class Scores {
         and(
           eq(photos.userId, userId),
           eq(photos.attemptId, attemptId),
-          inArray(photos.remoteKey, [baselineKey, comparedKey]),
+          inArray(photos.remoteKey, keys),
         ),
       );
-    const idOf = (key: string): string => {
+    return keys.map(key => {
       const photo = found.find(row => row.remoteKey === key);
       if (!photo) throw new Refusal('photo_not_found');
       return photo.id;
-    };
-    return { baselineId: idOf(baselineKey), comparedId: idOf(comparedKey) };
+    });
   }
 
-  private async refuseIfBacklogged(tx: Queries, userId: string): Promise<void> {
+  private async find(
+    tx: Queries,
+    { baselineId, comparedId }: Pair,
+  ): Promise<ScoreRow | undefined> {
+    const [row] = await tx
+      .select()
+      .from(scores)
+      .where(
+        and(
+          eq(scores.baselineId, baselineId),
+          comparedId
+            ? eq(scores.comparedId, comparedId)
+            : isNull(scores.comparedId),
+        ),
+      );
+    return row;
+  }
+
+  private async enqueue(
+    tx: Queries,
+    userId: string,
+    id: string,
+    pair: Pair,
+  ): Promise<void> {
     const waiting = await tx
       .select({ id: scores.id })
       .from(scores)
@@ -124,5 +173,14 @@ export class Scores {
         60,
       );
     }
+    const queued = {
+      jobId: randomUUID(),
+      outcome: { state: 'queued' },
+    } as const;
+    await tx
+      .insert(scores)
+      .values({ id, ...pair, ...queued })
+      .onConflictDoUpdate({ target: scores.id, set: queued });
+    await this.queue.add(tx, queued.jobId, waiting.length);
   }
 }

@@ -1,15 +1,13 @@
-import type { ScorerFailure } from '../../../contract/scoreTerms';
-import type { ScoreFigures } from '../../../contract/scores';
+import type { ScoreOutcome } from '../db/schema';
 
 export interface ScoreTask {
   baseline: { analysis: Uint8Array } | { image: Uint8Array };
-  compared: Uint8Array;
+  /** Null when the task only checks the baseline. */
+  compared: Uint8Array | null;
 }
 
 export interface ScoreResult {
-  outcome:
-    | ({ state: 'done' } & ScoreFigures)
-    | { state: 'failed'; reason: ScorerFailure };
+  outcome: Exclude<ScoreOutcome, { state: 'queued' }>;
   /** Set when the baseline was analysed for this task. */
   baselineAnalysis?: Uint8Array;
 }
