@@ -26,6 +26,8 @@ export const CONFIDENCE_REASONS = [
   'light_differs',
   'framing_differs',
   'body_unclear',
+  'clothes_differ',
+  'arms_hide_body',
 ] as const;
 export type ConfidenceReason = (typeof CONFIDENCE_REASONS)[number];
 
@@ -34,6 +36,7 @@ export const SCORER_FAILURES = [
   'no_person_in_baseline',
   'no_person_in_photo',
   'unreadable_photo',
+  'nothing_measured',
   'scorer_error',
 ] as const;
 export type ScorerFailure = (typeof SCORER_FAILURES)[number];

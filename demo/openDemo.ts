@@ -112,7 +112,7 @@ export async function openDemo(): Promise<Demo> {
       const attempt = store && latestAttempt(store.state.getState());
       const day = attempt && openDay(attempt);
       if (!day) return;
-      for (const task of tasksLeft(attempt.mode, day)) {
+      for (const task of tasksLeft(attempt.rules, day)) {
         if (task !== 'photo') store.toggle(day.date, task);
       }
       const shot = store.fireShutter(day.date);

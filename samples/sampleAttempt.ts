@@ -47,7 +47,7 @@ export function sampleAttempt({
     const now = eveningOf(offset);
     attempt = answerMisses(catchUp(attempt, { now, zone }));
     if ('ct'.includes(letter)) {
-      for (const task of togglesOf(mode))
+      for (const task of togglesOf(attempt.rules))
         attempt = toggleTask(attempt, task, now);
     }
     if ('cp'.includes(letter)) {

@@ -23,7 +23,7 @@ import {
 import { closingOf } from '../../src/rules/deadline';
 import { beginAttempt } from '../../src/rules/lifecycle';
 import type { Attempt } from '../../src/rules/model';
-import { MODE_KEYS, MODES, togglesOf } from '../../src/rules/modes';
+import { MODE_KEYS, togglesOf } from '../../src/rules/modes';
 import { removePhoto, setPhoto } from '../../src/rules/photos';
 import { isLive, standingOf } from '../../src/rules/standing';
 import {
@@ -104,7 +104,7 @@ function act(
   const day = latestDay(attempt);
   if (action === 'open' || refusalFor(attempt, day.date, moment))
     return attempt;
-  const toggles = togglesOf(attempt.mode);
+  const toggles = togglesOf(attempt.rules);
   const shoot = (before: Attempt) =>
     setPhoto(before, {
       file: `${day.date}_${pick}`,
@@ -119,7 +119,7 @@ function act(
   if (action === 'undo') return undoToggle(attempt);
   if (action === 'photo') return shoot(attempt);
   if (action === 'delete') return removePhoto(attempt, day.date);
-  return tasksLeft(attempt.mode, day).reduce(
+  return tasksLeft(attempt.rules, day).reduce(
     (current, task) =>
       task === 'photo' ? shoot(current) : toggleTask(current, task, moment.now),
     attempt,
@@ -219,7 +219,7 @@ describe('through flights and wrong clocks', () => {
       expect(dates).toEqual([...new Set(dates)].sort());
       expect(attempt.days.slice(0, -1).every(isClosed)).toBe(true);
       const counted = attempt.days.map(
-        day => dayStatus(attempt.mode, day) !== 'missed',
+        day => dayStatus(attempt.rules, day) !== 'missed',
       );
       expect(attempt.days.map(day => day.dayNumber)).toEqual(
         counted.map(
@@ -230,7 +230,7 @@ describe('through flights and wrong clocks', () => {
         week => week.filter(day => day.graced).length,
       );
       expect(Math.max(...graces)).toBeLessThanOrEqual(
-        MODES[attempt.mode].gracesPerWeek,
+        attempt.rules.gracesPerWeek,
       );
       expect(!!openDay(attempt)).toBe(isLive(attempt));
     });
@@ -270,7 +270,7 @@ describe('through flights and wrong clocks', () => {
         expect(serverNow).toBeLessThan(changed.closedAt!);
       } else {
         seen.lateZone += 1;
-        expect(dayStatus(before.mode, changed)).not.toBe('complete');
+        expect(dayStatus(before.rules, changed)).not.toBe('complete');
         expect(closingOf(changed, zone).closesAt).toBeGreaterThan(now);
       }
     });

@@ -26,7 +26,7 @@ import type { ChallengeStore } from '../../src/store/challenge/challengeStore';
 import { attemptKey } from '../../src/store/storage/keys';
 import { encodeRecord } from '../../src/store/storage/records';
 import { startSync } from '../../src/store/sync/startSync';
-import { syncStatusOf } from '../../src/store/sync/syncStatus';
+import { createSyncStatus } from '../../src/store/sync/syncStatus';
 import { ChallengeRig, evening, latestOf, PHOTO, USER } from './challengeRig';
 
 type CallName = Exclude<keyof AccountApi, 'updateAccount' | 'deleteAccount'>;
@@ -104,8 +104,10 @@ export class SyncRig {
     return this.attempt.scores[0];
   }
 
+  sync = createSyncStatus();
+
   get cutOff(): boolean {
-    return syncStatusOf(this.challenge).getState().cutOff;
+    return this.sync.state.getState().waitingForConnection;
   }
 
   get account() {
@@ -156,6 +158,7 @@ export class SyncRig {
     this.challenge = await this.phone.open();
     this.stopSync = startSync(
       {
+        sync: (this.sync = createSyncStatus()),
         api: this.api(),
         billing: { state: this.entitlement } as unknown as Billing,
         challenge: this.challenge,

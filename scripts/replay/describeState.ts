@@ -8,6 +8,15 @@ import {
   type ChallengeState,
 } from '../../src/store/challenge/challengeState';
 
+// The format has no letter of its own for a stopped day.
+const LETTERS = {
+  open: 'o',
+  complete: 'c',
+  graced: 'g',
+  missed: 'm',
+  stopped: 'm',
+};
+
 export type ReplayState = Record<string, unknown>;
 
 export function describeState(state: ChallengeState): ReplayState {
@@ -23,7 +32,9 @@ export function describeState(state: ChallengeState): ReplayState {
     currentDay,
     streak,
     graceUsedWeek,
-    days: attempt.days.map(each => dayStatus(attempt.mode, each)[0]).join(''),
+    days: attempt.days
+      .map(each => LETTERS[dayStatus(attempt.rules, each)])
+      .join(''),
     done: [...day.done].sort(),
     undo: attempt.undo.length,
     closesAt: isClosed(day)

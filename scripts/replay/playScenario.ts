@@ -36,7 +36,7 @@ export async function playStep(
   const day = latestDay(attempt);
   const date = step.on ?? openDay(attempt)?.date;
   if (!date) return;
-  const tapped = togglesOf(attempt.mode).filter(task =>
+  const tapped = togglesOf(attempt.rules).filter(task =>
     step.do === 'toggle'
       ? task === step.task
       : step.do === 'finish' && !day.done.includes(task),

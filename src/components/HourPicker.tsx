@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { Platform, StyleSheet, Text, View } from 'react-native';
 import { palette, radii, sizes, spacing } from '../constants/theme';
 import { ROLLOVER_HOUR } from '../rules/wallClock';
-import { formatHour } from '../rules/wording';
+import { formatHour } from '../constants/wording';
 import { text } from '../styles/text';
 import { ListRow } from './ListRow';
 

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import { radii } from '../constants/theme';
 import type { DayWithPhoto } from '../rules/photos';
-import { formatDate } from '../rules/wording';
+import { formatDate } from '../constants/wording';
 import { surfaces } from '../styles/surfaces';
 import { text } from '../styles/text';
 import { PhotoImage } from './PhotoImage';

@@ -11,4 +11,5 @@ export const dayStatusLook: Record<
   complete: { label: 'Complete', icon: 'check', hue: hues.lime },
   graced: { label: 'Graced', icon: 'shield', hue: hues.yellow },
   missed: { label: 'Missed', icon: 'x', hue: hues.red },
+  stopped: { label: 'Stopped', icon: 'square', hue: hues.grey },
 };

@@ -19,8 +19,8 @@ export function useDayCompletion(): number | undefined {
   const { playHaptic } = useServices();
   const navigation = useNavigation();
   const focused = useIsFocused();
-  const completeDay = useOpenDay((day, { mode }) =>
-    dayStatus(mode, day) === 'complete' ? day.dayNumber : undefined,
+  const completeDay = useOpenDay((day, { rules }) =>
+    dayStatus(rules, day) === 'complete' ? day.dayNumber : undefined,
   );
   const [seen, setSeen] = useState(completeDay);
   const [celebrated, setCelebrated] = useState<number>();

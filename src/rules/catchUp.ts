@@ -1,9 +1,8 @@
 import { clockTrouble } from './clockTrouble';
-import { dayStatus, openDay } from './days';
+import { dayStatus, newDay, openDay } from './days';
 import { closingOf, promisedDeadline } from './deadline';
 import { costOfMiss } from './missCost';
 import type { Attempt, DayLog } from './model';
-import { MODES } from './modes';
 import { scheduleScores } from './scoreSchedule';
 import type { Moment } from './wallClock';
 import { withdrawFalseRollover } from './withdrawal';
@@ -19,29 +18,22 @@ function closeDueDays(attempt: Attempt, moment: Moment): Attempt {
     if (closing.closesAt > moment.now) break;
 
     const closed: DayLog = { ...day, closedAt: closing.closesAt };
-    const complete = dayStatus(attempt.mode, day) === 'complete';
+    const complete = dayStatus(attempt.rules, day) === 'complete';
     const cost = complete ? null : costOfMiss({ ...attempt, days });
     if (cost) closed.unanswered = true;
     if (cost === 'grace') closed.graced = true;
     days[days.length - 1] = closed;
 
     const dayNumber: number = day.dayNumber + (cost === 'pause' ? 0 : 1);
-    if (cost === 'reset' || dayNumber > MODES[attempt.mode].lengthDays) break;
-    day = {
-      date: closing.nextDate,
+    if (cost === 'reset' || dayNumber > attempt.rules.lengthDays) break;
+    day = newDay(
+      closing.nextDate,
       dayNumber,
-      deadline: promisedDeadline(closing, moment),
-      done: [],
-    };
+      promisedDeadline(closing, moment),
+    );
     days.push(day);
   }
   return { ...attempt, days, undo: [] };
-}
-
-/** An open day with a tick, short of its promised deadline, can be neither closed nor withdrawn. */
-export function nothingDueInAnyZone(attempt: Attempt, now: number): boolean {
-  const day = openDay(attempt);
-  return !!day && day.done.length > 0 && now < day.deadline;
 }
 
 /**

@@ -34,7 +34,7 @@ export function weekTally(
   const datesAhead = slots.filter(({ date }) => date > last.date).length;
   const daysToGo = isClosed(last) ? 0 : daysAhead(attempt);
   return {
-    complete: logged.filter(day => dayStatus(attempt.mode, day) === 'complete')
+    complete: logged.filter(day => dayStatus(attempt.rules, day) === 'complete')
       .length,
     outOf: logged.length + Math.min(datesAhead, daysToGo),
   };

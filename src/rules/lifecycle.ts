@@ -1,21 +1,27 @@
-import { openDay, withDay } from './days';
-import type { Attempt, DeletedAttempt } from './model';
-import type { Mode } from './modes';
+import { dayStatus, newDay, openDay, withDay } from './days';
+import type { Attempt, DeletedAttempt, Targets } from './model';
+import { MODES, type Mode } from './modes';
 import { daysWithPhotos } from './photos';
 import { scheduleScores } from './scoreSchedule';
 import { isLive } from './standing';
 import { challengeDate, endOfDate, type Moment } from './wallClock';
 
 export function beginAttempt(
-  identity: { id: string; sequence: number; mode: Mode },
+  identity: { id: string; sequence: number; mode: Mode; targets?: Targets },
   moment: Moment,
 ): Attempt {
   const date = challengeDate(moment);
   const deadline = endOfDate(date, moment.zone);
   return {
     ...identity,
+    rules: MODES[identity.mode],
+    targets: identity.targets ?? {},
     startDate: date,
-    days: [{ date, dayNumber: 1, deadline, done: [] }],
+    startedAt: moment.now,
+    days: [newDay(date, 1, deadline)],
+    deletedPhotos: [],
+    phone: 'first',
+    changes: { first: 1 },
     undo: [],
     scores: [],
     filesToDelete: [],
@@ -27,7 +33,14 @@ export function beginAttempt(
 export function retireAttempt(attempt: Attempt, now: number): Attempt {
   const day = openDay(attempt);
   if (!day) return attempt;
-  const closed = withDay({ ...attempt, undo: [] }, { ...day, closedAt: now });
+  const closed = withDay(
+    { ...attempt, undo: [] },
+    {
+      ...day,
+      closedAt: now,
+      ...(dayStatus(attempt.rules, day) !== 'complete' && { stopped: true }),
+    },
+  );
   return scheduleScores(
     isLive(attempt) ? { ...closed, abandonedAt: now } : closed,
   );

@@ -1,3 +1,5 @@
+import type { Rules } from './model';
+
 export const MODE_KEYS = ['hard', 'medium', 'soft', 'winter'] as const;
 export type Mode = (typeof MODE_KEYS)[number];
 
@@ -19,15 +21,8 @@ export type TaskKey = keyof typeof TASKS;
 /** Every task but the photo, which is done by having one. */
 export type ToggleKey = Exclude<TaskKey, 'photo'>;
 
-export interface ModeRules {
-  lengthDays: 75 | 90;
-  tasks: readonly TaskKey[];
-  gracesPerWeek: 0 | 1;
-  /** What a miss does once no grace is left. */
-  onMiss: 'reset' | 'pause';
-}
-
-export const MODES: Record<Mode, ModeRules> = {
+/** What a new attempt begins with. It keeps its own copy, as `attempt.rules`. */
+export const MODES: Record<Mode, Rules> = {
   hard: {
     lengthDays: 75,
     tasks: [
@@ -61,6 +56,16 @@ export const MODES: Record<Mode, ModeRules> = {
   },
 };
 
-export function togglesOf(mode: Mode): ToggleKey[] {
-  return MODES[mode].tasks.filter(task => task !== 'photo');
+export function togglesOf(rules: Rules): ToggleKey[] {
+  return rules.tasks.filter(task => task !== 'photo');
+}
+
+export const WATER_TARGETS_ML = {
+  water_3785ml: 3785,
+  water_3000ml: 3000,
+} as const;
+export type WaterKey = keyof typeof WATER_TARGETS_ML;
+
+export function waterTaskOf(rules: Rules): WaterKey | undefined {
+  return rules.tasks.find((task): task is WaterKey => task in WATER_TARGETS_ML);
 }

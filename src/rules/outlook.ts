@@ -23,7 +23,7 @@ export function projectedDateOf(
 }
 
 export function projectedFinish(attempt: Attempt, zone: string): DateKey {
-  return projectedDateOf(attempt, MODES[attempt.mode].lengthDays, zone);
+  return projectedDateOf(attempt, attempt.rules.lengthDays, zone);
 }
 
 export function graceReturnsOn(attempt: Attempt): DateKey {

@@ -10,7 +10,10 @@ export function daysWithPhotos(attempt: Pick<Attempt, 'days'>): DayWithPhoto[] {
   return attempt.days.filter((day): day is DayWithPhoto => !!day.photo);
 }
 
-export function remoteKeyOf(attempt: Attempt, photo: Photo): string {
+export function remoteKeyOf(
+  attempt: Pick<Attempt, 'id'>,
+  photo: Photo,
+): string {
   return remoteKeyFor(attempt.id, new Date(photo.takenAt));
 }
 
@@ -18,10 +21,13 @@ function oweDeleteOf(attempt: Attempt, photo: Photo | undefined): Attempt {
   if (!photo) return attempt;
   return {
     ...attempt,
+    deletedPhotos: [...attempt.deletedPhotos, photo.file],
     filesToDelete: [...attempt.filesToDelete, photo.file],
-    remoteKeysToDelete: photo.uploadBegun
-      ? [...attempt.remoteKeysToDelete, remoteKeyOf(attempt, photo)]
-      : attempt.remoteKeysToDelete,
+    // Another phone may have sent its photo without this one hearing of it.
+    remoteKeysToDelete:
+      photo.uploadBegun || photo.elsewhere
+        ? [...attempt.remoteKeysToDelete, remoteKeyOf(attempt, photo)]
+        : attempt.remoteKeysToDelete,
   };
 }
 
@@ -55,7 +61,12 @@ export function removePhoto(attempt: Attempt, date: DateKey): Attempt {
 export function amendPhoto(
   attempt: Attempt,
   file: string,
-  changes: Partial<Pick<Photo, 'faceCheck' | 'uploadState' | 'uploadBegun'>>,
+  changes: Partial<
+    Pick<
+      Photo,
+      'faceCheck' | 'uploadState' | 'uploadBegun' | 'asBaseline' | 'elsewhere'
+    >
+  >,
 ): Attempt {
   const day = daysWithPhotos(attempt).find(({ photo }) => photo.file === file);
   return day

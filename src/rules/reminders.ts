@@ -32,7 +32,7 @@ export function reminderSpan(
 ): ReminderSpan | null {
   const day = attempt && openDay(attempt);
   if (!day || !entitlement?.active) return null;
-  const todayComplete = dayStatus(attempt.mode, day) === 'complete';
+  const todayComplete = dayStatus(attempt.rules, day) === 'complete';
   // An open day that is not complete proves the attempt live, without counting its days on every tap.
   if (todayComplete && !isLive(attempt)) return null;
   return {

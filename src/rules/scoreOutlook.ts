@@ -1,7 +1,6 @@
 import type { DateKey } from './calendar';
 import { openDay } from './days';
 import type { Attempt, Score } from './model';
-import { MODES } from './modes';
 import { projectedDateOf } from './outlook';
 import { baselineDay, SCORE_EVERY_DAYS } from './scoreSchedule';
 import { isLive } from './standing';
@@ -32,7 +31,7 @@ export function scoreOutlook(attempt: Attempt, zone: string): ScoreOutlook {
 
   const from = today ? today.dayNumber + (today.photo ? 1 : 0) : Infinity;
   const dayNumber = Math.ceil(from / SCORE_EVERY_DAYS) * SCORE_EVERY_DAYS;
-  if (dayNumber > MODES[attempt.mode].lengthDays)
+  if (dayNumber > attempt.rules.lengthDays)
     return { next: 'nothing', because: 'ended' };
   const date = projectedDateOf(attempt, dayNumber, zone);
   return { next: 'score', dayNumber, date, isToday: date === today?.date };

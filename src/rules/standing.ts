@@ -1,6 +1,5 @@
 import { dayStatus, type DayStatus } from './days';
-import type { Attempt } from './model';
-import { MODES } from './modes';
+import type { Run } from './model';
 import { gracesInLatestWeek } from './weeks';
 
 export type AttemptState =
@@ -19,17 +18,18 @@ export interface Standing {
 }
 
 /** Day logs are the facts; everything said about an attempt as a whole comes from here. */
-export function standingOf(attempt: Attempt): Standing {
-  const { lengthDays, onMiss } = MODES[attempt.mode];
+export function standingOf(attempt: Run): Standing {
+  const { lengthDays, onMiss } = attempt.rules;
   const count: Record<DayStatus, number> = {
     open: 0,
     complete: 0,
     missed: 0,
     graced: 0,
+    stopped: 0,
   };
   let endsInMiss = false;
   for (const day of attempt.days) {
-    const status = dayStatus(attempt.mode, day);
+    const status = dayStatus(attempt.rules, day);
     count[status] += 1;
     if (status !== 'open') endsInMiss = status === 'missed';
   }
@@ -51,7 +51,7 @@ export function standingOf(attempt: Attempt): Standing {
   };
 }
 
-export function isLive(attempt: Attempt): boolean {
+export function isLive(attempt: Run): boolean {
   const { state } = standingOf(attempt);
   return state === 'active' || state === 'paused';
 }

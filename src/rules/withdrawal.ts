@@ -1,15 +1,14 @@
 import { DAY_MS } from './calendar';
-import { dayStatus, withTask } from './days';
+import { dayStatus, isEmpty, reopened, withTask } from './days';
 import { closingOf } from './deadline';
-import type { Attempt, DayLog } from './model';
-import type { Mode } from './modes';
+import type { Attempt, DayLog, Rules } from './model';
 import type { Moment } from './wallClock';
 
 /** No change of zone moves a deadline this far, so older days need no look-up. */
 const ZONE_REACH_MS = 3 * DAY_MS;
 
 function closedFalsely(
-  mode: Mode,
+  rules: Rules,
   day: DayLog,
   { now, zone }: Moment,
   serverNow: number | undefined,
@@ -21,7 +20,7 @@ function closedFalsely(
   }
   return (
     now - day.closedAt < ZONE_REACH_MS &&
-    dayStatus(mode, day) !== 'complete' &&
+    dayStatus(rules, day) !== 'complete' &&
     closingOf(day, zone).closesAt > now
   );
 }
@@ -34,20 +33,21 @@ export function withdrawFalseRollover(
 ): Attempt {
   if (attempt.abandonedAt !== undefined) return attempt;
 
-  const lastUsed = attempt.days.findLastIndex(day => day.done.length > 0);
+  const lastUsed = attempt.days.findLastIndex(day => !isEmpty(day));
   const index = attempt.days.findIndex(
     (day, at) =>
-      at >= lastUsed && closedFalsely(attempt.mode, day, moment, serverNow),
+      at >= lastUsed && closedFalsely(attempt.rules, day, moment, serverNow),
   );
   const closed = attempt.days[index];
   if (!closed) return attempt;
 
-  const { date, dayNumber, deadline, done, photo } = closed;
-  const day: DayLog = { date, dayNumber, deadline, done };
-  const reopened = photo ? { ...day, photo } : withTask(day, 'photo', false);
+  // A photo deleted while the day was closed has to be taken again.
+  const day = reopened(
+    closed.photo ? closed : withTask(closed, 'photo', false),
+  );
   return {
     ...attempt,
-    days: [...attempt.days.slice(0, index), reopened],
+    days: [...attempt.days.slice(0, index), day],
     undo: [],
   };
 }

@@ -13,7 +13,7 @@ import { useAttempt } from '../hooks/useAttempt';
 import type { RootRoutes } from '../navigation/routes';
 import { comparablePhotos } from '../rules/comparison';
 import { dayStatus } from '../rules/days';
-import { formatDate } from '../rules/wording';
+import { formatDate } from '../constants/wording';
 import { text } from '../styles/text';
 
 export function DayScreen({
@@ -44,7 +44,7 @@ export function DayScreen({
   return (
     <>
       <PhotoViewer
-        title={`Day ${day.dayNumber} · ${dayStatusLook[dayStatus(attempt.mode, day)].label}`}
+        title={`Day ${day.dayNumber} · ${dayStatusLook[dayStatus(attempt.rules, day)].label}`}
         subtitle={formatDate(date, 'long')}
         index={index}
         count={days.length}

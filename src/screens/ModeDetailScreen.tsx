@@ -14,7 +14,7 @@ import { useChallenge } from '../hooks/useChallenge';
 import { useProfile } from '../hooks/useProfile';
 import type { RootRoutes } from '../navigation/routes';
 import { startOutlook } from '../rules/outlook';
-import { formatDateRange } from '../rules/wording';
+import { formatDateRange } from '../constants/wording';
 import { text } from '../styles/text';
 
 export function ModeDetailScreen({

@@ -8,7 +8,7 @@ import { Page } from '../components/Page';
 import { PhotoImage } from '../components/PhotoImage';
 import { useRecoveredPhotos } from '../hooks/useRecoveredPhotos';
 import type { RootRoutes } from '../navigation/routes';
-import { formatDate } from '../rules/wording';
+import { formatDate } from '../constants/wording';
 import { dateOfPhotoFile } from '../store/challenge/photoFileName';
 import { surfaces } from '../styles/surfaces';
 import { text } from '../styles/text';

@@ -10,6 +10,7 @@ import {
 import { openProfile, type Profile } from './profile';
 import type { RecordWriter } from './storage/recordWriter';
 import type { StoredValue } from './storage/storedValue';
+import { createSyncStatus, type SyncStatus } from './sync/syncStatus';
 
 /** Everything that belongs to one user on this phone. */
 export interface UserData {
@@ -21,6 +22,7 @@ export interface UserData {
   billing: Billing;
   reminders: Reminders;
   photoFiles: PhotoFiles;
+  sync: SyncStatus;
 }
 
 /** Reads only what the first screen needs. */
@@ -47,5 +49,6 @@ export async function openUserData(
     billing,
     reminders,
     photoFiles,
+    sync: createSyncStatus(),
   };
 }

@@ -1,8 +1,8 @@
 import { Platform } from 'react-native';
 import { latestDay } from '../../../src/rules/days';
-import { togglesOf } from '../../../src/rules/modes';
+import { MODES, togglesOf } from '../../../src/rules/modes';
 import { wallClock } from '../../../src/rules/wallClock';
-import { formatHour } from '../../../src/rules/wording';
+import { formatHour } from '../../../src/constants/wording';
 import { openDeviceNotifier } from '../../../src/services/reminders/deviceNotifier';
 import { sampleAttempt } from '../../../samples/sampleAttempt';
 import { AccountRig, settle } from '../../support/accountRig';
@@ -52,7 +52,7 @@ async function completeToday(): Promise<void> {
   const shot = challenge.fireShutter(today());
   if (typeof shot === 'string') throw new Error(shot);
   await shot.save(PHOTO, 'clear');
-  for (const task of togglesOf('soft')) challenge.toggle(today(), task);
+  for (const task of togglesOf(MODES.soft)) challenge.toggle(today(), task);
   await settle();
 }
 

@@ -4,7 +4,7 @@ import { useUser } from '../../contexts/UserContext';
 import { useChallenge } from '../../hooks/useChallenge';
 import { useEntitlement } from '../../hooks/useEntitlement';
 import { lapsesSoon } from '../../rules/subscription';
-import { formatDuration } from '../../rules/wording';
+import { formatDuration } from '../../constants/wording';
 import { Banner } from '../Banner';
 
 /** Days keep counting during a lapse, so its last 48 hours carry a warning. */

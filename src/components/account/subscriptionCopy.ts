@@ -1,7 +1,7 @@
 import { DAY_MS } from '../../rules/calendar';
 import type { Entitlement, PlanKey } from '../../rules/subscription';
 import { wallClock, type Moment } from '../../rules/wallClock';
-import { formatDate } from '../../rules/wording';
+import { formatDate } from '../../constants/wording';
 import type { Plan } from '../../services/billing/billingService';
 
 export const planCopy: Record<PlanKey, { name: string; period: string }> = {

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Text, View } from 'react-native';
 import type { DateKey } from '../../rules/calendar';
-import { formatDate } from '../../rules/wording';
+import { formatDate } from '../../constants/wording';
 import { surfaces } from '../../styles/surfaces';
 import { text } from '../../styles/text';
 import { GlassDisc } from '../GlassDisc';

@@ -8,7 +8,7 @@ import type { Attempt } from '../../rules/model';
 import { MODES } from '../../rules/modes';
 import { daysWithPhotos } from '../../rules/photos';
 import { standingOf, type AttemptState } from '../../rules/standing';
-import { counted, formatDateRange } from '../../rules/wording';
+import { counted, formatDateRange } from '../../constants/wording';
 import { surfaces } from '../../styles/surfaces';
 import { text } from '../../styles/text';
 import { CapsuleButton } from '../CapsuleButton';

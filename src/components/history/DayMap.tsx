@@ -17,6 +17,7 @@ const MARKS: Record<DayStatus | 'ahead', { path: string; solid: boolean }> = {
   graced: { path: 'm5 2l3 3-3 3-3-3z', solid: true },
   missed: { path: 'm2 2l6 6m0-6l-6 6', solid: false },
   open: { path: 'm2 2h6v6h-6z', solid: false },
+  stopped: { path: 'm2 2h6v6h-6z', solid: false },
   ahead: { path: 'm4.5 4.5h1v1h-1z', solid: true },
 };
 type Mark = keyof typeof MARKS;
@@ -25,7 +26,7 @@ type Mark = keyof typeof MARKS;
 export function DayMap({ attempt }: { attempt: Attempt }): ReactElement {
   const ahead = daysAhead(attempt);
   const cells: Mark[] = [
-    ...attempt.days.map(day => dayStatus(attempt.mode, day)),
+    ...attempt.days.map(day => dayStatus(attempt.rules, day)),
     ...Array<Mark>(Math.max(0, ahead)).fill('ahead'),
   ];
   const columns = Math.max(

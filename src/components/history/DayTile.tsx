@@ -3,8 +3,8 @@ import { memo, type ReactElement } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 import { dayStatus } from '../../rules/days';
 import type { DayLog } from '../../rules/model';
-import type { Mode } from '../../rules/modes';
-import { formatDate } from '../../rules/wording';
+import { MODES, type Mode } from '../../rules/modes';
+import { formatDate } from '../../constants/wording';
 import { dayStatusLook } from '../dayStatusLook';
 import { PhotoTile } from './PhotoTile';
 import { StatusBadge } from './StatusBadge';
@@ -24,7 +24,7 @@ export const DayTile = memo(function DayTile({
   style,
 }: DayTileProps): ReactElement {
   const navigation = useNavigation();
-  const status = dayStatus(mode, day);
+  const status = dayStatus(MODES[mode], day);
   const title = `Day ${day.dayNumber}`;
   const date = formatDate(day.date, 'short');
   return (

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { hues, spacing } from '../../constants/theme';
 import { useChallenge } from '../../hooks/useChallenge';
 import { useRecoveredPhotos } from '../../hooks/useRecoveredPhotos';
-import { counted } from '../../rules/wording';
+import { counted } from '../../constants/wording';
 import { Banner } from '../Banner';
 import { ControlIcon } from '../Icon';
 import { PageHeader } from '../PageHeader';

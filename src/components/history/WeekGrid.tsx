@@ -4,7 +4,7 @@ import { hues, palette, spacing } from '../../constants/theme';
 import { weekTally } from '../../rules/historyWeeks';
 import type { Attempt } from '../../rules/model';
 import { weekSlots, type DateSlot } from '../../rules/weeks';
-import { formatDate } from '../../rules/wording';
+import { formatDate } from '../../constants/wording';
 import { surfaces } from '../../styles/surfaces';
 import { text } from '../../styles/text';
 import { Ring } from '../Ring';

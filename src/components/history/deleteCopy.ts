@@ -4,7 +4,7 @@ import type { Attempt, DayLog } from '../../rules/model';
 import { daysWithPhotos } from '../../rules/photos';
 import { baselineDay } from '../../rules/scoreSchedule';
 import { isLive } from '../../rules/standing';
-import { counted } from '../../rules/wording';
+import { counted } from '../../constants/wording';
 
 export const ONLY_COPY = 'There is no backup, so this cannot be undone.';
 

@@ -2,7 +2,7 @@ import { shiftDate } from '../../rules/calendar';
 import type { WeekSpan } from '../../rules/historyWeeks';
 import type { Attempt } from '../../rules/model';
 import { weekStart } from '../../rules/weeks';
-import { formatDateRange } from '../../rules/wording';
+import { formatDateRange } from '../../constants/wording';
 
 export function weekDates(
   attempt: Attempt,

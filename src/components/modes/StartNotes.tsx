@@ -4,7 +4,11 @@ import { useCameraAccess } from '../../hooks/useCameraAccess';
 import type { Mode } from '../../rules/modes';
 import { isWinterSeason, type StartOutlook } from '../../rules/outlook';
 import type { Moment } from '../../rules/wallClock';
-import { formatDate, formatDuration, formatTime } from '../../rules/wording';
+import {
+  formatDate,
+  formatDuration,
+  formatTime,
+} from '../../constants/wording';
 import { Banner } from '../Banner';
 
 interface StartNotesProps {

@@ -3,7 +3,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { modeCopy } from '../../constants/modeCopy';
 import { spacing } from '../../constants/theme';
 import type { Attempt } from '../../rules/model';
-import { formatDate } from '../../rules/wording';
+import { formatDate } from '../../constants/wording';
 import { Chip } from '../Chip';
 
 interface AttemptChipsProps {

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import { hues, palette, spacing } from '../../constants/theme';
-import { useCutOff } from '../../hooks/useCutOff';
+import { useSync } from '../../hooks/useSync';
 import { useRetryScore } from '../../hooks/useRetryScore';
 import type { Attempt, Score } from '../../rules/model';
 import { dateToRetake, type DoneScore } from '../../rules/scoreOutlook';
@@ -65,7 +65,7 @@ function queuedDetail(
 }
 
 function QueuedScoreRow({ score }: { score: QueuedScore }): ReactElement {
-  const cutOff = useCutOff();
+  const cutOff = useSync(state => state.waitingForConnection);
   return (
     <ListRow
       title={titleOf(score)}

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { hues } from '../../constants/theme';
 import { useChallenge } from '../../hooks/useChallenge';
-import { useCutOff } from '../../hooks/useCutOff';
+import { useSync } from '../../hooks/useSync';
 import { hasQueuedScore } from '../../rules/scoreQueue';
 import { Banner } from '../Banner';
 
 export function ScoreWaitingBanner(): ReactElement | null {
-  const cutOff = useCutOff();
+  const cutOff = useSync(state => state.waitingForConnection);
   const waiting = useChallenge(
     state => cutOff && state.attempts.some(hasQueuedScore),
   );

@@ -1,6 +1,6 @@
 import type { ScoreOutlook } from '../../rules/scoreOutlook';
 import { SCORE_EVERY_DAYS } from '../../rules/scoreSchedule';
-import { formatDate } from '../../rules/wording';
+import { formatDate } from '../../constants/wording';
 import type { SubjectIconName } from '../Icon';
 
 interface OutlookCopy {

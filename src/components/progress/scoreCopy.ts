@@ -69,6 +69,14 @@ export const reasonCopy: Record<ConfidenceReason | 'unstated', Advice> = {
     why: 'Your outline was hard to make out, so the range is wider.',
     tip: 'Wear close-fitting clothes that stand out against a plain wall.',
   },
+  clothes_differ: {
+    why: 'Your clothes differ from Day 1, so the range is wider.',
+    tip: 'Wear what you wore on Day 1.',
+  },
+  arms_hide_body: {
+    why: 'Your arms hide part of your outline.',
+    tip: 'Hold your arms out from your sides.',
+  },
   unstated: {
     why: 'Confidence shows how closely the two photos match in pose, framing and light.',
     tip: 'Take each photo in the same spot, pose and clothes as on Day 1.',
@@ -111,6 +119,10 @@ export const failureCopy: Record<ScoreFailure, Advice> = {
   unreadable_photo: {
     why: 'The server could not open one of the two photos.',
     tip: 'Try again, or retake it if it is today’s.',
+  },
+  nothing_measured: {
+    why: 'No part of your outline could be measured in both photos.',
+    tip: 'Hold your arms out, and stand as you did on Day 1.',
   },
   no_person_in_photo: {
     why: 'No body could be made out in this photo.',

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { palette } from '../../constants/theme';
 import type { Attempt } from '../../rules/model';
 import { standingOf } from '../../rules/standing';
-import { plural } from '../../rules/wording';
+import { plural } from '../../constants/wording';
 import { Figure } from '../Figure';
 
 export function AchievedFigure({

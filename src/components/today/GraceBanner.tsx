@@ -2,9 +2,8 @@ import type { ReactElement } from 'react';
 import { hues } from '../../constants/theme';
 import { costOfMiss } from '../../rules/missCost';
 import type { Attempt } from '../../rules/model';
-import { MODES } from '../../rules/modes';
 import { graceReturnsOn } from '../../rules/outlook';
-import { formatDate } from '../../rules/wording';
+import { formatDate } from '../../constants/wording';
 import { Banner } from '../Banner';
 
 export function GraceBanner({
@@ -12,7 +11,7 @@ export function GraceBanner({
 }: {
   attempt: Attempt;
 }): ReactElement | null {
-  if (MODES[attempt.mode].gracesPerWeek === 0) return null;
+  if (attempt.rules.gracesPerWeek === 0) return null;
   const nextWeek = formatDate(graceReturnsOn(attempt), 'withWeekday');
   return costOfMiss(attempt) === 'grace' ? (
     <Banner

@@ -7,7 +7,7 @@ import { missReportOf } from '../../rules/missedDays';
 import { projectedFinish } from '../../rules/outlook';
 import { daysWithPhotos } from '../../rules/photos';
 import { isLive } from '../../rules/standing';
-import { formatDate } from '../../rules/wording';
+import { formatDate } from '../../constants/wording';
 import { latestAttempt } from '../../store/challenge/challengeState';
 import { surfaces } from '../../styles/surfaces';
 import { text } from '../../styles/text';

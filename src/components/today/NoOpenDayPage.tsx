@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { hues } from '../../constants/theme';
 import { useChallenge } from '../../hooks/useChallenge';
 import { challengeDate } from '../../rules/wallClock';
-import { formatDate } from '../../rules/wording';
+import { formatDate } from '../../constants/wording';
 import {
   latestAttempt,
   unreadableLatest,

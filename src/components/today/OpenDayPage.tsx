@@ -6,7 +6,7 @@ import type { Checklist } from '../../hooks/useChecklist';
 import type { DateKey } from '../../rules/calendar';
 import { MODES, togglesOf, type Mode } from '../../rules/modes';
 import { wallClock } from '../../rules/wallClock';
-import { formatDate } from '../../rules/wording';
+import { formatDate } from '../../constants/wording';
 import { LapseWarning } from '../account/LapseWarning';
 import { Page } from '../Page';
 import { ScoreWaitingBanner } from '../progress/ScoreWaitingBanner';
@@ -43,7 +43,7 @@ export function OpenDayPage(props: OpenDayPageProps): ReactElement {
         <LapseWarning />
         <DayOverview />
         <View style={styles.checklist}>
-          {togglesOf(mode).map(task => (
+          {togglesOf(MODES[mode]).map(task => (
             <TaskRow
               key={task}
               date={date}

@@ -7,7 +7,7 @@ import type { Attempt } from '../../rules/model';
 import { MODES } from '../../rules/modes';
 import { projectedFinish } from '../../rules/outlook';
 import { standingOf } from '../../rules/standing';
-import { formatDate } from '../../rules/wording';
+import { formatDate } from '../../constants/wording';
 import { surfaces } from '../../styles/surfaces';
 import { Figure } from '../Figure';
 import { SubjectIcon } from '../Icon';

@@ -7,7 +7,7 @@ import { useOpenDay } from '../../hooks/useOpenDay';
 import { usePageInsets } from '../../hooks/usePageInsets';
 import type { DateKey } from '../../rules/calendar';
 import { TASKS, type Mode } from '../../rules/modes';
-import { counted } from '../../rules/wording';
+import { counted } from '../../constants/wording';
 import { Glass } from '../Glass';
 import { GlassDisc } from '../GlassDisc';
 import { ControlIcon } from '../Icon';

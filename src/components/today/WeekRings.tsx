@@ -6,7 +6,7 @@ import { dayStatus, isClosed } from '../../rules/days';
 import type { Attempt, DayLog } from '../../rules/model';
 import { MODES, type Mode } from '../../rules/modes';
 import { latestWeekIndex, weekSlots } from '../../rules/weeks';
-import { formatDate } from '../../rules/wording';
+import { formatDate } from '../../constants/wording';
 import { dayStatusLook } from '../dayStatusLook';
 import { ControlIcon } from '../Icon';
 import { Ring } from '../Ring';
@@ -23,7 +23,7 @@ const DateRing = memo(function DateRing({
   day,
 }: DateRingProps): ReactElement {
   const taskCount = MODES[mode].tasks.length;
-  const status = day && dayStatus(mode, day);
+  const status = day && dayStatus(MODES[mode], day);
   const look = status && status !== 'open' ? dayStatusLook[status] : undefined;
   const summary =
     day && (look?.label ?? `${day.done.length} of ${taskCount} done`);

@@ -14,7 +14,7 @@ import {
   formatDateRange,
   formatDuration,
   listed,
-} from '../../rules/wording';
+} from '../../constants/wording';
 import type { ExplainerProps } from '../Explainer';
 
 function graceLines(attempt: Attempt): string[] {
@@ -92,7 +92,7 @@ export function missedDates(
     const left =
       first.done.length === 0
         ? 'every task'
-        : listed(tasksLeft(mode, first).map(task => TASKS[task].label));
+        : listed(tasksLeft(MODES[mode], first).map(task => TASKS[task].label));
     return {
       title:
         count > 1

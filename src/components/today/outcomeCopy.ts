@@ -2,9 +2,8 @@ import { modeCopy } from '../../constants/modeCopy';
 import { hues } from '../../constants/theme';
 import { latestDay } from '../../rules/days';
 import type { Attempt } from '../../rules/model';
-import { MODES } from '../../rules/modes';
 import { standingOf } from '../../rules/standing';
-import { formatDateRange } from '../../rules/wording';
+import { formatDateRange } from '../../constants/wording';
 import type { ExplainerProps } from '../Explainer';
 
 /** How an attempt that is over ended. */
@@ -19,7 +18,7 @@ export function outcomeCopy(attempt: Attempt): ExplainerProps {
         title:
           attempt.mode === 'winter'
             ? 'You saw winter through'
-            : `You finished all ${MODES[attempt.mode].lengthDays} days`,
+            : `You finished all ${attempt.rules.lengthDays} days`,
         lines: [run],
       };
     case 'reset':

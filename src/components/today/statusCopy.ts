@@ -8,7 +8,11 @@ import { costOfMiss } from '../../rules/missCost';
 import type { Attempt } from '../../rules/model';
 import { standingOf } from '../../rules/standing';
 import { wallClock, type Moment } from '../../rules/wallClock';
-import { formatDate, formatDuration, formatTime } from '../../rules/wording';
+import {
+  formatDate,
+  formatDuration,
+  formatTime,
+} from '../../constants/wording';
 import type { BannerProps } from '../Banner';
 
 const LAST_HOURS_MS = 5 * HOUR_MS;
@@ -56,7 +60,7 @@ export function statusCopy(attempt: Attempt, moment: Moment): BannerProps {
       detail: `Day ${day.dayNumber} can be changed until ${at}.`,
     };
   }
-  if (dayStatus(attempt.mode, day) === 'complete') {
+  if (dayStatus(attempt.rules, day) === 'complete') {
     return {
       hue: hues.lime,
       icon: 'check-decagram',

@@ -43,7 +43,12 @@ export async function openBilling(
   const open = (
     key: string,
   ): Promise<StoredValue<{ purchase: Purchase | null }>> =>
-    openStoredValue(persistence, key, purchaseRecordSchema, { purchase: null });
+    openStoredValue(
+      persistence,
+      key,
+      { schema: purchaseRecordSchema },
+      { purchase: null },
+    );
   const receipt = await open(entitlementKey(userKey));
   const service = createLocalBilling({
     receipt,

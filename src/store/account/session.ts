@@ -111,7 +111,9 @@ export function openSession(services: Services): Session {
       // Reading past an unsaved change would open an older copy, and then overwrite the newer.
       if (!(await writer.flush()))
         throw new Error('A change is still unsaved.');
-      const read = await readRecord(storage, SESSION_KEY, sessionRecordSchema);
+      const read = await readRecord(storage, SESSION_KEY, {
+        schema: sessionRecordSchema,
+      });
       if (read.found === 'value') {
         const erasing = read.value.deletion === 'confirmed';
         await (erasing ? erase(read.value) : enter(read.value));

@@ -1,98 +1,82 @@
 import * as z from 'zod/mini';
-import { scoreFiguresSchema } from '../../../contract/scores';
 import {
-  SCORE_FAILURES,
+  attemptSchema,
+  deletedAttemptSchema,
   type Attempt,
   type DeletedAttempt,
+  type Rules,
 } from '../../rules/model';
-import {
-  MODE_KEYS,
-  TASKS,
-  type TaskKey,
-  type ToggleKey,
-} from '../../rules/modes';
+import type { RecordFormat } from '../storage/records';
 
-const date = z.iso.date();
-const flag = z.optional(z.literal(true));
-const fileName = z.string().check(z.regex(/^[\w-]+$/));
-const taskKeys = Object.keys(TASKS) as TaskKey[];
-const toggleKeys: ToggleKey[] = taskKeys.filter(key => key !== 'photo');
+// The modes as format 1 knew them. They stay as they are when today's modes change.
+const FORMAT_1_RULES: Record<string, Rules> = {
+  hard: {
+    lengthDays: 75,
+    tasks: [
+      'workout_1',
+      'workout_2_outdoor',
+      'water_3785ml',
+      'read_10_pages',
+      'diet',
+      'photo',
+    ],
+    gracesPerWeek: 0,
+    onMiss: 'reset',
+  },
+  medium: {
+    lengthDays: 75,
+    tasks: ['workout', 'water_3785ml', 'read_10_pages', 'diet', 'photo'],
+    gracesPerWeek: 1,
+    onMiss: 'reset',
+  },
+  soft: {
+    lengthDays: 75,
+    tasks: ['workout', 'water_3000ml', 'read_10_pages', 'photo'],
+    gracesPerWeek: 0,
+    onMiss: 'pause',
+  },
+  winter: {
+    lengthDays: 90,
+    tasks: ['training', 'early_wake', 'no_scrolling', 'photo'],
+    gracesPerWeek: 0,
+    onMiss: 'pause',
+  },
+};
 
-const photo = z.object({
-  file: fileName,
-  takenAt: z.number(),
-  widthPx: z.number(),
-  heightPx: z.number(),
-  faceCheck: z.enum(['clear', 'unchecked', 'face']),
-  uploadState: z.enum(['pending', 'uploaded', 'failed']),
-  uploadBegun: flag,
-});
-
-const day = z.object({
-  date,
-  dayNumber: z.number(),
-  deadline: z.number(),
-  done: z.array(z.enum(taskKeys)),
-  photo: z.optional(photo),
-  closedAt: z.optional(z.number()),
-  graced: flag,
-  unanswered: flag,
-});
-
-function runInOrder(days: z.infer<typeof day>[]): boolean {
-  return days.every((log, index) => {
-    const next = days[index + 1];
-    return !next || (log.closedAt !== undefined && log.date < next.date);
-  });
+/** `old` is not checked yet. If it is damaged, this throws or the schema refuses the result. */
+function fromFormat1(value: object): object {
+  if (!('days' in value)) return value;
+  const old = value as Attempt;
+  const rules = FORMAT_1_RULES[old.mode];
+  const stoppedDay =
+    old.abandonedAt === undefined ? undefined : old.days[old.days.length - 1];
+  // Format 1 scored against the first Day 1 that had a photo.
+  const first = old.days.find(
+    day => day.dayNumber === 1 && day.done.includes('photo'),
+  );
+  const baseline = first && { date: first.date, file: first.photo?.file };
+  return {
+    ...old,
+    rules,
+    targets: {},
+    startedAt: Date.parse(old.startDate) + old.sequence,
+    days: old.days.map(day =>
+      day === stoppedDay && rules?.tasks.some(task => !day.done.includes(task))
+        ? { ...day, stopped: true }
+        : day,
+    ),
+    scores: Array.isArray(old.scores)
+      ? old.scores.map(score =>
+          score?.compared ? { ...score, baseline } : score,
+        )
+      : old.scores,
+    deletedPhotos: [],
+    phone: 'first',
+    changes: { first: 1 },
+  };
 }
 
-const scored = {
-  dayNumber: z.number(),
-  compared: z.optional(z.object({ date, file: fileName })),
+export const attemptFormat: RecordFormat<Attempt | DeletedAttempt> = {
+  schema: z.union([attemptSchema, deletedAttemptSchema]),
+  fromFormat1,
 };
-
-const score = z.discriminatedUnion('state', [
-  z.object({
-    ...scored,
-    state: z.literal('queued'),
-    remoteId: z.optional(z.string()),
-    failedTries: z.optional(z.number()),
-  }),
-  z.object({
-    ...scored,
-    state: z.literal('done'),
-    figures: scoreFiguresSchema,
-  }),
-  z.object({
-    ...scored,
-    state: z.literal('failed'),
-    failure: z.enum(SCORE_FAILURES),
-  }),
-]);
-
-const identity = {
-  id: z.string(),
-  sequence: z.number(),
-  filesToDelete: z.array(fileName),
-};
-
-export const attemptRecordSchema: z.ZodMiniType<Attempt | DeletedAttempt> =
-  z.union([
-    z.object({
-      ...identity,
-      mode: z.enum(MODE_KEYS),
-      startDate: date,
-      abandonedAt: z.optional(z.number()),
-      days: z.array(day).check(z.minLength(1), z.refine(runInOrder)),
-      undo: z.array(
-        z.object({
-          task: z.enum(toggleKeys),
-          previousDone: z.boolean(),
-          at: z.number(),
-        }),
-      ),
-      scores: z.array(score),
-      remoteKeysToDelete: z.array(z.string()),
-    }),
-    z.strictObject({ ...identity, serverDeleteOwed: z.boolean() }),
-  ]);

@@ -17,7 +17,7 @@ export interface ChallengeNeeds extends Persistence {
 }
 
 export type ChallengeStore = Omit<Ledger, 'append' | 'remove'> &
-  Omit<Rollover, 'hold' | 'catchUpForTap'> &
+  Omit<Rollover, 'hold'> &
   ChecklistActions &
   PhotoActions;
 

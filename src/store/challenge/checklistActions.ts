@@ -1,13 +1,15 @@
 import type { DateKey } from '../../rules/calendar';
 import {
+  addWater,
   refusalFor,
   toggleTask,
   undoToggle,
+  writeNote,
   type Refusal,
 } from '../../rules/checklist';
 import { beginAttempt, retireAttempt } from '../../rules/lifecycle';
 import { answerMisses } from '../../rules/missedDays';
-import type { Attempt } from '../../rules/model';
+import type { Attempt, Targets } from '../../rules/model';
 import type { Mode, ToggleKey } from '../../rules/modes';
 import { latestAttempt } from './challengeState';
 import type { Ledger } from './ledger';
@@ -16,13 +18,20 @@ import type { Rollover } from './rollover';
 /** A tap names the day that it was aimed at, so that it never lands on the next one. */
 export interface ChecklistActions {
   toggle(date: DateKey, task: ToggleKey): Refusal | null;
+  addWater(date: DateKey, ml: number): Refusal | null;
   undo(date: DateKey): Refusal | null;
+  writeNote(date: DateKey, text: string): Refusal | null;
+  setTargets(attemptId: string, targets: Targets): void;
   answerMisses(): void;
   /**
    * `after` is the latest attempt that the user saw. If that has changed, as on
    * a double tap, nothing starts and the result is undefined.
    */
-  start(mode: Mode, after: string | undefined): Attempt | undefined;
+  start(
+    mode: Mode,
+    after: string | undefined,
+    targets?: Targets,
+  ): Attempt | undefined;
 }
 
 export function createChecklistActions(
@@ -37,7 +46,7 @@ export function createChecklistActions(
     date: DateKey,
     change: (attempt: Attempt, now: number) => Attempt,
   ): Refusal | null {
-    const moment = rollover.catchUpForTap();
+    const moment = rollover.catchUp();
     const attempt = latest();
     if (!attempt) return 'day_closed';
     const refusal = refusalFor(attempt, date, moment);
@@ -49,7 +58,13 @@ export function createChecklistActions(
   return {
     toggle: (date, task) =>
       changeDay(date, (attempt, now) => toggleTask(attempt, task, now)),
+    addWater: (date, ml) =>
+      changeDay(date, (attempt, now) => addWater(attempt, ml, now)),
     undo: date => changeDay(date, undoToggle),
+    writeNote: (date, text) =>
+      changeDay(date, attempt => writeNote(attempt, text)),
+    setTargets: (id, targets) =>
+      void ledger.update(id, attempt => ({ ...attempt, targets })),
 
     answerMisses() {
       const attempt = latest();
@@ -58,7 +73,7 @@ export function createChecklistActions(
       rollover.catchUp();
     },
 
-    start(mode, after) {
+    start(mode, after, targets) {
       const moment = rollover.catchUp();
       if (latest()?.id !== after) return undefined;
       const previous = ledger.state.getState().attempts[0];
@@ -68,7 +83,7 @@ export function createChecklistActions(
         );
       }
       void ledger.append(sequence =>
-        beginAttempt({ id: newId(), sequence, mode }, moment),
+        beginAttempt({ id: newId(), sequence, mode, targets }, moment),
       );
       return latest();
     },

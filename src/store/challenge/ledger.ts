@@ -6,7 +6,7 @@ import type { Moment } from '../../rules/wallClock';
 import { attemptKey, attemptSequences } from '../storage/keys';
 import { readRecord } from '../storage/records';
 import type { Persistence } from '../storage/storedValue';
-import { attemptRecordSchema } from './attemptFormat';
+import { attemptFormat } from './attemptFormat';
 import { attemptById, type ChallengeState } from './challengeState';
 
 /** A user's attempts, in memory and in storage. Changes show at once, and resolve to whether they are stored. */
@@ -19,6 +19,8 @@ export interface Ledger {
   remove(id: string): Promise<boolean>;
   /** Notes deletes as done. The marker goes when it owes nothing more. */
   settleDeleted(id: string, changes: Partial<DeletedAttempt>): Promise<boolean>;
+  /** Its photos stay, under Recovered. */
+  deleteUnreadable(sequence: number): Promise<boolean>;
   flush(): Promise<boolean>;
 }
 
@@ -55,7 +57,7 @@ export async function openLedger(
       const record = await readRecord(
         storage,
         attemptKey(userKey, sequence),
-        attemptRecordSchema,
+        attemptFormat,
       );
       if (record.found === 'unreadable') {
         found.unreadable.push({ sequence, cause: record.cause });
@@ -124,6 +126,13 @@ export async function openLedger(
         deleted: [...current.deleted, marker],
       });
     },
+
+    deleteUnreadable: sequence =>
+      commit(sequence, null, {
+        unreadable: state
+          .getState()
+          .unreadable.filter(each => each.sequence !== sequence),
+      }),
 
     async settleDeleted(id, changes) {
       const { deleted } = state.getState();

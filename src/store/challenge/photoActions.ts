@@ -26,8 +26,9 @@ export interface Shot {
 
 export interface PhotoActions {
   fireShutter(date: DateKey): Shot | Refusal;
-  deletePhoto(attemptId: string, date: DateKey): Promise<void>;
-  deleteAttempt(attemptId: string): Promise<void>;
+  /** Both deletes show at once, and resolve to whether they are stored. */
+  deletePhoto(attemptId: string, date: DateKey): Promise<boolean>;
+  deleteAttempt(attemptId: string): Promise<boolean>;
   /** Deletes the files that stored records no longer use. What fails stays owed. */
   deleteOwedFiles(): Promise<void>;
   /** Files that no readable record knows, oldest name first. Only the user deletes these. */
@@ -132,15 +133,19 @@ export function createPhotoActions(
 
     async deletePhoto(attemptId, date) {
       rollover.catchUp();
-      void ledger.update(attemptId, attempt => removePhoto(attempt, date));
+      const stored = ledger.update(attemptId, attempt =>
+        removePhoto(attempt, date),
+      );
       await deleteOwedFiles();
+      return stored;
     },
 
     async deleteAttempt(attemptId) {
       // The attempt before it may become the latest.
       await ledger.loadHistory();
-      void ledger.remove(attemptId);
+      const stored = ledger.remove(attemptId);
       await deleteOwedFiles();
+      return stored;
     },
 
     async listRecovered() {

@@ -1,5 +1,5 @@
 import { MINUTE_MS } from '../../rules/calendar';
-import { catchUp, nothingDueInAnyZone } from '../../rules/catchUp';
+import { catchUp } from '../../rules/catchUp';
 import type { Moment } from '../../rules/wallClock';
 import type { Clock } from '../../services/clock';
 import { latestAttempt } from './challengeState';
@@ -8,8 +8,6 @@ import type { Ledger } from './ledger';
 export interface Rollover {
   /** Closes the days that are due, and returns the moment that it judged by. */
   catchUp(): Moment;
-  /** The same for a tap, which reads the zone only if that could change what the tap does. */
-  catchUpForTap(): Moment;
   noteServerTime(serverNow: number): void;
   /** Puts catch-up off until the returned function is called, so that a photo taken in time can be saved. */
   hold(): () => void;
@@ -36,12 +34,6 @@ export function createRollover(ledger: Ledger, clock: Clock): Rollover {
 
   return {
     catchUp: () => run(),
-    catchUpForTap() {
-      const state = ledger.state.getState();
-      const latest = latestAttempt(state);
-      const moment = clock(state.moment.zone);
-      return latest && nothingDueInAnyZone(latest, moment.now) ? moment : run();
-    },
     noteServerTime(serverNow) {
       ledger.state.setState({ clockSkewMs: run(serverNow).now - serverNow });
     },

@@ -1,10 +1,7 @@
 import type { Attempt } from '../../rules/model';
-import { nextUpload, waitingScores } from '../../rules/scoreQueue';
 import type { ChallengeState } from '../challenge/challengeState';
 import { deleteAttemptJob, deletePhotoJob } from './deleteJobs';
 import type { Job, JobNeeds } from './job';
-import { scoreJob } from './scoreJob';
-import { uploadJob } from './uploadJob';
 
 export function owedDeletes(needs: JobNeeds): Job[] {
   const { attempts, deleted } = needs.challenge.state.getState();
@@ -16,20 +13,6 @@ export function owedDeletes(needs: JobNeeds): Job[] {
       remoteKeysToDelete.map(key => deletePhotoJob(needs, id, key)),
     ),
   ];
-}
-
-/** The next step of each queued score, newest first. Scores that share an upload share its key. */
-export function owedScoring(needs: JobNeeds): Job[] {
-  return needs.challenge.state.getState().attempts.flatMap(attempt =>
-    waitingScores(attempt)
-      .reverse()
-      .map(waiting => {
-        const day = nextUpload(waiting);
-        return day
-          ? uploadJob(needs, attempt.id, day)
-          : scoreJob(needs, attempt, waiting);
-      }),
-  );
 }
 
 function owesTheSame(attempt: Attempt, before: Attempt | undefined): boolean {

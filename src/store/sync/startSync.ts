@@ -4,8 +4,8 @@ import type { Services } from '../../services/services';
 import type { UserData } from '../userData';
 import type { JobNeeds } from './job';
 import { createJobRunner } from './jobRunner';
-import { mayOweOtherJobs, owedDeletes, owedScoring } from './owedJobs';
-import { syncStatusOf } from './syncStatus';
+import { mayOweOtherJobs, owedDeletes } from './owedJobs';
+import { owedScoring } from './scoringJobs';
 
 /**
  * Keeps the server in step with the user's attempts, until the returned
@@ -17,7 +17,8 @@ export function startSync(
     billing,
     challenge,
     photoFiles,
-  }: Pick<UserData, 'api' | 'billing' | 'challenge' | 'photoFiles'>,
+    sync,
+  }: Pick<UserData, 'api' | 'billing' | 'challenge' | 'photoFiles' | 'sync'>,
   {
     network,
     onForeground,
@@ -56,8 +57,8 @@ export function startSync(
     ];
     runner.keepOnly(owed);
     if (connected || evenIfOffline) runner.start(owed);
-    syncStatusOf(challenge).setState({
-      cutOff: !connected || runner.isScoringCutOff(),
+    sync.state.setState({
+      waitingForConnection: !connected || runner.isScoringCutOff(),
     });
   }
 
@@ -67,6 +68,12 @@ export function startSync(
       nextRound = undefined;
       round();
     });
+  }
+
+  function tryNow(): void {
+    doubting = true;
+    runner.wake();
+    round(true);
   }
 
   const stops = [
@@ -81,10 +88,9 @@ export function startSync(
       else losses += 1;
       planRound();
     }),
-    onForeground(() => {
-      doubting = true;
-      runner.wake();
-      round(true);
+    onForeground(tryNow),
+    sync.state.subscribe((now, before) => {
+      if (now.triesAsked !== before.triesAsked) tryNow();
     }),
   ];
   challenge.loadHistory().catch(reportError);

@@ -1,18 +1,27 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import type { ChallengeStore } from '../challenge/challengeStore';
 
-export interface SyncStatus {
+export interface SyncState {
   /** The phone is offline, or a score's last call did not reach the server. */
-  cutOff: boolean;
+  waitingForConnection: boolean;
+  /** Counts the user's requests to try at once, which the queue watches. */
+  triesAsked: number;
 }
 
-const statuses = new WeakMap<ChallengeStore, StoreApi<SyncStatus>>();
+/** What screens see of the queue, which itself starts after the first frame. */
+export interface SyncStatus {
+  state: StoreApi<SyncState>;
+  /** Ends the pauses that were for want of a connection. */
+  tryNow(): void;
+}
 
-/** Apart from the queue, so that Today can watch it before the queue has loaded. */
-export function syncStatusOf(challenge: ChallengeStore): StoreApi<SyncStatus> {
-  const status =
-    statuses.get(challenge) ??
-    createStore<SyncStatus>(() => ({ cutOff: false }));
-  statuses.set(challenge, status);
-  return status;
+export function createSyncStatus(): SyncStatus {
+  const state = createStore<SyncState>(() => ({
+    waitingForConnection: false,
+    triesAsked: 0,
+  }));
+  return {
+    state,
+    tryNow: () =>
+      state.setState(({ triesAsked }) => ({ triesAsked: triesAsked + 1 })),
+  };
 }

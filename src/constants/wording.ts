@@ -1,6 +1,6 @@
 import { format } from 'date-fns/format';
-import { HOUR_MS, MINUTE_MS, noonOf, type DateKey } from './calendar';
-import { wallClock } from './wallClock';
+import { HOUR_MS, MINUTE_MS, noonOf, type DateKey } from '../rules/calendar';
+import { wallClock } from '../rules/wallClock';
 
 const DATE_PATTERNS = {
   weekday: 'EEEE',
