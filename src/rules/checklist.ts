@@ -2,7 +2,7 @@ import type { DateKey } from './calendar';
 import { clockTrouble } from './clockTrouble';
 import { isEmpty, latestDay, openDay, withDay, withTask } from './days';
 import { closingOf } from './deadline';
-import type { Attempt, DayLog, UndoEntry } from './model';
+import type { Attempt, DayLog, Rules, UndoEntry } from './model';
 import { WATER_TARGETS_ML, waterTaskOf, type ToggleKey } from './modes';
 import type { Moment } from './wallClock';
 
@@ -49,6 +49,13 @@ export function toggleTask(
     previousDone,
     at,
   });
+}
+
+/** The day's water in millilitres: what was counted, and at least the target once it is ticked. */
+export function waterOf(rules: Rules, day: DayLog): number {
+  const task = waterTaskOf(rules);
+  const ticked = task && day.done.includes(task) ? WATER_TARGETS_ML[task] : 0;
+  return Math.max(day.waterMl ?? 0, ticked);
 }
 
 function withWater(day: DayLog, ml: number): DayLog {
