@@ -1,40 +1,50 @@
-import type { Mode } from '../rules/modes';
+import type { Attempt, Rules } from '../rules/model';
+import { TASKS, type Mode, type TaskKey } from '../rules/modes';
+import { defaultBottle, type WaterUnit } from './wording';
 
-interface ModeCopy {
-  name: string;
-  pitch: string;
-  /** Two or three words, for a tile. */
-  missSummary: string;
-  missPolicy: string;
+/** A pitch states no rule: those are worded from the rules themselves, below. */
+export const modeCopy: Record<Mode, { name: string; pitch: string }> = {
+  hard: { name: 'Hard', pitch: 'The full challenge.' },
+  medium: { name: 'Medium', pitch: 'Demanding, with room for real life.' },
+  soft: { name: 'Soft', pitch: 'A gentler way to build the habits.' },
+  winter: { name: 'Winter', pitch: 'Early mornings through the dark months.' },
+};
+
+/** What a miss does, in one word. */
+export function missSummary({ gracesPerWeek, onMiss }: Rules): string {
+  if (gracesPerWeek > 0) return 'Grace';
+  return onMiss === 'reset' ? 'Reset' : 'Pause';
 }
 
-export const modeCopy: Record<Mode, ModeCopy> = {
-  hard: {
-    name: 'Hard',
-    pitch: 'Two workouts a day, and no second chances.',
-    missSummary: 'Reset',
-    missPolicy:
-      'Leave any task open when a day closes, and the attempt ends. You start again at Day 1, and your photos are kept.',
-  },
-  medium: {
-    name: 'Medium',
-    pitch: 'The hard rules with one workout, and one grace a week.',
-    missSummary: 'Grace',
-    missPolicy:
-      'The first miss in each week of your challenge is graced, and still counts as a day. A second miss in the same week resets you to Day 1.',
-  },
-  soft: {
-    name: 'Soft',
-    pitch: 'Four daily habits. A miss pauses the run, and never ends it.',
-    missSummary: 'Pause',
-    missPolicy:
-      'A missed day pauses the run. You keep your streak, take the same day again, and finish a day later.',
-  },
-  winter: {
-    name: 'Winter',
-    pitch: 'Train, rise early and stop scrolling through the dark months.',
-    missSummary: 'Pause',
-    missPolicy:
-      'Winter is 90 completed days. A missed day pauses the run and moves your finish a day later. It never ends it.',
-  },
+export function missPolicy({ gracesPerWeek, onMiss }: Rules): string {
+  const cost =
+    onMiss === 'reset'
+      ? 'resets you to Day 1'
+      : 'pauses the run and moves your finish a day later';
+  if (gracesPerWeek === 0) {
+    return onMiss === 'reset'
+      ? `Any miss ${cost}.`
+      : `A miss ${cost}. It never ends it.`;
+  }
+  const graced =
+    gracesPerWeek === 1
+      ? 'One miss a week is graced, and still counts'
+      : `${gracesPerWeek} misses a week are graced, and still count`;
+  return `${graced}. Another ${cost}.`;
+}
+
+const TARGETS_IN_OUNCES: Partial<Record<TaskKey, string>> = {
+  water_3785ml: '1 gallon',
+  water_3000ml: '101 oz',
 };
+
+/** The user's own target, else the mode's. */
+export function targetOf(
+  { targets }: Pick<Attempt, 'targets'>,
+  task: TaskKey,
+  unit: WaterUnit = defaultBottle().unit,
+): string {
+  const own = task === 'photo' ? undefined : targets[task];
+  const inOunces = unit === 'oz' ? TARGETS_IN_OUNCES[task] : undefined;
+  return own ?? inOunces ?? TASKS[task].target;
+}

@@ -1,13 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
-import { useServices } from '../contexts/ServicesContext';
 import { useUser } from '../contexts/UserContext';
 import {
   QUESTION_KEYS,
+  seasonAnswer,
   type Answers,
   type QuestionKey,
 } from '../rules/questions';
-import { saveAnswers } from '../store/account/saveAnswers';
+import { challengeDate } from '../rules/wallClock';
+import { saveAnswers } from '../store/account/starting';
 
 export interface QuestionnaireFlow {
   question: QuestionKey;
@@ -21,12 +22,12 @@ export interface QuestionnaireFlow {
 
 export function useQuestionnaire(): QuestionnaireFlow {
   const user = useUser();
-  const { clock } = useServices();
   const navigation = useNavigation();
   const [index, setIndex] = useState(0);
-  const [answers, setAnswers] = useState<Answers>(
-    () => user.profile.state.getState().questionnaire?.answers ?? {},
-  );
+  const [answers, setAnswers] = useState<Answers>(() => ({
+    ...user.profile.state.getState().questionnaire?.answers,
+    season: seasonAnswer(challengeDate(user.challenge.state.getState().moment)),
+  }));
   const question = QUESTION_KEYS[index] ?? 'training';
   const isLast = index === QUESTION_KEYS.length - 1;
 
@@ -49,7 +50,7 @@ export function useQuestionnaire(): QuestionnaireFlow {
     choose: answer => setAnswers({ ...answers, [question]: answer }),
     next() {
       if (!isLast) return setIndex(index + 1);
-      void saveAnswers(user, answers, clock().now);
+      saveAnswers(user, answers);
       navigation.navigate('ChooseMode', undefined, { pop: true });
     },
   };

@@ -1,42 +1,71 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
-import { useServices } from '../contexts/ServicesContext';
 import { useUser } from '../contexts/UserContext';
 import type { Mode } from '../rules/modes';
-import { startOutlook } from '../rules/outlook';
+import { startOutlook, startWarnings } from '../rules/outlook';
+import {
+  startRun,
+  suggestedPlan,
+  waitForFullDay,
+  type StartPlan,
+} from '../store/account/starting';
 import { latestAttempt } from '../store/challenge/challengeState';
+import { useChallenge } from './useChallenge';
 
 export interface Starter {
-  /** Starts now, and leads on to the Day 1 photo. */
-  start(mode: Mode): void;
-  /** The same, unless little of today is left: then Mode Detail explains the choice. */
+  /** Starts now and leads on to the Day 1 photo. False if the run on screen had changed, and nothing started. */
+  start(plan: StartPlan): boolean;
+  wait(plan: StartPlan): void;
+  /** Starts in one tap with the last targets, unless there is something to ask first: Mode Detail then asks it. */
   startAgain(mode: Mode): void;
+  /** The same for the profile's `waitingStart`. */
+  startWaiting(): void;
 }
 
 export function useStartAttempt(): Starter {
-  const { challenge, reminders } = useUser();
-  const { clock } = useServices();
+  const user = useUser();
+  const { challenge, profile, reminders } = user;
   const navigation = useNavigation();
-  // Fixed when the screen opens, so that a second tap finds it changed and does nothing.
-  const [seenId] = useState(
-    () => latestAttempt(challenge.state.getState())?.id,
-  );
-
-  async function start(mode: Mode): Promise<void> {
-    const attempt = challenge.start(mode, seenId);
-    if (!attempt) return;
+  const seenId = useChallenge(state => latestAttempt(state)?.id);
+  const showToday = (): void =>
     navigation.navigate('Tabs', { screen: 'TodayTab' }, { pop: true });
+
+  function start(plan: StartPlan): boolean {
+    const attempt = startRun(user, plan, seenId);
+    if (!attempt) return false;
+    showToday();
     // One system question at a time: the camera asks its own next.
-    await reminders.askPermission();
-    navigation.navigate('Camera', { date: attempt.startDate });
+    void reminders
+      .askPermission()
+      .then(() => navigation.navigate('Camera', { date: attempt.startDate }));
+    return true;
+  }
+
+  function startOrAsk(mode: Mode): void {
+    const moment = challenge.catchUp();
+    const state = challenge.state.getState();
+    const latest = latestAttempt(state);
+    if (latest?.id !== seenId) return;
+    const asks =
+      startOutlook(mode, moment).isLate ||
+      startWarnings(latest, moment, state.clockSkewMs).length > 0;
+    if (asks) navigation.navigate('ModeDetail', { mode });
+    else start(suggestedPlan(user, mode));
   }
 
   return {
-    start: mode => void start(mode),
+    start,
+    wait(plan) {
+      waitForFullDay(user, plan);
+      showToday();
+      void reminders.askPermission();
+    },
     startAgain(mode) {
-      if (startOutlook(mode, clock()).isLate)
-        navigation.navigate('ModeDetail', { mode });
-      else void start(mode);
+      challenge.answerMisses();
+      startOrAsk(mode);
+    },
+    startWaiting() {
+      const { waitingStart } = profile.state.getState();
+      if (waitingStart) startOrAsk(waitingStart.mode);
     },
   };
 }

@@ -1,4 +1,4 @@
-import type { Rules } from './model';
+import type { Rules, Targets } from './model';
 
 export const MODE_KEYS = ['hard', 'medium', 'soft', 'winter'] as const;
 export type Mode = (typeof MODE_KEYS)[number];
@@ -8,7 +8,7 @@ export const TASKS = {
   workout_2_outdoor: { label: 'Second workout', target: 'Outdoors' },
   workout: { label: 'Workout', target: 'One session' },
   training: { label: 'Train', target: 'In any weather' },
-  water_3785ml: { label: 'Water', target: '1 gallon · 3.8 L' },
+  water_3785ml: { label: 'Water', target: '3.8 litres' },
   water_3000ml: { label: 'Water', target: '3 litres' },
   read_10_pages: { label: 'Read', target: '10 pages' },
   diet: { label: 'Diet', target: 'Strict, no cheat meals' },
@@ -58,6 +58,18 @@ export const MODES: Record<Mode, Rules> = {
 
 export function togglesOf(rules: Rules): ToggleKey[] {
   return rules.tasks.filter(task => task !== 'photo');
+}
+
+export const LONGEST_TARGET = 40;
+
+/** The targets that these rules have a task for, without blanks or stray spaces. */
+export function targetsFor(rules: Rules, typed: Targets): Targets {
+  const targets: Targets = {};
+  for (const task of togglesOf(rules)) {
+    const words = typed[task]?.trim();
+    if (words) targets[task] = words;
+  }
+  return targets;
 }
 
 export const WATER_TARGETS_ML = {

@@ -1,8 +1,10 @@
 import { HOUR_MS, shiftDate, type DateKey } from './calendar';
+import { dayToReopen, isClockOff } from './clockTrouble';
 import { latestDay } from './days';
 import { closingOf } from './deadline';
-import type { Attempt } from './model';
+import type { Attempt, DayLog } from './model';
 import { MODES, type Mode } from './modes';
+import { isLive } from './standing';
 import { challengeDate, endOfDate, type Moment } from './wallClock';
 import { latestWeekIndex, weekStart } from './weeks';
 
@@ -49,8 +51,26 @@ export function startOutlook(mode: Mode, moment: Moment): StartOutlook {
   };
 }
 
-/** Winter is meant for October to January, though it can start in any month. */
-export function isWinterSeason(date: DateKey): boolean {
-  const month = Number(date.slice(5, 7));
-  return month >= 10 || month === 1;
+export type StartWarning =
+  | { kind: 'ends_run'; attempt: Attempt }
+  | { kind: 'day_can_reopen'; day: DayLog }
+  | { kind: 'clock_off'; skewMs: number };
+
+/** What the user must confirm before a run starts, the gravest first. */
+export function startWarnings(
+  latest: Attempt | undefined,
+  moment: Moment,
+  clockSkewMs: number | null,
+): StartWarning[] {
+  const warnings: StartWarning[] = [];
+  if (latest && isLive(latest)) {
+    warnings.push({ kind: 'ends_run', attempt: latest });
+  } else if (latest) {
+    const day = dayToReopen(latest, moment, clockSkewMs);
+    if (day) warnings.push({ kind: 'day_can_reopen', day });
+  }
+  if (clockSkewMs !== null && isClockOff(clockSkewMs)) {
+    warnings.push({ kind: 'clock_off', skewMs: clockSkewMs });
+  }
+  return warnings;
 }

@@ -1,3 +1,6 @@
+import type { DateKey } from './calendar';
+import { isWinterSeason } from './season';
+
 /** The questions in order, each with its choices by the key that is stored. */
 export const QUESTIONS = {
   training: {
@@ -15,6 +18,11 @@ export const QUESTIONS = {
       little: 'Under 1.5 litres',
       fair: '1.5 to 3 litres',
       plenty: '3 litres or more',
+    },
+    choicesInOunces: {
+      little: 'Under 50 oz',
+      fair: '50 to 100 oz',
+      plenty: '100 oz or more',
     },
   },
   reading: {
@@ -59,3 +67,8 @@ export type ChoiceOf<Key extends QuestionKey> =
 
 /** As stored. A missing or unknown choice matches nothing. */
 export type Answers = Readonly<Record<string, string>>;
+
+export function seasonAnswer(date: DateKey): ChoiceOf<'season'> {
+  if (isWinterSeason(date)) return 'winter';
+  return date.slice(5, 7) <= '05' ? 'spring' : 'summer';
+}

@@ -15,6 +15,12 @@ function holds(condition: Condition, answers: Answers): boolean {
   );
 }
 
+const READY_FOR_MEDIUM: Condition = {
+  training: ['regular', 'most'],
+  diet: ['mostly', 'strict'],
+  misses: ['resume', 'restart'],
+};
+
 /** The first that fits is recommended. Soft is for everyone else, and so for anyone not training yet. */
 const FITS: [Mode, Condition][] = [
   [
@@ -26,15 +32,14 @@ const FITS: [Mode, Condition][] = [
       misses: ['resume', 'restart'],
     },
   ],
-  ['winter', { season: ['winter'], training: ['some', 'regular', 'most'] }],
+  // Medium's tasks are already habits, so the season does not matter.
+  ['medium', { ...READY_FOR_MEDIUM, reading: ['sometimes', 'daily'] }],
+  ['winter', { season: ['winter'], training: ['regular', 'most'] }],
   [
-    'medium',
-    {
-      training: ['regular', 'most'],
-      diet: ['mostly', 'strict'],
-      misses: ['resume', 'restart'],
-    },
+    'winter',
+    { season: ['winter'], training: ['some'], misses: ['resume', 'restart'] },
   ],
+  ['medium', READY_FOR_MEDIUM],
 ];
 
 const REASONS: Record<Mode, [Condition, string][]> = {
@@ -48,7 +53,7 @@ const REASONS: Record<Mode, [Condition, string][]> = {
       { misses: ['restart'] },
       'Starting over spurs you on, so a reset will not stop you.',
     ],
-    [{ water: ['plenty'] }, 'You already drink close to a gallon a day.'],
+    [{ water: ['plenty'] }, 'You already drink nearly enough water.'],
     [
       { reading: ['daily'] },
       'Ten pages fit a reading habit that you already have.',
@@ -70,7 +75,7 @@ const REASONS: Record<Mode, [Condition, string][]> = {
     [{ diet: ['strict'] }, 'You can keep the strict diet that it asks for.'],
     [
       { water: ['little'] },
-      'A gallon of water will be new to you, and the grace leaves room to learn.',
+      'That much water will be new to you, and the grace leaves room to learn.',
     ],
     [
       { misses: ['resume'] },
@@ -109,7 +114,7 @@ const REASONS: Record<Mode, [Condition, string][]> = {
     [{ diet: ['free'] }, 'You want no food rules, and it has none.'],
     [
       { water: ['little'] },
-      'From what you drink now, three litres is a kinder target than a gallon.',
+      'You drink little now, and its water target is the lowest.',
     ],
   ],
 };

@@ -5,6 +5,7 @@ import { ChoiceCard, ChoiceGroup } from '../components/account/ChoiceCard';
 import { QuestionHeader } from '../components/account/QuestionHeader';
 import { CapsuleButton } from '../components/CapsuleButton';
 import { Page } from '../components/Page';
+import { useBottle } from '../hooks/useBottle';
 import { useQuestionnaire } from '../hooks/useQuestionnaire';
 import type { RootRoutes } from '../navigation/routes';
 import { QUESTIONS } from '../rules/questions';
@@ -14,7 +15,12 @@ export function QuestionnaireScreen({
   navigation,
 }: StackScreenProps<RootRoutes, 'Questionnaire'>): ReactElement {
   const { question, number, isLast, answer, choose, next } = useQuestionnaire();
-  const { prompt, choices } = QUESTIONS[question];
+  const { unit } = useBottle();
+  const { prompt } = QUESTIONS[question];
+  const choices =
+    question === 'water' && unit === 'oz'
+      ? QUESTIONS.water.choicesInOunces
+      : QUESTIONS[question].choices;
   return (
     <Page
       footer={

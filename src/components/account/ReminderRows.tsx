@@ -4,6 +4,7 @@ import { useStore } from 'zustand';
 import { useUser } from '../../contexts/UserContext';
 import { useProfile } from '../../hooks/useProfile';
 import type { PermissionStatus } from '../../services/reminders/notifier';
+import { chooseHour } from '../../store/account/starting';
 import { GroupedRows } from '../GroupedRows';
 import { HourPicker } from '../HourPicker';
 import { ListRow } from '../ListRow';
@@ -25,7 +26,8 @@ const PERMISSION_COPY: Record<
 };
 
 export function ReminderRows(): ReactElement {
-  const { profile, reminders } = useUser();
+  const user = useUser();
+  const { reminders } = user;
   const hour = useProfile(({ reminderHour }) => reminderHour);
   const permission = useStore(reminders.state, state => state.permission);
   const remedies: Partial<Record<PermissionStatus, () => void>> = {
@@ -34,10 +36,7 @@ export function ReminderRows(): ReactElement {
   };
   return (
     <GroupedRows>
-      <HourPicker
-        hour={hour}
-        onChange={reminderHour => profile.update({ reminderHour })}
-      />
+      <HourPicker hour={hour} onChange={chosen => chooseHour(user, chosen)} />
       {permission && (
         <ListRow
           title="Notifications"

@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, Text } from 'react-native';
-import { modeCopy } from '../../constants/modeCopy';
+import { missPolicy, modeCopy } from '../../constants/modeCopy';
 import { modeHues } from '../../constants/theme';
+import { counted } from '../../constants/wording';
 import { MODES, type Mode } from '../../rules/modes';
 import { text } from '../../styles/text';
 import { ControlIcon } from '../Icon';
@@ -20,20 +21,20 @@ export function ModeChoice({
   reasons,
   onPress,
 }: ModeChoiceProps): ReactElement {
-  const { lengthDays, tasks } = MODES[mode];
-  const { name, pitch, missSummary } = modeCopy[mode];
+  const rules = MODES[mode];
+  const { name, pitch } = modeCopy[mode];
   return (
     <TintedRow
       hue={modeHues[mode]}
       icon={modeIcons[mode]}
       title={name}
-      detail={`${lengthDays} days · ${tasks.length} tasks · ${missSummary}`}
+      detail={`${counted(rules.lengthDays, 'day')} · ${counted(rules.tasks.length, 'task')} a day`}
       trailing={
         <ControlIcon name="chevron-right" color={modeHues[mode].text} />
       }
       onPress={onPress}
     >
-      {(reasons ?? [pitch]).map(line => (
+      {(reasons ?? [`${pitch} ${missPolicy(rules)}`]).map(line => (
         <Text key={line} style={[text.explanationBright, styles.line]}>
           {line}
         </Text>
