@@ -26,7 +26,7 @@ describe('a 401', () => {
     await Promise.all([
       api.deletePhoto('a'),
       api.deletePhoto('b'),
-      api.checkAccount(),
+      api.getAccount(),
     ]);
     rig.scripts = {};
     late.open(refusal(401));
@@ -43,7 +43,7 @@ describe('a 401', () => {
     const { rig, api, onRefused } = await connected();
     rig.accepted.clear();
     rig.scripts['POST /auth/refresh'] = () => refusal(401);
-    await expect(api.checkAccount()).rejects.toMatchObject({
+    await expect(api.getAccount()).rejects.toMatchObject({
       failure: 'signed_out',
     });
     expect(onRefused).toHaveBeenCalledTimes(1);
@@ -60,18 +60,18 @@ describe('a 401', () => {
     const { rig, api, onRefused } = await connected();
     rig.accepted.clear();
     rig.scripts['POST /auth/refresh'] = () => outcome;
-    await expect(api.checkAccount()).rejects.not.toMatchObject({
+    await expect(api.getAccount()).rejects.not.toMatchObject({
       failure: 'signed_out',
     });
     rig.scripts = {};
-    await api.checkAccount();
+    await api.getAccount();
     expect(onRefused).not.toHaveBeenCalled();
   });
 
   test('that follows a refresh is not refreshed again', async () => {
     const { rig, api } = await connected();
     rig.scripts['GET /account'] = () => refusal(401);
-    await expect(api.checkAccount()).rejects.toMatchObject({ status: 401 });
+    await expect(api.getAccount()).rejects.toMatchObject({ status: 401 });
     expect(rig.calls('POST /auth/refresh')).toHaveLength(1);
   });
 });
@@ -82,11 +82,11 @@ describe('the keychain', () => {
     jest
       .spyOn(rig.keychain, 'getItem')
       .mockRejectedValueOnce(new Error('Locked.'));
-    await expect(api.checkAccount()).rejects.toMatchObject({
+    await expect(api.getAccount()).rejects.toMatchObject({
       failure: 'unreachable',
     });
     expect(rig.reports).toEqual([new Error('Locked.')]);
-    await api.checkAccount();
+    await api.getAccount();
     expect(onRefused).not.toHaveBeenCalled();
   });
 
@@ -96,8 +96,8 @@ describe('the keychain', () => {
     jest
       .spyOn(rig.keychain, 'setItem')
       .mockRejectedValueOnce(new Error('Locked.'));
-    await api.checkAccount();
-    await api.checkAccount();
+    await api.getAccount();
+    await api.getAccount();
     expect(await rig.services.tokens.read('first')).toMatchObject({
       refreshToken: 'refresh 2 first',
     });
@@ -106,7 +106,7 @@ describe('the keychain', () => {
   test('never lends another user’s tokens', async () => {
     const { rig, api, onRefused } = await connected();
     await rig.services.tokens.write('second', rig.issueTokens('second'));
-    await expect(api.checkAccount()).rejects.toMatchObject({
+    await expect(api.getAccount()).rejects.toMatchObject({
       failure: 'signed_out',
     });
     expect(rig.requests).toEqual([]);
@@ -141,6 +141,9 @@ describe('a reply', () => {
     ['unreachable', 'unreachable'],
     ['timeout', 'timeout'],
     [refusal(500), 'server'],
+    [{ status: 502, body: '<html>' }, 'unreachable'],
+    [refusal(503), 'unreachable'],
+    [{ status: 504, body: '' }, 'unreachable'],
     [refusal(429), 'rate_limited'],
     [refusal(404), 'not_found'],
     [refusal(400), 'refused'],

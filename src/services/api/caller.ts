@@ -11,9 +11,11 @@ export interface Call<Reply> {
   /** A pattern such as `/scores/:id`, so that a report of it names no record. */
   route: string;
   id?: string;
+  query?: Record<string, string>;
   body?: object;
   reply?: ZodMiniType<Reply>;
   timeoutMs?: number;
+  wantsBytes?: boolean;
   /** A refusal that is the user's to mend, and no fault to report. */
   expectedStatus?: number;
 }
@@ -35,7 +37,9 @@ const FAILURE_BY_STATUS: Record<number, ApiFailure> = {
   408: 'timeout',
   429: 'rate_limited',
 };
-const ROUTINE_STATUSES = [401, 404, 410, 429];
+const ROUTINE_STATUSES = [401, 404, 409, 410, 429];
+/** A proxy's answers while the server behind it is away. */
+const AWAY_STATUSES = [502, 503, 504];
 
 function invalidReply(status: number): ApiError {
   return new ApiError(
@@ -58,8 +62,10 @@ function interpret<Reply>(
     return schema.safeParse(body).data ?? invalidReply(status);
   }
   const message = errorReplySchema.safeParse(body).data?.error.message;
-  if (status >= 500)
-    return new ApiError('server', message ?? UNREACHABLE, status);
+  if (status >= 500) {
+    const failure = AWAY_STATUSES.includes(status) ? 'unreachable' : 'server';
+    return new ApiError(failure, message ?? UNREACHABLE, status);
+  }
   // A proxy's own 401 or 404 must not sign anyone out, or pass for a finished delete.
   if (message === undefined && [401, 404].includes(status))
     return new ApiError('server', UNREACHABLE, status);
@@ -89,10 +95,27 @@ export function createCaller({
   }
 
   return async (call, accessToken) => {
-    const { method, route, id = '', body, timeoutMs = TIMEOUT_MS } = call;
-    const url = address() + route.replace(/:\w+/, encodeURIComponent(id));
+    const {
+      method,
+      route,
+      id = '',
+      query,
+      body,
+      wantsBytes,
+      timeoutMs = TIMEOUT_MS,
+    } = call;
+    const path = route.replace(/:\w+/, encodeURIComponent(id));
+    const url =
+      address() + path + (query ? `?${new URLSearchParams(query)}` : '');
     const result = interpret(
-      await transport({ method, url, body, accessToken, timeoutMs }),
+      await transport({
+        method,
+        url,
+        body,
+        accessToken,
+        timeoutMs,
+        wantsBytes,
+      }),
       call.reply,
     );
     if (!(result instanceof ApiError)) return result;

@@ -1,8 +1,42 @@
+import axios, { AxiosError, isAxiosError, type AxiosResponse } from 'axios';
+import * as z from 'zod/mini';
+import { parseJson } from '../parseJson';
 import type { Transport } from './transport';
 
-/** Loads axios with the first request. A browser that is offline cannot, and tries again with the next. */
-export const deviceTransport: Transport = request =>
-  import('./axiosTransport').then(
-    ({ axiosTransport }) => axiosTransport(request),
-    () => 'unreachable',
-  );
+// A call that asks for a picture gets a refusal as bytes too.
+function bodyOf({ data, headers }: AxiosResponse<unknown>): unknown {
+  const isPicture = String(headers['content-type']).startsWith('image/');
+  return data instanceof ArrayBuffer && !isPicture
+    ? parseJson(new TextDecoder().decode(data), z.unknown())
+    : data;
+}
+
+/** axios is in the first script, so that no call waits for code before its time limit starts. */
+export const deviceTransport: Transport = ({
+  method,
+  url,
+  body,
+  accessToken,
+  timeoutMs,
+  wantsBytes,
+}) =>
+  axios
+    .request<unknown>({
+      method,
+      url,
+      data: body,
+      timeout: timeoutMs,
+      responseType: wantsBytes ? 'arraybuffer' : undefined,
+      headers: accessToken ? { Authorization: `Bearer ${accessToken}` } : {},
+      // Expo's fetch rejects a form part that names a file by its address.
+      adapter: 'xhr',
+      validateStatus: null,
+      transitional: { clarifyTimeoutError: true },
+    })
+    .then(
+      reply => ({ status: reply.status, body: bodyOf(reply) }),
+      (error: unknown) =>
+        isAxiosError(error) && error.code === AxiosError.ETIMEDOUT
+          ? 'timeout'
+          : 'unreachable',
+    );

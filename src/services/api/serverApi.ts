@@ -1,7 +1,7 @@
 import { verifyReplySchema, type VerifyReply } from '../../../contract/auth';
 import { healthSchema, type Health } from '../../../contract/health';
 import type { TokenVault } from '../tokens/tokenVault';
-import { connectAccount, type AccountConnection } from './accountConnection';
+import { connectAccount, type AccountConnection } from './accountApi';
 import type { Caller } from './caller';
 import type { SignedInUser } from './signedInCaller';
 

@@ -1,9 +1,10 @@
 export interface HttpRequest {
-  method: 'GET' | 'POST' | 'PATCH' | 'DELETE';
+  method: 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
   url: string;
   body?: object;
   accessToken?: string;
   timeoutMs: number;
+  wantsBytes?: boolean;
 }
 
 export interface HttpReply {

@@ -49,7 +49,7 @@ export async function openVisit(
   /** After a lost reply. If the account has gone, this check is refused, which ends the visit. */
   async function settleDeletion(): Promise<void> {
     if (deleting || !record.deletion) return;
-    const exists = await connection.checkAccount().then(
+    const exists = await connection.getAccount().then(
       () => true,
       () => false,
     );
@@ -72,7 +72,7 @@ export async function openVisit(
 
     async deleteOnServer() {
       // Proves the tokens good, so that a refusal from here on means that the account has gone.
-      await connection.checkAccount();
+      await connection.getAccount();
       deleting = true;
       await noteDeletion('asked');
       try {

@@ -7,7 +7,8 @@ const BACKOFF = { firstMs: 2000, growth: 3, longestMs: 300_000 };
 const PAUSES: Record<Outcome, typeof BACKOFF> = {
   answered: { firstMs: 500, growth: 1.5, longestMs: 60_000 },
   trouble: BACKOFF,
-  cut_off: BACKOFF,
+  // A server that was away is found again within half a minute.
+  cut_off: { ...BACKOFF, longestMs: 20_000 },
 };
 
 interface Pause {

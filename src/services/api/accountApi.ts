@@ -1,5 +1,11 @@
+import * as z from 'zod/mini';
 import { userSchema } from '../../../contract/account';
+import { baselineReplySchema } from '../../../contract/baselines';
 import { photoReplySchema } from '../../../contract/photos';
+import {
+  attemptListSchema,
+  recordReplySchema,
+} from '../../../contract/records';
 import { scoreReplySchema } from '../../../contract/scores';
 import type { TokenVault } from '../tokens/tokenVault';
 import { ApiError, type AccountApi, type PhotoUpload } from './api';
@@ -7,11 +13,9 @@ import type { Caller } from './caller';
 import { filePart } from './filePart';
 import { createSignedInCaller, type SignedInUser } from './signedInCaller';
 
-const UPLOAD_TIMEOUT_MS = 60_000;
+const PHOTO_TIMEOUT_MS = 60_000;
 
 export interface AccountConnection extends AccountApi {
-  /** Resolves if the account exists and accepts this phone. */
-  checkAccount(): Promise<void>;
   /** Refuses further calls and, without waiting for the server, has it revoke the tokens. */
   close(): Promise<void>;
 }
@@ -35,9 +39,8 @@ export function connectAccount(
 ): AccountConnection {
   const { call, close } = createSignedInCaller(send, vault, user);
   return {
-    async checkAccount() {
-      await call({ method: 'GET', route: '/account', reply: userSchema });
-    },
+    getAccount: () =>
+      call({ method: 'GET', route: '/account', reply: userSchema }),
     async updateAccount(body) {
       await call({
         method: 'PATCH',
@@ -53,9 +56,25 @@ export function connectAccount(
         route: '/photos',
         body: await photoForm(upload),
         reply: photoReplySchema,
-        timeoutMs: UPLOAD_TIMEOUT_MS,
+        timeoutMs: PHOTO_TIMEOUT_MS,
       });
     },
+    getPhoto: id =>
+      call({
+        method: 'GET',
+        route: '/photos/:remoteKey',
+        id,
+        wantsBytes: true,
+        reply: z.instanceof(ArrayBuffer),
+        timeoutMs: PHOTO_TIMEOUT_MS,
+      }),
+    checkBaseline: body =>
+      call({
+        method: 'POST',
+        route: '/baselines',
+        body,
+        reply: baselineReplySchema,
+      }),
     requestScore: body =>
       call({ method: 'POST', route: '/scores', body, reply: scoreReplySchema }),
     getScore: id =>
@@ -67,7 +86,24 @@ export function connectAccount(
       }),
     deletePhoto: id =>
       call({ method: 'DELETE', route: '/photos/:remoteKey', id }),
-    deleteAttempt: id => call({ method: 'DELETE', route: '/attempts/:id', id }),
+    listAttempts: () =>
+      call({ method: 'GET', route: '/attempts', reply: attemptListSchema }),
+    getRecord: id =>
+      call({
+        method: 'GET',
+        route: '/attempts/:id',
+        id,
+        reply: recordReplySchema,
+      }),
+    putRecord: (id, body) =>
+      call({ method: 'PUT', route: '/attempts/:id', id, body }),
+    deleteAttempt: (id, base) =>
+      call({
+        method: 'DELETE',
+        route: '/attempts/:id',
+        id,
+        query: base === undefined ? undefined : { baseRevision: base ?? '' },
+      }),
     async close() {
       const tokens = await close();
       if (!tokens) return;
