@@ -12,7 +12,7 @@ const androidPermissions = (...names: string[]): string[] =>
 const config: ExpoConfig = {
   name: 'Daykeep',
   slug: 'daykeep',
-  version: '1.0.0',
+  version: '1.1.0',
   orientation: 'portrait',
   userInterfaceStyle: 'dark',
   backgroundColor: BLACK,
@@ -56,7 +56,18 @@ const config: ExpoConfig = {
       },
     ],
     // Its Android backup rules also keep photos out of phone-to-phone transfer.
-    ['expo-secure-store', { faceIDPermission: false }],
+    [
+      'expo-secure-store',
+      {
+        faceIDPermission:
+          'Daykeep uses Face ID to unlock your progress photos.',
+      },
+    ],
+    // An app built with the iOS 27 SDK stops at launch unless it uses scenes.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
+    // Without it, Android restarts the screen when the phone's language or region changes.
+    'expo-localization',
+    './plugins/withLargerStorage',
     './plugins/withoutPush',
     [
       'expo-notifications',

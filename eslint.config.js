@@ -18,6 +18,25 @@ const importDirections = [
   { target: './src', from: ['./server', './demo', './scripts', './bench'] },
 ];
 
+const ITERATOR_HELPERS =
+  /^(drop|every|filter|find|flatMap|forEach|map|reduce|some|take|toArray)$/;
+// Node and TypeScript accept these, so only a phone would find them missing.
+const missingFromHermes = [
+  'MemberExpression[property.name="toSorted"]',
+  'MemberExpression[object.name=/^(Object|Map)$/][property.name="groupBy"]',
+  'MemberExpression[object.name="Iterator"]',
+  `MemberExpression[property.name=${ITERATOR_HELPERS}][object.callee.property.name=/^(entries|keys|values)$/][object.arguments.length=0]`,
+  `MemberExpression[property.name=${ITERATOR_HELPERS}][object.callee.property.name="matchAll"]`,
+].map(selector => ({
+  selector,
+  message:
+    'Hermes lacks toSorted, groupBy and iterator helpers. Spread into an array first.',
+}));
+const colourLiteral = {
+  selector: 'Literal[value=/^(#[0-9a-fA-F]{3,8}$|rgba?\\()/]',
+  message: 'Colours live in src/constants/theme.ts.',
+};
+
 module.exports = defineConfig([
   { ignores: ['dist', '.cache', '.expo', 'public/models', 'test-results'] },
   expo,
@@ -38,16 +57,14 @@ module.exports = defineConfig([
     },
   },
   {
+    files: ['App.tsx', 'index.ts', 'src/**', 'contract/**', 'modules/**'],
+    rules: { 'no-restricted-syntax': ['error', ...missingFromHermes] },
+  },
+  {
     files: ['src/**'],
     ignores: ['src/constants/theme.ts'],
     rules: {
-      'no-restricted-syntax': [
-        'error',
-        {
-          selector: 'Literal[value=/^(#[0-9a-fA-F]{3,8}$|rgba?\\()/]',
-          message: 'Colours live in src/constants/theme.ts.',
-        },
-      ],
+      'no-restricted-syntax': ['error', colourLiteral, ...missingFromHermes],
     },
   },
   {
