@@ -1,24 +1,32 @@
 import '../support/fakePhone';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { createStore } from 'zustand/vanilla';
 import { PhotoImage } from '../../src/components/PhotoImage';
 import { UserContext } from '../../src/contexts/UserContext';
 import type { OpenedPhoto } from '../../src/services/photos/photoFiles';
 import type { UserData } from '../../src/store/userData';
 
-function showPhoto(first: string) {
+function showPhoto(first: string, elsewhere = false) {
   const waiting = new Map<string, (opened: OpenedPhoto | null) => void>();
   const released: string[] = [];
   const open = (file: string, size: string) =>
     new Promise(resolve => waiting.set(`${size}/${file}`, resolve));
-  const user = { photoFiles: { open } } as unknown as UserData;
+  const lock = { state: createStore(() => ({ locked: false })) };
+  const user = { photoFiles: { open }, lock } as unknown as UserData;
   const photo = (file: string) => (
     <UserContext value={user}>
-      <PhotoImage file={file} size="thumbnail" label="Day 1" />
+      <PhotoImage
+        file={file}
+        size="thumbnail"
+        label="Day 1"
+        elsewhere={elsewhere}
+      />
     </UserContext>
   );
   render(photo(first));
   return {
     released,
+    waiting,
     change: (file: string) => screen.rerender(photo(file)),
     opens: (file: string, exists = true) =>
       act(async () =>
@@ -61,4 +69,10 @@ test('a missing file and a damaged one show the placeholder, and the next photo 
   change('sound');
   await opens('sound');
   expect(screen.queryByLabelText('Photo missing')).toBeNull();
+});
+
+test('a photo on another phone says so, and opens no file', () => {
+  const { waiting } = showPhoto('far away', true);
+  expect(screen.getByLabelText('Photo on another phone')).toBeTruthy();
+  expect(waiting.size).toBe(0);
 });

@@ -15,6 +15,8 @@ import type { Services } from '../../src/services/services';
 import { createTokenVault } from '../../src/services/tokens/tokenVault';
 import { openSession, type Session } from '../../src/store/account/session';
 import type { UserData } from '../../src/store/userData';
+import { createLocalPhotoServices } from './localPhotoServices';
+import { BRITAIN } from './regions';
 
 export const EMAIL = 'challenger@example.com';
 const ADDRESS = 'https://daykeep.example';
@@ -45,10 +47,13 @@ export class AccountRig {
   /** The access tokens that the server accepts. */
   accepted = new Set<string>();
   takeOver = () => {};
+  /** Services in place of the rig's own, from the next launch. */
+  overrides: Partial<Services> = {};
   services: Services;
   session!: Session;
   private issued = 0;
   private foregroundListeners = new Set<() => void>();
+  private backgroundListeners = new Set<() => void>();
   private networkListeners = new Set<(connected: boolean) => void>();
 
   constructor(
@@ -77,6 +82,7 @@ export class AccountRig {
   async open(): Promise<void> {
     jest.clearAllTimers();
     this.foregroundListeners.clear();
+    this.backgroundListeners.clear();
     this.networkListeners.clear();
     this.services = this.openServices();
     this.session = openSession(this.services);
@@ -107,6 +113,11 @@ export class AccountRig {
   async foreground(at = this.at): Promise<void> {
     this.at = at;
     this.foregroundListeners.forEach(listener => listener());
+    await settle();
+  }
+
+  async background(): Promise<void> {
+    this.backgroundListeners.forEach(listener => listener());
     await settle();
   }
 
@@ -186,6 +197,12 @@ export class AccountRig {
         this.foregroundListeners.add(listener);
         return () => this.foregroundListeners.delete(listener);
       },
+      onBackground: listener => {
+        this.backgroundListeners.add(listener);
+        return () => this.backgroundListeners.delete(listener);
+      },
+      region: BRITAIN,
+      ...createLocalPhotoServices(),
       network: {
         watch: listener => {
           this.networkListeners.add(listener);
@@ -198,6 +215,7 @@ export class AccountRig {
         if (!this.photos.has(userKey)) this.photos.set(userKey, new Map());
         return createMemoryPhotoFiles(this.photos.get(userKey));
       },
+      ...this.overrides,
     };
   }
 }

@@ -65,16 +65,21 @@ export class File extends Entry {
     disk.beforeChange(`delete ${this.uri}`);
     disk.files.delete(this.uri);
   }
-  private async readFor(destination: File) {
+  write(bytes: Uint8Array) {
+    disk.write(this.uri, 'half a picture');
+    disk.write(this.uri, Buffer.from(bytes).toString());
+  }
+  private async readFor(destination: File, overwrite = false) {
     await later();
     if (!this.exists || !disk.folders.has(parentOf(destination.uri))) {
       throw new Error('The path does not exist.');
     }
-    if (destination.exists) throw new Error('The destination exists.');
+    if (destination.exists && !overwrite)
+      throw new Error('The destination exists.');
     return disk.files.get(this.uri)!;
   }
-  async copy(destination: File) {
-    const content = await this.readFor(destination);
+  async copy(destination: File, { overwrite = false } = {}) {
+    const content = await this.readFor(destination, overwrite);
     disk.write(destination.uri, 'half a picture');
     await later();
     disk.write(destination.uri, content);

@@ -12,6 +12,10 @@ export interface Picture {
   height: number;
   /** Stored lying down, with a tag that says to turn it. */
   sideways?: boolean;
+  /** How far its subject is turned, clockwise. */
+  degrees?: number;
+  /** It was once shrunk to less than half in one step, as Android does badly. */
+  grainy?: boolean;
 }
 
 export const pictureAt = (uri: string): Picture =>
@@ -31,7 +35,7 @@ export const preparedOf = (shows: string): PreparedPhoto => ({
 });
 
 function mockManipulate(source: string | Picture) {
-  const { shows, sideways, ...stored } =
+  let { shows, degrees, grainy, sideways, ...stored } =
     typeof source === 'string' ? pictureAt(source) : source;
   let [width, height] = sideways
     ? [stored.height, stored.width]
@@ -40,11 +44,16 @@ function mockManipulate(source: string | Picture) {
     release() {},
     resize(side: Partial<Picture>) {
       const scale = side.width ? side.width / width : side.height! / height;
+      if (scale < 0.5) grainy = true;
       [width, height] = [Math.ceil(width * scale), Math.ceil(height * scale)];
       return context;
     },
+    rotate(more: number) {
+      degrees = ((degrees ?? 0) + more) % 360;
+      return context;
+    },
     async renderAsync() {
-      const picture = { shows, width, height };
+      const picture = { shows, degrees, grainy, width, height };
       const saveAsync = async () => ({
         ...picture,
         uri: store('ImageManipulator', picture),
@@ -59,6 +68,8 @@ export const mlKit = { initialize: jest.fn(), detectFaces: jest.fn() };
 export const photoPrivacy = {
   excludeFromBackup: jest.fn(),
   coverInAppSwitcher: jest.fn(),
+  meanBrightness: jest.fn(),
+  mirrorSides: jest.fn(),
 };
 export const imageCaches = {
   clearMemoryCache: jest.fn(),
@@ -95,7 +106,19 @@ beforeEach(() => {
   [mlKit, photoPrivacy, imageCaches]
     .flatMap(Object.values)
     .forEach(call => call.mockReset());
-  mlKit.detectFaces.mockImplementation(async (uri: string) => ({
-    faces: pictureAt(uri).shows === 'a face' ? [{}] : [],
-  }));
+  // Like ML Kit, it finds only a whole face that is upright.
+  mlKit.detectFaces.mockImplementation(async (uri: string) => {
+    const { shows, degrees } = pictureAt(uri);
+    return { faces: shows === 'a face' && !degrees ? [{}] : [] };
+  });
+  photoPrivacy.meanBrightness.mockImplementation(async (uri: string) =>
+    pictureAt(uri).shows === 'darkness' ? 2 : 120,
+  );
+  photoPrivacy.mirrorSides.mockImplementation(
+    async (uri: string, destination: string) => {
+      const picture = pictureAt(uri);
+      const shows = picture.shows.replace('half a face', 'a face');
+      disk.write(destination, JSON.stringify({ ...picture, shows }));
+    },
+  );
 });

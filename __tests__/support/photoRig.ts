@@ -2,7 +2,10 @@ import { randomUUID } from 'node:crypto';
 import { sampleAttempt } from '../../samples/sampleAttempt';
 import { daysWithPhotos } from '../../src/rules/photos';
 import { createMemoryStorage } from '../../src/services/local/memoryStorage';
+import { deviceCaptures } from '../../src/services/photos/deviceCaptures';
 import { openPhotoFiles } from '../../src/services/photos/devicePhotoFiles';
+import { createFaceCheck } from '../../src/services/photos/faceCheck';
+import { loadFaceDetector } from '../../src/services/photos/faceDetector';
 import {
   openChallengeStore,
   type ChallengeStore,
@@ -18,6 +21,12 @@ import { disk, pictureAt, preparedOf } from './fakePhone';
 export const DAY_ONE = '2027-01-11';
 export const DAY_TWO = '2027-01-12';
 const zone = 'America/New_York';
+
+/** The phone's own versions, over the fake native modules. */
+export const phonePhotoServices = () => ({
+  captures: deviceCaptures,
+  faceCheck: createFaceCheck(loadFaceDetector),
+});
 
 /** The real challenge store over the phone's photo store, on Day 1 of a soft attempt. */
 export class PhotoRig {

@@ -13,6 +13,7 @@ export function LabelledPhoto({ day }: { day: DayWithPhoto }): ReactElement {
     <View style={surfaces.rest}>
       <PhotoImage
         file={day.photo.file}
+        elsewhere={!!day.photo.elsewhere}
         size="full"
         fit="contain"
         label={`Photo of Day ${day.dayNumber}`}

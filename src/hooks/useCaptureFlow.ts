@@ -1,11 +1,9 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useEffect, useState } from 'react';
-import { AppState } from 'react-native';
 import { useServices } from '../contexts/ServicesContext';
 import { useUser } from '../contexts/UserContext';
 import type { DateKey } from '../rules/calendar';
 import type { Feel } from '../services/haptics';
-import { warmFaceCheck } from '../services/photos/faceCheck';
 import {
   createCaptureFlow,
   type CaptureFlow,
@@ -15,7 +13,7 @@ import {
 const FEELS: Partial<Record<CaptureStep['name'], Feel>> = {
   counting: 'untick',
   capturing: 'tick',
-  face: 'refusal',
+  blocked: 'refusal',
   refused: 'refusal',
   not_saved: 'refusal',
   saved: 'success',
@@ -24,23 +22,22 @@ const FEELS: Partial<Record<CaptureStep['name'], Feel>> = {
 /** A capture flow for one date, which ends when its screen is left. */
 export function useCaptureFlow(date: DateKey): CaptureFlow {
   const { challenge } = useUser();
-  const { playHaptic } = useServices();
+  const services = useServices();
+  const { faceCheck, onBackground, playHaptic } = services;
   const [flow] = useState(() =>
-    createCaptureFlow(() => challenge.fireShutter(date)),
+    createCaptureFlow(() => challenge.fireShutter(date), services),
   );
 
   useFocusEffect(
     useCallback(() => {
-      warmFaceCheck();
+      faceCheck.warmUp();
       // Only the countdown stops: Android reports its own dialogs as `background` too.
-      const watching = AppState.addEventListener('change', state => {
-        if (state !== 'active') flow.cancelCountdown();
-      });
+      const stopWatching = onBackground(flow.cancelCountdown);
       return () => {
-        watching.remove();
+        stopWatching();
         flow.abandon();
       };
-    }, [flow]),
+    }, [flow, faceCheck, onBackground]),
   );
 
   useEffect(

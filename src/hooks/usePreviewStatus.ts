@@ -1,40 +1,42 @@
 import { useCallback, useEffect, useState } from 'react';
-import type { CameraFault } from '../services/camera/cameraTerms';
+import { useServices } from '../contexts/ServicesContext';
+import type { CameraFault } from '../services/camera/camera';
 import type { TakePicture } from '../store/photos/captureFlow';
 import { cameraPermission, refreshCameraPermission } from './useCameraAccess';
 
-export type LensState =
+export type PreviewStatus =
   | { name: 'starting' }
   | { name: 'ready'; takePicture: TakePicture }
   | { name: 'fault'; fault: CameraFault };
 
-export const STARTING: LensState = { name: 'starting' };
+export const STARTING: PreviewStatus = { name: 'starting' };
 
 /** What the viewfinder last reported. Reporting `STARTING` after a fault tries the camera again. */
-export function useLens(
+export function usePreviewStatus(
   onLost: () => void,
-): [LensState, (state: LensState) => void] {
-  const [lens, setLens] = useState(STARTING);
+): [PreviewStatus, (state: PreviewStatus) => void] {
+  const { camera } = useServices();
+  const [preview, setPreview] = useState(STARTING);
 
   const report = useCallback(
-    (state: LensState) => {
-      setLens(state);
+    (state: PreviewStatus) => {
+      setPreview(state);
       if (state.name !== 'ready') onLost();
       // The viewfinder may just have asked the user.
-      if (state.name !== 'starting') refreshCameraPermission();
+      if (state.name !== 'starting') refreshCameraPermission(camera);
     },
-    [onLost],
+    [camera, onLost],
   );
 
-  const denied = lens.name === 'fault' && lens.fault === 'denied';
+  const denied = preview.name === 'fault' && preview.fault === 'denied';
   useEffect(
     () =>
       // Only a grant restarts the camera. Restarting on every return would loop on Android's dialog.
       cameraPermission.subscribe(permission => {
-        if (denied && permission === 'granted') setLens(STARTING);
+        if (denied && permission === 'granted') setPreview(STARTING);
       }),
     [denied],
   );
 
-  return [lens, report];
+  return [preview, report];
 }

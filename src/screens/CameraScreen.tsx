@@ -29,6 +29,7 @@ export function CameraScreen({
   const insets = usePageInsets();
   const attempt = useChallenge(latestAttempt);
   const day = attempt && dayOn(attempt, date);
+  const dayOne = attempt && baselineDay(attempt)?.photo;
   const [replaces] = useState(!!day?.photo);
   const overdue = useChallenge(
     ({ moment }) =>
@@ -66,7 +67,7 @@ export function CameraScreen({
         >
           <CameraMessage {...refusedCopy(step.refusal)} />
         </CameraLayout>
-      ) : 'photo' in step || step.name === 'face' ? (
+      ) : 'photo' in step || step.name === 'blocked' ? (
         <ReviewPane
           flow={flow}
           step={step}
@@ -77,7 +78,7 @@ export function CameraScreen({
         <FramingPane
           flow={flow}
           step={step}
-          dayOneFile={attempt && baselineDay(attempt)?.photo?.file}
+          dayOneFile={dayOne?.elsewhere ? undefined : dayOne?.file}
         />
       )}
     </View>

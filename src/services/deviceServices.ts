@@ -7,14 +7,20 @@ import { createCaller } from './api/caller';
 import { deviceServerAddress } from './api/deviceServerAddress';
 import { deviceTransport } from './api/deviceTransport';
 import { createServerApi } from './api/serverApi';
+import { deviceCamera } from './camera/deviceCamera';
 import { deviceClock, type Clock } from './clock';
 import { startCrashReports } from './crashReports/crashReports';
 import { openDeviceStorage } from './deviceStorage';
-import { onForeground } from './foreground';
+import { onBackground, onForeground } from './foreground';
 import { playHaptic } from './haptics';
 import type { DeviceStorage } from './keyValueStorage';
+import { deviceLock } from './lock/deviceLock';
 import { openNetwork } from './network';
+import { deviceCaptures } from './photos/deviceCaptures';
 import { openPhotoFiles } from './photos/devicePhotoFiles';
+import { createFaceCheck } from './photos/faceCheck';
+import { loadFaceDetector } from './photos/faceDetector';
+import { deviceRegion } from './region';
 import { openDeviceNotifier } from './reminders/deviceNotifier';
 import { createReminderService } from './reminders/reminderService';
 import type { Services } from './services';
@@ -47,7 +53,13 @@ export function openDeviceServices(
     server: createServerApi(send, tokens),
     reminders: createReminderService(openDeviceNotifier(), storage, clock),
     onForeground,
+    onBackground,
     playHaptic: feel => playHaptic(feel),
+    region: deviceRegion,
+    camera: deviceCamera,
+    captures: deviceCaptures,
+    faceCheck: createFaceCheck(() => loadFaceDetector()),
+    lock: deviceLock,
     photoFilesOf: openPhotoFiles,
     reportError,
   };

@@ -7,6 +7,7 @@ import {
   openChallengeStore,
   type ChallengeStore,
 } from './challenge/challengeStore';
+import { createPhotoLock, type PhotoLock } from './photos/photoLock';
 import { openProfile, type Profile } from './profile';
 import type { RecordWriter } from './storage/recordWriter';
 import type { StoredValue } from './storage/storedValue';
@@ -22,6 +23,7 @@ export interface UserData {
   billing: Billing;
   reminders: Reminders;
   photoFiles: PhotoFiles;
+  lock: PhotoLock;
   sync: SyncStatus;
 }
 
@@ -49,6 +51,7 @@ export async function openUserData(
     billing,
     reminders,
     photoFiles,
+    lock: createPhotoLock(profile, services),
     sync: createSyncStatus(),
   };
 }

@@ -23,7 +23,9 @@ test.each([
 });
 
 test('a shirt’s print that only the far view takes for a face is too small to count', () => {
-  const farView = viewsOf({ width: 1080, height: 1440 }).at(-1)!;
+  const farView = viewsOf({ width: 1080, height: 1440 }).find(
+    ({ side }) => side > 1440,
+  )!;
   expect(showsFace(outputsFor(0.8, 24, 20), farView)).toBe(false);
   expect(showsFace(outputsFor(0.8, 24, 60), farView)).toBe(true);
 });

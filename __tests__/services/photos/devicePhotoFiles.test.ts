@@ -7,7 +7,7 @@ import {
   preparedOf,
 } from '../../support/fakePhone';
 import { openPhotoFiles } from '../../../src/services/photos/devicePhotoFiles';
-import { clearPhotoCaches } from '../../../src/services/photos/photoCaches';
+import { deviceCaptures } from '../../../src/services/photos/deviceCaptures';
 import type { PhotoSize } from '../../../src/services/photos/photoFiles';
 
 const files = openPhotoFiles('first');
@@ -19,7 +19,7 @@ async function stored(file: string, size: PhotoSize) {
 
 test('a saved photo and its thumbnail outlive the cache and a move of the document folder', async () => {
   await files.save('one', preparedOf('a body'));
-  await clearPhotoCaches();
+  await deviceCaptures.clearCaches();
   disk.moveDocuments('file:///after-update/Documents');
 
   expect(disk.under(CACHE)).toEqual([]);
@@ -91,4 +91,41 @@ test('one user neither sees nor wipes another’s photos', async () => {
   await second.removeAll();
 
   expect([await files.list(), await second.list()]).toEqual([['one'], []]);
+});
+
+describe('restoring a download', () => {
+  const PICTURE = { shows: 'a body', width: 1080, height: 1440 };
+  const bytesOf = (text: string) => new Uint8Array(Buffer.from(text)).buffer;
+  const JPEG = bytesOf(JSON.stringify(PICTURE));
+
+  test('a kill at any write shows no part of a photo, and the next try finishes it', async () => {
+    const snapshot = () => ({
+      files: new Map(disk.files),
+      folders: new Set(disk.folders),
+    });
+    const kills: ReturnType<typeof snapshot>[] = [];
+    disk.beforeChange = () => kills.push(snapshot());
+    await files.restore('one', JPEG);
+    expect(disk.under(CACHE)).toEqual([]);
+    kills.push(snapshot());
+
+    for (const left of kills) {
+      Object.assign(disk, left, { beforeChange: () => {} });
+      expect([null, PICTURE]).toContainEqual(await stored('one', 'full'));
+      await files.restore('one', JPEG);
+      expect(await stored('one', 'full')).toEqual(PICTURE);
+      expect(await stored('one', 'thumbnail')).toMatchObject({ height: 320 });
+      expect(disk.under(disk.documents)).toHaveLength(2);
+    }
+  });
+
+  test('bytes that are no picture store nothing, and harm no photo of that name', async () => {
+    const page = bytesOf('<html>');
+    await expect(files.restore('one', page)).rejects.toThrow();
+    expect(disk.files.size).toBe(0);
+
+    await files.restore('one', JPEG);
+    await expect(files.restore('one', page)).rejects.toThrow();
+    expect(await stored('one', 'full')).toEqual(PICTURE);
+  });
 });

@@ -1,16 +1,24 @@
-import { mlKit, nativeModules, preparedOf } from '../../support/fakePhone';
+import {
+  CACHE,
+  captureOf,
+  disk,
+  mlKit,
+  nativeModules,
+  photoPrivacy,
+  type Picture,
+} from '../../support/fakePhone';
+import {
+  createFaceCheck,
+  type FaceCheck,
+} from '../../../src/services/photos/faceCheck';
+import { loadFaceDetector } from '../../../src/services/photos/faceDetector';
 
-type FaceCheck = typeof import('../../../src/services/photos/faceCheck');
-let check: (shows?: string) => ReturnType<FaceCheck['checkForFace']>;
+let faceCheck: FaceCheck;
+const check = async (shows = 'a body', shape: Partial<Picture> = {}) =>
+  faceCheck.check(await captureOf(shows, shape));
 
 beforeEach(() => {
-  // The module keeps its detector once loaded.
-  jest.isolateModules(() => {
-    const {
-      checkForFace,
-    }: FaceCheck = require('../../../src/services/photos/faceCheck');
-    check = (shows = 'a body') => checkForFace(preparedOf(shows).uri);
-  });
+  faceCheck = createFaceCheck(loadFaceDetector);
 });
 afterEach(() => jest.useRealTimers());
 
@@ -55,4 +63,31 @@ test('a missing detector is not remembered', async () => {
   expect(await check('a face')).toBe('unchecked');
   nativeModules.set('RNMLKitFaceDetection', mlKit);
   expect(await check('a face')).toBe('face');
+});
+
+test.each([
+  ['a face', 90, 'face'],
+  ['a face', 180, 'face'],
+  ['a face', 270, 'face'],
+  ['half a face', 0, 'face'],
+  ['a body', 90, 'clear'],
+])(
+  '%s turned by %i° is "%s", and no copy of it is left',
+  async (shows, degrees, verdict) => {
+    expect(await check(shows, { degrees })).toBe(verdict);
+    expect(disk.under(CACHE)).toHaveLength(1);
+  },
+);
+
+test('a photo is not clear unless every copy of it was looked at', async () => {
+  photoPrivacy.mirrorSides.mockRejectedValue(new Error('No space.'));
+  expect(await check()).toBe('unchecked');
+});
+
+test('a load that stalls is not waited for again', async () => {
+  jest.useFakeTimers();
+  mlKit.initialize.mockReturnValueOnce(new Promise(() => {}));
+  const verdict = check();
+  await jest.runAllTimersAsync();
+  expect(await verdict).toBe('clear');
 });

@@ -11,10 +11,6 @@ import {
 } from '../../support/accountRig';
 import { latestOf, PHOTO } from '../../support/challengeRig';
 
-jest.mock('../../../src/services/photos/captures');
-jest.mock('../../../src/services/photos/photoCaches', () => ({
-  clearPhotoCaches: async () => {},
-}));
 jest.useFakeTimers();
 
 const TODAY = '2027-03-04';

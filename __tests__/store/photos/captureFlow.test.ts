@@ -10,6 +10,7 @@ import { latestOf } from '../../support/challengeRig';
 import {
   DAY_ONE,
   DAY_TWO,
+  phonePhotoServices,
   photosOf,
   PhotoRig,
   settle,
@@ -23,7 +24,10 @@ afterEach(() => jest.useRealTimers());
 async function openCamera() {
   const rig = new PhotoRig();
   const { challenge } = await rig.open();
-  const flow = createCaptureFlow(() => challenge.fireShutter(DAY_ONE));
+  const flow = createCaptureFlow(
+    () => challenge.fireShutter(DAY_ONE),
+    phonePhotoServices(),
+  );
   return {
     rig,
     challenge,
@@ -52,15 +56,25 @@ test('a clear photo is saved once, however often the buttons are pressed', async
   expectNothingHeld();
 });
 
-test('a face destroys the capture, and cannot be saved', async () => {
+test.each([
+  ['a face', 'face'],
+  ['darkness', 'darkness'],
+])('%s destroys the capture, and cannot be saved', async (shows, by) => {
   const { challenge, flow, step, shoot, expectNothingHeld } =
     await openCamera();
-  await shoot('a face');
+  await shoot(shows);
   await flow.save();
 
-  expect(step()).toEqual({ name: 'face' });
+  expect(step()).toEqual({ name: 'blocked', by });
   expect(photosOf(challenge)).toEqual([]);
   expectNothingHeld();
+});
+
+test('a photo whose light cannot be measured can still be saved', async () => {
+  const { step, shoot } = await openCamera();
+  photoPrivacy.meanBrightness.mockRejectedValue(new Error('Failed.'));
+  await shoot();
+  expect(step().name).toBe('review');
 });
 
 test('nothing is saved before the check has answered', async () => {

@@ -1,5 +1,5 @@
 import { CACHE, disk, pictureAt } from '../../support/fakePhone';
-import { sweepCaptures } from '../../../src/services/photos/captures';
+import { deviceCaptures } from '../../../src/services/photos/deviceCaptures';
 import type { ChallengeStore } from '../../../src/store/challenge/challengeStore';
 import { latestOf } from '../../support/challengeRig';
 import {
@@ -70,7 +70,7 @@ test.each(CASES)(
       Object.assign(disk, { files, folders, beforeChange: () => {} });
       rig.records = records;
       const { challenge: relaunched } = await rig.open();
-      sweepCaptures();
+      deviceCaptures.sweep();
       await relaunched.loadHistory();
       await relaunched.deleteOwedFiles();
       outcomes.add((await rig.shown(relaunched)).join());

@@ -1,23 +1,32 @@
 import { CACHE, disk, mlKit } from '../../support/fakePhone';
 import { startPhotoUpkeep } from '../../../src/store/photos/photoUpkeep';
+import { daysWithPhotos } from '../../../src/rules/photos';
 import { attemptKey } from '../../../src/store/storage/keys';
 import { encodeRecord } from '../../../src/store/storage/records';
 import { sampleAttempt } from '../../../samples/sampleAttempt';
-import { USER } from '../../support/challengeRig';
+import { latestOf, USER } from '../../support/challengeRig';
 import {
   DAY_ONE,
   DAY_TWO,
+  phonePhotoServices,
   photosOf,
   PhotoRig,
   savePhoto,
   settle,
 } from '../../support/photoRig';
 
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
+
 async function launch(rig: PhotoRig) {
   const user = await rig.open();
   const watch = jest.fn().mockReturnValue(() => {});
   const onForeground = jest.fn().mockReturnValue(() => {});
-  const stop = startPhotoUpkeep(user, { network: { watch }, onForeground });
+  const stop = startPhotoUpkeep(user, {
+    ...phonePhotoServices(),
+    network: { watch },
+    onForeground,
+  });
   await settle();
   return {
     ...user,
@@ -92,4 +101,33 @@ test('an answer that comes after sign-out changes nothing', async () => {
   answer({ faces: [] });
   await settle();
   expect(verdicts()).toEqual(['unchecked']);
+});
+
+test('a detector that recovers is noticed with nothing done, and is then left alone', async () => {
+  const working = mlKit.detectFaces.getMockImplementation();
+  mlKit.detectFaces.mockResolvedValue(undefined);
+  const { verdicts } = await launch(await rigWithUnchecked('a body'));
+  await jest.advanceTimersByTimeAsync(90_000);
+  expect(verdicts()).toEqual(['unchecked']);
+
+  mlKit.detectFaces.mockImplementation(working);
+  await jest.advanceTimersByTimeAsync(30_000);
+  await settle();
+  expect(verdicts()).toEqual(['clear']);
+  expect(jest.getTimerCount()).toBe(0);
+});
+
+test('a photo that is on another phone is not looked for', async () => {
+  const rig = await rigWithUnchecked('a body');
+  const { challenge } = await rig.open();
+  await challenge.update(latestOf(challenge).id, attempt => ({
+    ...attempt,
+    days: daysWithPhotos(attempt).map(day => ({
+      ...day,
+      photo: { ...day.photo, elsewhere: true },
+    })),
+  }));
+  const open = jest.spyOn(rig.photoFiles, 'open');
+  await launch(rig);
+  expect(open).not.toHaveBeenCalled();
 });

@@ -2,19 +2,28 @@ import type { ReactElement } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import { palette, radii, sizes, spacing } from '../../constants/theme';
 import { useUser } from '../../contexts/UserContext';
+import { usePhotosLocked } from '../../hooks/usePhotoLock';
 import { useProfile } from '../../hooks/useProfile';
 import { surfaces } from '../../styles/surfaces';
 import { ControlIcon } from '../Icon';
 import { PhotoImage } from '../PhotoImage';
 import { Touchable } from '../Touchable';
 
-/** The Day 1 photo, faint over the preview, and its switch. */
+/** The Day 1 photo, faint over the preview, and its switch, which also unlocks it. */
 export function DayOneGuide({ file }: { file: string }): ReactElement {
-  const { profile } = useUser();
-  const shown = useProfile(({ showDayOneGuide }) => showDayOneGuide);
+  const { profile, lock } = useUser();
+  const locked = usePhotosLocked();
+  const wanted = useProfile(({ showDayOneGuide }) => showDayOneGuide);
+  const shown = wanted && !locked;
   // The front camera previews like a mirror, and saves the right way round.
   const mirrored = useProfile(({ cameraFacing }) => cameraFacing === 'front');
   const ink = shown ? palette.onAccent : palette.text;
+
+  function toggle(): void {
+    if (locked) void lock.unlock();
+    void profile.update({ showDayOneGuide: !shown });
+  }
+
   return (
     <View style={[StyleSheet.absoluteFill, styles.layer]}>
       {shown && (
@@ -33,10 +42,10 @@ export function DayOneGuide({ file }: { file: string }): ReactElement {
         role="switch"
         aria-checked={shown}
         aria-label="Day 1 guide"
-        onPress={() => void profile.update({ showDayOneGuide: !shown })}
+        onPress={toggle}
         style={[surfaces.row, styles.toggle, shown && styles.on]}
       >
-        <ControlIcon name="layers" size={18} color={ink} />
+        <ControlIcon name={locked ? 'lock' : 'layers'} size={18} color={ink} />
         <Text style={[styles.label, { color: ink }]}>Day 1</Text>
       </Touchable>
     </View>

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useUser } from '../../contexts/UserContext';
 import { useCameraAccess } from '../../hooks/useCameraAccess';
-import type { CameraFault } from '../../services/camera/cameraTerms';
+import type { CameraFault } from '../../services/camera/camera';
 import { CapsuleButton } from '../CapsuleButton';
 import { ButtonPair } from './ButtonPair';
 import { faultCopy } from './cameraCopy';

@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { Text } from 'react-native';
-import { STARTING, useLens } from '../../hooks/useLens';
+import { STARTING, usePreviewStatus } from '../../hooks/usePreviewStatus';
 import { useProfile } from '../../hooks/useProfile';
 import type { CaptureFlow, CaptureStep } from '../../store/photos/captureFlow';
 import { text } from '../../styles/text';
@@ -30,13 +30,13 @@ export function FramingPane({
 }: FramingPaneProps): ReactElement {
   const facing = useProfile(({ cameraFacing }) => cameraFacing);
   const focused = useIsFocused();
-  const [lens, report] = useLens(flow.cancelCountdown);
-  if (lens.name === 'fault') {
-    return <FaultPane fault={lens.fault} onRetry={() => report(STARTING)} />;
+  const [preview, report] = usePreviewStatus(flow.cancelCountdown);
+  if (preview.name === 'fault') {
+    return <FaultPane fault={preview.fault} onRetry={() => report(STARTING)} />;
   }
   return (
     <CameraLayout
-      controls={<ShutterControls flow={flow} step={step} lens={lens} />}
+      controls={<ShutterControls flow={flow} step={step} preview={preview} />}
     >
       <PhotoFrame>
         {focused && (

@@ -1,10 +1,13 @@
-import type { ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
+import { useServices } from '../../contexts/ServicesContext';
+import { usePhotosLocked } from '../../hooks/usePhotoLock';
 import type { CaptureFlow, CaptureStep } from '../../store/photos/captureFlow';
 import { Banner, type BannerProps } from '../Banner';
 import { CapsuleButton } from '../CapsuleButton';
+import { LockedPhoto } from '../lock/LockedPhoto';
 import { Picture } from '../Picture';
 import { ButtonPair } from './ButtonPair';
-import { faceCopy, noticeCopy, REPLACES } from './cameraCopy';
+import { blockedCopy, noticeCopy, REPLACES } from './cameraCopy';
 import { CameraLayout } from './CameraLayout';
 import { CameraMessage } from './CameraMessage';
 import { PhotoFrame } from './PhotoFrame';
@@ -13,7 +16,7 @@ type StepWithPhoto = Extract<CaptureStep, { photo: unknown }>;
 
 interface ReviewPaneProps {
   flow: CaptureFlow;
-  step: StepWithPhoto | { name: 'face' };
+  step: StepWithPhoto | Extract<CaptureStep, { name: 'blocked' }>;
   /** The day has a photo already. */
   replaces: boolean;
   /** The day's deadline has passed, so a retake would throw away its last photo. */
@@ -29,13 +32,25 @@ function noticeFor(step: StepWithPhoto, replaces: boolean): BannerProps {
   return { ...notice, detail: kept + REPLACES };
 }
 
+/** Whoever took the photo may see it, so the lock covers it only once the app has been left. */
+function NewPhoto({ uri }: { uri: string }): ReactElement {
+  const { onBackground } = useServices();
+  const [left, setLeft] = useState(false);
+  useEffect(() => onBackground(() => setLeft(true)), [onBackground]);
+  return usePhotosLocked() && left ? (
+    <LockedPhoto size="full" />
+  ) : (
+    <Picture uri={uri} fit="contain" label="The photo you just took" />
+  );
+}
+
 export function ReviewPane({
   flow,
   step,
   replaces,
   overdue,
 }: ReviewPaneProps): ReactElement {
-  const blocked = step.name === 'face';
+  const blocked = step.name === 'blocked';
   const saving = step.name === 'saving' || step.name === 'saved';
   return (
     <CameraLayout
@@ -58,15 +73,11 @@ export function ReviewPane({
       }
     >
       {blocked ? (
-        <CameraMessage {...faceCopy} />
+        <CameraMessage {...blockedCopy[step.by]} />
       ) : (
         <>
           <PhotoFrame>
-            <Picture
-              uri={step.photo.uri}
-              fit="contain"
-              label="The photo you just took"
-            />
+            <NewPhoto uri={step.photo.uri} />
           </PhotoFrame>
           {overdue && !saving && <Banner {...noticeCopy.too_late_to_retake} />}
           <Banner {...noticeFor(step, replaces)} />

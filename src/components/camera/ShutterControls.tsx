@@ -3,7 +3,7 @@ import { StyleSheet, Text, View } from 'react-native';
 import { palette, radii } from '../../constants/theme';
 import { useUser } from '../../contexts/UserContext';
 import { useProfile } from '../../hooks/useProfile';
-import type { LensState } from '../../hooks/useLens';
+import type { PreviewStatus } from '../../hooks/usePreviewStatus';
 import type { CaptureFlow, CaptureStep } from '../../store/photos/captureFlow';
 import { surfaces } from '../../styles/surfaces';
 import { text } from '../../styles/text';
@@ -16,14 +16,14 @@ const OTHER_CAMERA = { front: 'back', back: 'front' } as const;
 interface ShutterControlsProps {
   flow: CaptureFlow;
   step: CaptureStep;
-  lens: LensState;
+  preview: PreviewStatus;
 }
 
 /** The shutter between the self-timer and the choice of camera. */
 export function ShutterControls({
   flow,
   step,
-  lens,
+  preview,
 }: ShutterControlsProps): ReactElement {
   const { profile } = useUser();
   const timer = useProfile(({ timerSeconds }) => timerSeconds);
@@ -33,7 +33,7 @@ export function ShutterControls({
 
   function press(): void {
     if (counting) flow.cancelCountdown();
-    else if (lens.name === 'ready') flow.shoot(lens.takePicture, timer);
+    else if (preview.name === 'ready') flow.shoot(preview.takePicture, timer);
   }
 
   return (
@@ -52,7 +52,7 @@ export function ShutterControls({
       </View>
       <Touchable
         aria-label={counting ? 'Cancel countdown' : 'Take photo'}
-        disabled={lens.name !== 'ready' || step.name === 'capturing'}
+        disabled={preview.name !== 'ready' || step.name === 'capturing'}
         onPress={press}
         style={[styles.shutter, surfaces.centred]}
       >

@@ -1,15 +1,15 @@
 import { CameraView } from 'expo-camera';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { STARTING, type LensState } from '../../hooks/useLens';
-import { askForCamera } from '../../services/camera/cameraPermission';
-import type { CameraFault } from '../../services/camera/cameraTerms';
+import { useServices } from '../../contexts/ServicesContext';
+import { STARTING, type PreviewStatus } from '../../hooks/usePreviewStatus';
+import type { CameraFault } from '../../services/camera/camera';
 import type { Profile } from '../../store/profile';
 
 export interface ViewfinderProps {
   /** Also give it as the `key`: each camera starts afresh. */
   facing: Profile['cameraFacing'];
-  onChange(state: LensState): void;
+  onChange(state: PreviewStatus): void;
 }
 
 /** Android waits in silence for a camera that another app holds. */
@@ -17,13 +17,17 @@ const START_LIMIT_MS = 8000;
 /** expo-camera has one event for every fault, and passes on CameraX's words. */
 const NO_CAMERA = /no available camera|unable to resolve a camera/i;
 
-const faulty = (fault: CameraFault): LensState => ({ name: 'fault', fault });
+const faulty = (fault: CameraFault): PreviewStatus => ({
+  name: 'fault',
+  fault,
+});
 
 /** Asks for the camera if it must, and shows its whole frame. */
 export function Viewfinder({
   facing,
   onChange,
 }: ViewfinderProps): ReactElement | null {
+  const { ask } = useServices().camera;
   const camera = useRef<CameraView>(null);
   const [stage, setStage] = useState<'asking' | 'starting' | 'running'>(
     'asking',
@@ -32,7 +36,7 @@ export function Viewfinder({
   useEffect(() => {
     let shown = true;
     onChange(STARTING);
-    askForCamera().then(
+    ask().then(
       granted => {
         if (granted) setStage('starting');
         else if (shown) onChange(faulty('denied'));
@@ -42,7 +46,7 @@ export function Viewfinder({
     return () => {
       shown = false;
     };
-  }, [onChange]);
+  }, [ask, onChange]);
 
   useEffect(() => {
     if (stage !== 'starting') return;

@@ -4,7 +4,7 @@ import {
   type CSSProperties,
   type ReactElement,
 } from 'react';
-import { STARTING } from '../../hooks/useLens';
+import { STARTING } from '../../hooks/usePreviewStatus';
 import {
   faultOf,
   grabFrame,

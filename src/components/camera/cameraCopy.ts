@@ -2,11 +2,12 @@ import { Platform } from 'react-native';
 import { refusalCopy } from '../../constants/refusalCopy';
 import { hues } from '../../constants/theme';
 import type { Refusal } from '../../rules/checklist';
-import type { CameraFault } from '../../services/camera/cameraTerms';
+import type { CameraFault } from '../../services/camera/camera';
 import type { BannerProps } from '../Banner';
 import type { ExplainerProps } from '../Explainer';
 
-export const ADVICE = 'Same spot and clothes, phone level, arms a little out.';
+export const ADVICE =
+  'From the neck down, arms a little out. Same spot and clothes each day.';
 
 export const faultCopy: Record<CameraFault, ExplainerProps> = {
   denied: {
@@ -42,13 +43,21 @@ export const faultCopy: Record<CameraFault, ExplainerProps> = {
   },
 };
 
-export const faceCopy: ExplainerProps = {
-  icon: 'face-recognition',
-  hue: hues.red,
-  title: 'Face visible — retake from the neck down',
-  lines: [
-    'That picture has been deleted. Lower the phone or step closer, until your chin is above the frame.',
-  ],
+export const blockedCopy: Record<'face' | 'darkness', ExplainerProps> = {
+  face: {
+    icon: 'face-recognition',
+    hue: hues.red,
+    title: 'Face visible — retake from the neck down',
+    lines: [
+      'That picture has been deleted. Lower the phone or step closer, until your chin is above the frame.',
+    ],
+  },
+  darkness: {
+    icon: 'lightbulb-on-outline',
+    hue: hues.yellow,
+    title: 'Too dark',
+    lines: ['Turn on a light, and check that nothing covers the camera.'],
+  },
 };
 
 export function refusedCopy(refusal: Refusal): ExplainerProps {

@@ -1,6 +1,6 @@
 import { blankCanvas, encodeJpeg } from '../photos/canvas';
 import { frameWithin } from '../photos/photoFormat';
-import type { CameraFault } from './cameraTerms';
+import type { CameraFault } from './camera';
 
 const CAPTURE_QUALITY = 0.97;
 

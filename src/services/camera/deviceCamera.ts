@@ -1,19 +1,19 @@
 import { Camera } from 'expo-camera';
 import { openSettings } from 'expo-linking';
-import type { CameraPermission } from './cameraTerms';
+import type { CameraAccess, CameraPermission } from './camera';
 
-/** Never asks the user. */
-export async function readCameraPermission(): Promise<CameraPermission> {
+async function readPermission(): Promise<CameraPermission> {
   const { granted, canAskAgain } = await Camera.getCameraPermissionsAsync();
   if (granted) return 'granted';
   return canAskAgain ? 'askable' : 'denied';
 }
 
-/** Android pauses the app for a request even when it has nothing to ask, so that is checked first. */
-export async function askForCamera(): Promise<boolean> {
-  if ((await readCameraPermission()) === 'granted') return true;
-  return (await Camera.requestCameraPermissionsAsync()).granted;
-}
-
-export const openCameraSettings: (() => void) | undefined = () =>
-  void openSettings();
+export const deviceCamera: CameraAccess = {
+  readPermission,
+  async ask() {
+    // Android pauses the app for a request even when it has nothing to ask.
+    if ((await readPermission()) === 'granted') return true;
+    return (await Camera.requestCameraPermissionsAsync()).granted;
+  },
+  openSettings: () => void openSettings(),
+};

@@ -1,8 +1,10 @@
-import type { CameraPermission } from './cameraTerms';
+import type { CameraAccess } from './camera';
 
-export async function readCameraPermission(): Promise<CameraPermission> {
-  const { state } = await navigator.permissions.query({ name: 'camera' });
-  return state === 'prompt' ? 'askable' : state;
-}
-
-export const openCameraSettings: (() => void) | undefined = undefined;
+export const deviceCamera: CameraAccess = {
+  async readPermission() {
+    const { state } = await navigator.permissions.query({ name: 'camera' });
+    return state === 'prompt' ? 'askable' : state;
+  },
+  // A browser asks by itself when the preview opens.
+  ask: async () => true,
+};

@@ -5,6 +5,10 @@ export function createMemoryPhotoFiles(
 ): PhotoFiles {
   return {
     save: async (file, photo) => void photos.set(file, photo),
+    restore: async (file, bytes) => {
+      const uri = `memory:${file}/${bytes.byteLength}`;
+      photos.set(file, { uri, thumbnailUri: uri, widthPx: 0, heightPx: 0 });
+    },
     open: async (file, size) => {
       const photo = photos.get(file);
       if (!photo) return null;

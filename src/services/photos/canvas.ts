@@ -1,4 +1,5 @@
-import type { Dimensions } from './photoFormat';
+import type { PhotoSize } from './photoFiles';
+import { RENDITIONS, shrunkTo, type Dimensions } from './photoFormat';
 
 // For the browser's modules only.
 
@@ -6,9 +7,13 @@ export async function readBlob(uri: string): Promise<Blob> {
   return (await fetch(uri)).blob();
 }
 
-/** Upright, whatever the file's orientation tag. The caller closes it. */
-export async function decodeImage(uri: string): Promise<ImageBitmap> {
-  return createImageBitmap(await readBlob(uri));
+/** Lends the picture to `read`, upright whatever its orientation tag, and frees it afterwards. */
+export async function withImage<Result>(
+  file: Blob,
+  read: (image: ImageBitmap) => Promise<Result>,
+): Promise<Result> {
+  const image = await createImageBitmap(file);
+  return read(image).finally(() => image.close());
 }
 
 export function blankCanvas(size: Dimensions): CanvasRenderingContext2D {
@@ -33,4 +38,12 @@ export function encodeJpeg(
       quality,
     ),
   );
+}
+
+export function shrunkJpeg(image: ImageBitmap, size: PhotoSize): Promise<Blob> {
+  const { longSide, quality } = RENDITIONS[size];
+  const { width, height } = shrunkTo(longSide, image);
+  const context = blankCanvas({ width, height });
+  context.drawImage(image, 0, 0, width, height);
+  return encodeJpeg(context, quality);
 }

@@ -1,68 +1,78 @@
 import { Directory, File, Paths } from 'expo-file-system';
+import { Image } from 'expo-image';
 import {
   ImageManipulator,
   SaveFormat,
+  type ImageManipulatorContext,
   type ImageRef,
   type ImageResult,
 } from 'expo-image-manipulator';
+import { meanBrightness } from '../../../modules/photo-privacy';
+import type { Captures } from './captures';
 import type { PhotoSize, PreparedPhoto } from './photoFiles';
-import { RENDITIONS, shrunkTo, type Dimensions } from './photoFormat';
+import { RENDITIONS } from './photoFormat';
 
-/** In the cache: copies on their way into the photo folder. */
-export const STAGING_FOLDER = 'PhotoStaging';
+const STAGING_FOLDER = 'PhotoStaging';
 const TEMPORARY_FOLDERS = ['Camera', 'ImageManipulator', STAGING_FOLDER];
 const ROOM_FOR_A_CAPTURE = 50 * 1024 * 1024;
 
-/** The caller releases the picture. */
-async function draw(
+/** A place for a temporary file, which the next launch sweeps if nothing else deletes it. */
+export function stagingFile(name: string): File {
+  const staging = new Directory(Paths.cache, STAGING_FOLDER);
+  staging.create({ intermediates: true, idempotent: true });
+  return new File(staging, name);
+}
+
+/** Lends the edited picture to `read`, and frees its native memory afterwards. */
+async function withPicture<Result>(
   source: string | ImageRef,
-  side?: Partial<Dimensions>,
-): Promise<ImageRef> {
+  edit: (context: ImageManipulatorContext) => unknown,
+  read: (image: ImageRef) => Promise<Result>,
+): Promise<Result> {
   const context = ImageManipulator.manipulate(source);
-  try {
-    return await (side ? context.resize(side) : context).renderAsync();
-  } finally {
-    context.release();
+  edit(context);
+  const image = await context.renderAsync().finally(() => context.release());
+  return read(image).finally(() => image.release());
+}
+
+const jpegOf = (size: PhotoSize) => (image: ImageRef) =>
+  image.saveAsync({
+    format: SaveFormat.JPEG,
+    compress: RENDITIONS[size].quality,
+  });
+
+/** Android's resize reads only four pixels for each one that it writes, so a step of more than half is grainy. */
+function shrinkInHalves(
+  context: ImageManipulatorContext,
+  { width, height }: ImageRef,
+  longSide: number,
+): void {
+  let side = Math.max(width, height);
+  while (side > longSide) {
+    side = Math.max(longSide, Math.ceil(side / 2));
+    // Given the long side alone, the manipulator's rounding cannot pass the limit.
+    context.resize(width > height ? { width: side } : { height: side });
   }
 }
 
-async function render(
-  upright: ImageRef,
-  size: PhotoSize,
-): Promise<ImageResult> {
-  const { longSide, quality } = RENDITIONS[size];
-  const { width, height } = shrunkTo(longSide, upright);
-  // Given the long side alone, the manipulator's rounding cannot pass the limit.
-  const image = await draw(upright, width > height ? { width } : { height });
-  try {
-    return await image.saveAsync({
-      format: SaveFormat.JPEG,
-      compress: quality,
-    });
-  } finally {
-    image.release();
-  }
-}
-
-/** Encodes the pixels afresh, which leaves all metadata behind. */
-export async function preparePhoto(captureUri: string): Promise<PreparedPhoto> {
+/** A temporary JPEG of that size. */
+export function shrunkCopy(uri: string, size: PhotoSize): Promise<ImageResult> {
   // Decoding applies the orientation tag, which the camera's own sizes may not.
-  const upright = await draw(captureUri);
-  let full: ImageResult | undefined;
-  try {
-    full = await render(upright, 'full');
-    return {
-      uri: full.uri,
-      thumbnailUri: (await render(upright, 'thumbnail')).uri,
-      widthPx: full.width,
-      heightPx: full.height,
-    };
-  } catch (error) {
-    if (full) destroyCapture(full.uri);
-    throw error;
-  } finally {
-    upright.release();
-  }
+  return withPicture(
+    uri,
+    () => {},
+    upright =>
+      withPicture(
+        upright,
+        context => shrinkInHalves(context, upright, RENDITIONS[size].longSide),
+        jpegOf(size),
+      ),
+  );
+}
+
+/** A temporary JPEG, turned clockwise. */
+export function turnedCopy(uri: string, degrees: number): Promise<ImageResult> {
+  return withPicture(uri, context => context.rotate(degrees), jpegOf('full'));
 }
 
 function deleteTemporary(entry: File | Directory): void {
@@ -73,17 +83,40 @@ function deleteTemporary(entry: File | Directory): void {
   }
 }
 
-export function destroyCapture(uri: string): void {
+function destroy(uri: string): void {
   deleteTemporary(new File(uri));
 }
 
-/** Deletes what a crash left behind. Not for use while the camera is open. */
-export function sweepCaptures(): void {
+function sweep(): void {
   for (const name of TEMPORARY_FOLDERS) {
     deleteTemporary(new Directory(Paths.cache, name));
   }
 }
 
-export function hasRoomToCapture(): boolean {
-  return Paths.availableDiskSpace >= ROOM_FOR_A_CAPTURE;
+async function prepare(captureUri: string): Promise<PreparedPhoto> {
+  const { uri, width, height } = await shrunkCopy(captureUri, 'full');
+  try {
+    const thumbnail = await shrunkCopy(uri, 'thumbnail');
+    return {
+      uri,
+      thumbnailUri: thumbnail.uri,
+      widthPx: width,
+      heightPx: height,
+    };
+  } catch (error) {
+    destroy(uri);
+    throw error;
+  }
 }
+
+export const deviceCaptures: Captures = {
+  prepare,
+  destroy,
+  sweep,
+  brightnessOf: meanBrightness,
+  hasRoom: () => Paths.availableDiskSpace >= ROOM_FOR_A_CAPTURE,
+  async clearCaches() {
+    sweep();
+    await Promise.all([Image.clearMemoryCache(), Image.clearDiskCache()]);
+  },
+};

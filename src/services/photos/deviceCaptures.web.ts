@@ -1,43 +1,42 @@
-import { blankCanvas, decodeImage, encodeJpeg } from './canvas';
-import type { PhotoSize, PreparedPhoto } from './photoFiles';
+import { blankCanvas, readBlob, shrunkJpeg, withImage } from './canvas';
+import type { Captures } from './captures';
 import { RENDITIONS, shrunkTo } from './photoFormat';
 
-// A browser's captures are blobs in memory. expo-image-manipulator is left out
-// here, since each of its renders keeps a blob URL to a copy of the picture.
+/**
+ * A browser's captures are blobs in memory, so there is nothing to sweep.
+ * expo-image-manipulator is not used here, since it never frees its copies.
+ */
+export const deviceCaptures: Captures = {
+  prepare: async uri =>
+    withImage(await readBlob(uri), async image => {
+      const [full, thumbnail] = await Promise.all([
+        shrunkJpeg(image, 'full'),
+        shrunkJpeg(image, 'thumbnail'),
+      ]);
+      const { width, height } = shrunkTo(RENDITIONS.full.longSide, image);
+      return {
+        uri: URL.createObjectURL(full),
+        thumbnailUri: URL.createObjectURL(thumbnail),
+        widthPx: width,
+        heightPx: height,
+      };
+    }),
 
-function render(image: ImageBitmap, size: PhotoSize): Promise<Blob> {
-  const { longSide, quality } = RENDITIONS[size];
-  const { width, height } = shrunkTo(longSide, image);
-  const context = blankCanvas({ width, height });
-  context.drawImage(image, 0, 0, width, height);
-  return encodeJpeg(context, quality);
-}
+  brightnessOf: async uri =>
+    withImage(await readBlob(uri), async image => {
+      const { width, height } = image;
+      const context = blankCanvas({ width, height });
+      context.drawImage(image, 0, 0);
+      const { data } = context.getImageData(0, 0, width, height);
+      const sum = data.reduce(
+        (total, value, index) => (index % 4 < 3 ? total + value : total),
+        0,
+      );
+      return sum / (3 * width * height);
+    }),
 
-export async function preparePhoto(captureUri: string): Promise<PreparedPhoto> {
-  const image = await decodeImage(captureUri);
-  try {
-    const [full, thumbnail] = await Promise.all([
-      render(image, 'full'),
-      render(image, 'thumbnail'),
-    ]);
-    const { width, height } = shrunkTo(RENDITIONS.full.longSide, image);
-    return {
-      uri: URL.createObjectURL(full),
-      thumbnailUri: URL.createObjectURL(thumbnail),
-      widthPx: width,
-      heightPx: height,
-    };
-  } finally {
-    image.close();
-  }
-}
-
-export function destroyCapture(uri: string): void {
-  URL.revokeObjectURL(uri);
-}
-
-export function sweepCaptures(): void {}
-
-export function hasRoomToCapture(): boolean {
-  return true;
-}
+  destroy: uri => URL.revokeObjectURL(uri),
+  sweep: () => {},
+  hasRoom: () => true,
+  clearCaches: async () => {},
+};

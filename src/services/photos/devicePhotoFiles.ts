@@ -1,26 +1,25 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import { Image } from 'expo-image';
 import { excludeFromBackup } from '../../../modules/photo-privacy';
-import { destroyCapture, STAGING_FOLDER } from './captures';
+import { deviceCaptures, shrunkCopy, stagingFile } from './deviceCaptures';
 import type { PhotoFiles, PhotoSize } from './photoFiles';
 
 const ENDINGS: Record<PhotoSize, string> = {
   full: '.jpg',
   thumbnail: '.thumb.jpg',
 };
-const CREATE = { intermediates: true, idempotent: true };
 
 /** A copy can stop halfway, so it is made in the cache and then moved into place whole. */
 async function place(sourceUri: string, destination: File): Promise<void> {
-  const staging = new Directory(Paths.cache, STAGING_FOLDER);
-  staging.create(CREATE);
-  const staged = new File(staging, destination.name);
+  // A name is never used for two pictures, so one that is in place is this one.
+  if (destination.exists) return;
+  const staged = stagingFile(destination.name);
   const stagedUri = staged.uri;
   try {
-    await new File(sourceUri).copy(staged);
+    await new File(sourceUri).copy(staged, { overwrite: true });
     await staged.move(destination);
   } finally {
-    destroyCapture(stagedUri);
+    deviceCaptures.destroy(stagedUri);
   }
 }
 
@@ -41,16 +40,37 @@ export function openPhotoFiles(userKey: string): PhotoFiles {
     }
   }
 
+  async function placeBoth(
+    file: string,
+    uri: string,
+    thumbnailUri: string,
+  ): Promise<void> {
+    folder().create({ intermediates: true, idempotent: true });
+    await excludeFromBackup(folder().uri);
+    await place(uri, fileOf(file, 'full'));
+    await place(thumbnailUri, fileOf(file, 'thumbnail'));
+  }
+
   return {
-    async save(file, photo) {
-      folder().create(CREATE);
-      await excludeFromBackup(folder().uri);
+    async save(file, { uri, thumbnailUri }) {
       try {
-        await place(photo.uri, fileOf(file, 'full'));
-        await place(photo.thumbnailUri, fileOf(file, 'thumbnail'));
+        await placeBoth(file, uri, thumbnailUri);
       } catch (error) {
         deleteBoth(file);
         throw error;
+      }
+    },
+
+    async restore(file, bytes) {
+      const download = stagingFile(`download-${file}.jpg`);
+      const temporary = [download.uri];
+      try {
+        download.write(new Uint8Array(bytes));
+        const thumbnail = await shrunkCopy(download.uri, 'thumbnail');
+        temporary.push(thumbnail.uri);
+        await placeBoth(file, download.uri, thumbnail.uri);
+      } finally {
+        temporary.forEach(deviceCaptures.destroy);
       }
     },
 

@@ -1,6 +1,6 @@
 import { createStore, delMany, get, keys, setMany } from 'idb-keyval';
 import { PHOTO_DATABASE, PHOTO_TABLE, photoKey } from './browserPhotoKeys';
-import { readBlob } from './canvas';
+import { readBlob, shrunkJpeg, withImage } from './canvas';
 import type { PhotoFiles } from './photoFiles';
 
 const table = createStore(PHOTO_DATABASE, PHOTO_TABLE);
@@ -23,21 +23,32 @@ export function openPhotoFiles(userKey: string): PhotoFiles {
       table,
     );
 
+  async function put(file: string, full: Blob, thumbnail: Blob): Promise<void> {
+    await setMany(
+      [
+        [photoKey(userKey, 'full', file), full],
+        [photoKey(userKey, 'thumbnail', file), thumbnail],
+      ],
+      table,
+    );
+    // Asks the browser not to evict the only copy. It is not awaited, since Firefox asks the user.
+    navigator.storage.persist().catch(() => {});
+  }
+
   return {
     list,
     remove,
     removeAll: async () => remove(await list()),
 
-    async save(file, { uri, thumbnailUri }) {
-      await setMany(
-        [
-          [photoKey(userKey, 'full', file), await readBlob(uri)],
-          [photoKey(userKey, 'thumbnail', file), await readBlob(thumbnailUri)],
-        ],
-        table,
+    save: async (file, { uri, thumbnailUri }) =>
+      put(file, await readBlob(uri), await readBlob(thumbnailUri)),
+
+    async restore(file, bytes) {
+      const full = new Blob([bytes], { type: 'image/jpeg' });
+      const thumbnail = await withImage(full, image =>
+        shrunkJpeg(image, 'thumbnail'),
       );
-      // Asks the browser not to evict the only copy. Firefox waits for the user's answer.
-      navigator.storage.persist().catch(() => {});
+      await put(file, full, thumbnail);
     },
 
     async open(file, size) {

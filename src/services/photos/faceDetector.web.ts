@@ -1,4 +1,4 @@
-import type { FaceDetector } from './faceDetector';
+import type { FaceDetector } from './faceCheck';
 
 /** The runtime and its model are fetched only when a photo needs them. */
 export async function loadFaceDetector(): Promise<FaceDetector> {

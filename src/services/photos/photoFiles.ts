@@ -18,6 +18,8 @@ export interface OpenedPhoto {
 export interface PhotoFiles {
   /** Resolves once both are stored. The temporary files stay, so a failed save can be tried again. */
   save(file: string, photo: PreparedPhoto): Promise<void>;
+  /** Stores a downloaded JPEG as it is, with a thumbnail made here. Safe to repeat, also after a kill. */
+  restore(file: string, bytes: ArrayBuffer): Promise<void>;
   /** Null when the file is missing. */
   open(file: string, size: PhotoSize): Promise<OpenedPhoto | null>;
   /** Also drops cached copies. A name that is already gone is no error. */

@@ -1,7 +1,6 @@
 import { Mutex } from 'async-mutex';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { normalizeEmail } from '../../../contract/email';
-import { clearPhotoCaches } from '../../services/photos/photoCaches';
 import type { Services } from '../../services/services';
 import { readRecord } from '../storage/records';
 import { createRecordWriter } from '../storage/recordWriter';
@@ -63,7 +62,7 @@ export function openSession(services: Services): Session {
 
   async function finishSignOut(notice?: SignedOutNotice): Promise<void> {
     await writer.write(SESSION_KEY, null);
-    await clearPhotoCaches().catch(reportError);
+    await services.captures.clearCaches().catch(reportError);
     await clearTraces();
     show({ status: 'signedOut', notice });
   }

@@ -1,15 +1,12 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { Refusal } from '../../rules/checklist';
-import {
-  destroyCapture,
-  hasRoomToCapture,
-  preparePhoto,
-} from '../../services/photos/captures';
-import { checkForFace } from '../../services/photos/faceCheck';
 import type { PreparedPhoto } from '../../services/photos/photoFiles';
+import type { Services } from '../../services/services';
 import type { Shot } from '../challenge/photoActions';
 
 const SECOND_MS = 1000;
+/** Of 255. A covered camera or an unlit room comes under it, and a dim room does not. */
+const DARKEST_PHOTO = 12;
 
 interface Checked {
   photo: PreparedPhoto;
@@ -22,7 +19,7 @@ export type CaptureStep =
   | { name: 'capturing' }
   | { name: 'checking'; photo: PreparedPhoto }
   | ({ name: 'review' | 'saving' | 'not_saved' | 'saved' } & Checked)
-  | { name: 'face' }
+  | { name: 'blocked'; by: 'face' | 'darkness' }
   | { name: 'refused'; refusal: Refusal };
 
 /** Resolves to a temporary file, which the flow destroys. */
@@ -38,23 +35,32 @@ export interface CaptureFlow {
   abandon(): void;
 }
 
-async function capture(takePicture: TakePicture): Promise<PreparedPhoto> {
-  const uri = await takePicture();
-  return preparePhoto(uri).finally(() => destroyCapture(uri));
-}
-
-function destroy({ uri, thumbnailUri }: PreparedPhoto): void {
-  [uri, thumbnailUri].forEach(destroyCapture);
-}
-
 export function createCaptureFlow(
   fireShutter: () => Shot | Refusal,
+  { captures, faceCheck }: Pick<Services, 'captures' | 'faceCheck'>,
 ): CaptureFlow {
   const step = createStore<CaptureStep>(() => ({ name: 'framing' }));
   const show = (next: CaptureStep): void => step.setState(next, true);
   let countdown: ReturnType<typeof setTimeout> | undefined;
-  // Work that finds another shot here, or none, was abandoned while it waited.
+  // After each wait, work goes on only if its shot is still this one.
   let current: Shot | undefined;
+
+  async function capture(takePicture: TakePicture): Promise<PreparedPhoto> {
+    const uri = await takePicture();
+    return captures.prepare(uri).finally(() => captures.destroy(uri));
+  }
+
+  function destroy({ uri, thumbnailUri }: PreparedPhoto): void {
+    [uri, thumbnailUri].forEach(captures.destroy);
+  }
+
+  /** A failed measurement must not cost the day its photo. */
+  function isTooDark({ thumbnailUri }: PreparedPhoto): Promise<boolean> {
+    return captures.brightnessOf(thumbnailUri).then(
+      brightness => brightness < DARKEST_PHOTO,
+      () => false,
+    );
+  }
 
   function end(next: CaptureStep): void {
     const last = step.getState();
@@ -74,15 +80,18 @@ export function createCaptureFlow(
     const photo = await capture(takePicture).catch(() => undefined);
     if (current !== shot) return photo && destroy(photo);
     if (!photo) {
-      const failure = hasRoomToCapture() ? 'capture_failed' : 'disk_full';
+      const failure = captures.hasRoom() ? 'capture_failed' : 'disk_full';
       return end({ name: 'framing', failure });
     }
 
     show({ name: 'checking', photo });
-    const faceCheck = await checkForFace(photo.uri);
+    const verdict = (await isTooDark(photo))
+      ? 'darkness'
+      : await faceCheck.check(photo.uri);
     if (current !== shot) return;
-    if (faceCheck === 'face') end({ name: 'face' });
-    else show({ name: 'review', photo, faceCheck });
+    if (verdict === 'face' || verdict === 'darkness')
+      end({ name: 'blocked', by: verdict });
+    else show({ name: 'review', photo, faceCheck: verdict });
   }
 
   function countDown(takePicture: TakePicture, secondsLeft: number): void {

@@ -1,23 +1,10 @@
 import { latestDay } from '../../rules/days';
 import { amendPhoto, daysWithPhotos } from '../../rules/photos';
-import { sweepCaptures } from '../../services/photos/captures';
-import {
-  checkForFace,
-  type FaceVerdict,
-} from '../../services/photos/faceCheck';
-import type { PhotoFiles } from '../../services/photos/photoFiles';
 import type { Services } from '../../services/services';
 import type { ChallengeState } from '../challenge/challengeState';
 import type { UserData } from '../userData';
 
-async function checkStored(
-  files: PhotoFiles,
-  file: string,
-): Promise<FaceVerdict> {
-  const opened = await files.open(file, 'full').catch(() => null);
-  if (!opened) return 'unchecked';
-  return checkForFace(opened.uri).finally(opened.release);
-}
+const RETRY_MS = 30_000;
 
 function newestFile({
   attempts: [latest],
@@ -25,34 +12,53 @@ function newestFile({
   return latest && latestDay(latest).photo?.file;
 }
 
-/** Sweeps leftover captures, and checks unchecked photos again: now, and at each new chance. */
+/** Sweeps leftover captures, and checks each unchecked photo again until the detector answers. */
 export function startPhotoUpkeep(
   { challenge, photoFiles }: Pick<UserData, 'challenge' | 'photoFiles'>,
-  services: Pick<Services, 'network' | 'onForeground'>,
+  services: Pick<
+    Services,
+    'captures' | 'faceCheck' | 'network' | 'onForeground'
+  >,
 ): () => void {
   let stopped = false;
   let wasConnected = true;
+  let retry: ReturnType<typeof setTimeout> | undefined;
 
   async function checkAgain(): Promise<void> {
+    clearTimeout(retry);
+    let unanswered = false;
     await challenge.loadHistory();
     for (const attempt of challenge.state.getState().attempts) {
       for (const { photo } of daysWithPhotos(attempt)) {
+        if (photo.faceCheck !== 'unchecked' || photo.elsewhere) continue;
         if (stopped) return;
-        if (photo.faceCheck !== 'unchecked') continue;
-        const faceCheck = await checkStored(photoFiles, photo.file);
-        if (stopped || faceCheck === 'unchecked') continue;
+        const opened = await photoFiles
+          .open(photo.file, 'full')
+          .catch(() => null);
+        if (!opened) continue;
+        const faceCheck = await services.faceCheck
+          .check(opened.uri)
+          .finally(opened.release);
+        if (stopped) return;
+        if (faceCheck === 'unchecked') {
+          unanswered = true;
+          continue;
+        }
         await challenge.update(attempt.id, current =>
           amendPhoto(current, photo.file, { faceCheck }),
         );
       }
     }
+    // Nothing announces that a detector has recovered.
+    if (unanswered && !stopped) retry = setTimeout(queueRound, RETRY_MS);
   }
 
-  sweepCaptures();
-  let rounds = checkAgain();
-  const queueRound = (): void => {
+  function queueRound(): void {
     rounds = rounds.then(checkAgain);
-  };
+  }
+
+  services.captures.sweep();
+  let rounds = checkAgain();
   const stops = [
     services.onForeground(queueRound),
     services.network.watch(connected => {
@@ -67,6 +73,7 @@ export function startPhotoUpkeep(
   ];
   return () => {
     stopped = true;
+    clearTimeout(retry);
     stops.forEach(stop => stop());
   };
 }
