@@ -12,6 +12,9 @@ export default defineConfig({
   use: {
     viewport: { width: 390, height: 844 },
     timezoneId: 'America/New_York',
+    locale: 'en-GB',
+    // A worker would answer requests that tests cut off or count. offline.spec.ts allows it.
+    serviceWorkers: 'block',
     permissions: ['camera'],
     launchOptions: chromiumOptions(),
   },

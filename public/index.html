@@ -9,6 +9,8 @@
     <meta name="color-scheme" content="dark" />
     <meta name="theme-color" content="#000000" />
     <title>Daykeep</title>
+    <link rel="manifest" href="/manifest.webmanifest" />
+    <link rel="apple-touch-icon" href="/icon-192.png" />
     <style>
       html,
       body,
@@ -24,28 +26,19 @@
       #root {
         display: flex;
       }
-      :is(button, [role='checkbox'], [role='radio'], [role='tab']):active:not(
-          [aria-disabled]
-        ) {
+      :is(
+          button,
+          [role='checkbox'],
+          [role='radio'],
+          [role='switch'],
+          [role='tab']
+        ):active:not([aria-disabled]) {
         opacity: 0.65;
       }
-      #loading {
-        margin: auto;
-        color: #9dec2c;
-        font:
-          700 26px -apple-system,
-          BlinkMacSystemFont,
-          'Segoe UI',
-          Roboto,
-          Helvetica,
-          Arial,
-          sans-serif;
-      }
     </style>
-    <script async src="/warmUp.js"></script>
   </head>
   <body>
     <noscript>Daykeep needs JavaScript.</noscript>
-    <div id="root"><div id="loading">Daykeep</div></div>
+    <div id="root"></div>
   </body>
 </html>

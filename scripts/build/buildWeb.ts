@@ -6,10 +6,10 @@ import { parseProjectEnv } from '@expo/env';
 import { writeOutsideOrigins } from '../../server/src/http/outsideOrigins';
 import { copyFaceModel } from '../copyFaceModel';
 import { buildIfStale, shortHash } from './buildIfStale';
-import { compileEagerly } from './compileEagerly';
 import { DIST, ROOT } from './paths';
 import { precompress } from './precompress';
 import { runExpo, type Env } from './runExpo';
+import { writeServiceWorker } from './serviceWorker';
 
 const SOURCE_FOLDERS = [
   'src',
@@ -86,7 +86,7 @@ export async function buildWeb({
     settings,
     async build(draftDir) {
       await exportWeb(draftDir, settings);
-      await compileEagerly(draftDir);
+      await writeServiceWorker(draftDir);
       await precompress(draftDir);
       const { EXPO_PUBLIC_API_URL: api, EXPO_PUBLIC_SENTRY_DSN: sentry } =
         settings;

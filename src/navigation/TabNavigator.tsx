@@ -3,10 +3,11 @@ import {
   type BottomTabBarProps,
 } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
+import { UpdateOffer } from '../components/UpdateOffer';
+import { HistoryScreen } from '../screens/HistoryScreen';
 import { TodayScreen } from '../screens/TodayScreen';
 import { SettingsScreen } from '../screens/SettingsScreen';
 import { FloatingTabBar } from './FloatingTabBar';
-import { PreparedHistory } from './PreparedHistory';
 import type { TabRoutes } from './routes';
 import { ProgressStack } from './stacks/ProgressStack';
 import { TabScene } from './TabScene';
@@ -26,6 +27,7 @@ const scene = ({ children }: { children: ReactElement }): ReactElement => (
 export function TabNavigator(): ReactElement {
   return (
     <TabsFrame>
+      <UpdateOffer />
       <Tabs.Navigator
         tabBar={tabBar}
         screenLayout={scene}
@@ -33,11 +35,7 @@ export function TabNavigator(): ReactElement {
       >
         <Tabs.Screen name="TodayTab" component={TodayScreen} />
         <Tabs.Screen name="ProgressTab" getComponent={() => ProgressStack} />
-        <Tabs.Screen
-          name="HistoryTab"
-          component={PreparedHistory}
-          options={{ lazy: false }}
-        />
+        <Tabs.Screen name="HistoryTab" getComponent={() => HistoryScreen} />
         <Tabs.Screen name="SettingsTab" getComponent={() => SettingsScreen} />
       </Tabs.Navigator>
     </TabsFrame>

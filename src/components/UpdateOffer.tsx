@@ -1,0 +1,4 @@
+/** Phones get their updates from the store. */
+export function UpdateOffer(): null {
+  return null;
+}
