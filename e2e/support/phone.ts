@@ -1,9 +1,10 @@
-import { test as base, expect, type Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 import { sampleAttempt, type SamplePlan } from '../../samples/sampleAttempt';
 import { startStandIn, type StandIn } from '../../server/standIn';
 import type { Attempt } from '../../src/rules/model';
 import { attemptKey } from '../../src/store/storage/keys';
 import { encodeRecord } from '../../src/store/storage/records';
+import { test as base } from './patientClicks';
 import { signedInStorage } from './signIn';
 
 export const ZONE = 'America/New_York';

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import { radii, sizes, spacing, type Hue } from '../constants/theme';
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { surfaces } from '../styles/surfaces';
 import { text } from '../styles/text';
 import { SubjectIcon, type SubjectIconName } from './Icon';
@@ -24,6 +25,7 @@ export function Banner({
   action,
   alert,
 }: BannerProps): ReactElement {
+  useAnnouncement(alert ? [title, detail].filter(Boolean).join('. ') : null);
   return (
     <View
       role={alert ? 'alert' : 'status'}

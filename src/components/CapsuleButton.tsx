@@ -36,6 +36,7 @@ export function CapsuleButton({
       onPress={onPress}
       disabled={disabled || busy}
       aria-busy={busy}
+      destructive={look === 'destructive'}
       style={[
         styles.capsule,
         surfaces.centred,

@@ -11,6 +11,7 @@ interface GlassDiscProps {
   onPress(): void;
   color?: string;
   disabled?: boolean;
+  repeatable?: boolean;
   /** Gives the disc a dark ground, so that it shows on any picture. */
   overPhoto?: boolean;
 }

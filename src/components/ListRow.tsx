@@ -5,12 +5,16 @@ import { surfaces } from '../styles/surfaces';
 import { text } from '../styles/text';
 import { Touchable, type TouchableProps } from './Touchable';
 
-type ListRowProps = Omit<TouchableProps, 'style' | 'children'> & {
+type ListRowProps = Omit<
+  TouchableProps,
+  'style' | 'children' | 'destructive'
+> & {
   title: string;
   detail?: string;
   leading?: ReactNode;
   /** A value as text, or anything else for the row's end. */
   trailing?: ReactNode;
+  /** Red text, for a row that leads to a confirmation. */
   destructive?: boolean;
 };
 

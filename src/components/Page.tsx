@@ -1,7 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import {
   KeyboardAvoidingView,
-  ScrollView,
   StyleSheet,
   View,
   type StyleProp,
@@ -12,6 +11,7 @@ import { usePageInsets } from '../hooks/usePageInsets';
 import { surfaces } from '../styles/surfaces';
 import { FadeAbove } from './FadeAbove';
 import { PageHeader, type PageHeaderProps } from './PageHeader';
+import { ScrollArea } from './ScrollArea';
 
 type PageProps = Partial<PageHeaderProps> & {
   children: ReactNode;
@@ -34,9 +34,9 @@ export function Page({
       behavior="padding"
       style={[surfaces.page, { paddingTop: insets.top }]}
     >
-      <ScrollView
-        tabIndex={0}
-        keyboardShouldPersistTaps="handled"
+      <ScrollArea
+        style={styles.area}
+        covered={footer ? 0 : insets.bottom - spacing.betweenCards}
         contentContainerStyle={[
           surfaces.column,
           styles.content,
@@ -46,7 +46,7 @@ export function Page({
       >
         {title && <PageHeader title={title} {...header} />}
         {children}
-      </ScrollView>
+      </ScrollArea>
       {footer && (
         <View
           style={[
@@ -64,6 +64,7 @@ export function Page({
 }
 
 const styles = StyleSheet.create({
+  area: { flex: 1 },
   content: {
     flexGrow: 1,
     paddingHorizontal: spacing.gutter,

@@ -1,21 +1,23 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
-import { Modal, ScrollView, StyleSheet, View } from 'react-native';
+import type { ReactElement, ReactNode } from 'react';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { palette, radii, spacing } from '../constants/theme';
 import { useReducedMotion } from '../hooks/useReducedMotion';
 import { surfaces } from '../styles/surfaces';
 import { FadeAbove } from './FadeAbove';
+import { Overlay } from './Overlay';
+import { ScrollArea } from './ScrollArea';
 
 interface SheetProps {
   label: string;
   children: ReactNode;
   /** Stay in view while the rest scrolls. */
   buttons: ReactNode;
-  /** Android's back button and a keyboard's Escape. A tap outside does nothing, so none is answered by accident. */
+  /** Back and Escape. A tap outside does nothing, so none is answered by accident. */
   onDismiss(): void;
 }
 
-/** Shown for as long as it is rendered. */
+/** Shown for as long as it is rendered, once any earlier sheet or menu has gone. */
 export function Sheet({
   label,
   children,
@@ -23,18 +25,10 @@ export function Sheet({
   onDismiss,
 }: SheetProps): ReactElement {
   const insets = useSafeAreaInsets();
-  // Fixed at opening: a browser's modal that changes its animation midway never counts as shown.
-  const [still] = useState(useReducedMotion());
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType={still ? 'none' : 'fade'}
-      aria-label={label}
-      onRequestClose={onDismiss}
-    >
-      <View
+    <Overlay label={label} onDismiss={onDismiss} fade={!useReducedMotion()}>
+      <KeyboardAvoidingView
+        behavior="padding"
         style={[
           styles.scrim,
           { paddingTop: insets.top + spacing.betweenCards },
@@ -47,20 +41,16 @@ export function Sheet({
             { paddingBottom: insets.bottom + spacing.betweenCards },
           ]}
         >
-          <ScrollView
-            tabIndex={0}
-            style={styles.scroller}
-            contentContainerStyle={styles.content}
-          >
+          <ScrollArea contentContainerStyle={styles.content}>
             {children}
-          </ScrollView>
+          </ScrollArea>
           <View style={styles.buttons}>
             <FadeAbove ground={palette.card} />
             {buttons}
           </View>
         </View>
-      </View>
-    </Modal>
+      </KeyboardAvoidingView>
+    </Overlay>
   );
 }
 
@@ -77,8 +67,6 @@ const styles = StyleSheet.create({
     borderTopLeftRadius: radii.sheet,
     borderTopRightRadius: radii.sheet,
   },
-  // A browser focuses it when the sheet opens, and would draw a box around it.
-  scroller: { outlineStyle: 'solid', outlineWidth: 0 },
   content: {
     padding: spacing.betweenSections,
     paddingBottom: spacing.gutter,

@@ -1,5 +1,6 @@
-import type { KeyboardEvent, ReactElement } from 'react';
+import type { KeyboardEvent, MouseEvent, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useTapGuard } from '../hooks/useTapGuard';
 import { surfaces } from '../styles/surfaces';
 import type { TouchableProps } from './Touchable';
 
@@ -12,10 +13,24 @@ export function Touchable({
   style,
   onPress,
   disabled,
+  repeatable,
+  destructive,
   ...props
 }: TouchableProps): ReactElement {
+  const mayAct = useTapGuard({ repeatable, destructive });
   const events = {
-    onClick: () => onPress?.(),
+    onClick(event: MouseEvent): void {
+      // A click by the keyboard has a count of 0, and is never a slip.
+      const allowed =
+        event.detail === 0 ||
+        mayAct({
+          x: event.clientX,
+          y: event.clientY,
+          at: event.timeStamp,
+          target: event.currentTarget,
+        });
+      if (allowed) onPress?.();
+    },
     onKeyDown(event: KeyboardEvent): void {
       // A real button turns these keys into a click by itself.
       if (role === 'button' || ![' ', 'Enter'].includes(event.key)) return;

@@ -92,6 +92,9 @@ export const sizes = {
   page: 520,
 } as const;
 
+/** Two taps this close in time and place are one double tap. */
+export const taps = { guardMs: 500, fingerWidth: 44 } as const;
+
 export const motion = {
   spring: { damping: 25, stiffness: 300 },
   quickMs: 200,

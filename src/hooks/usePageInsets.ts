@@ -1,11 +1,14 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useContext } from 'react';
+import { Platform } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { sizes, spacing } from '../constants/theme';
 
-/** How far above the screen's edge the tab bar floats: partly inside the home bar's margin. */
+/** How far above the screen's edge the tab bar floats. */
 export function tabBarLift(bottomInset: number): number {
-  return Math.max(bottomInset - 8, spacing.betweenCards);
+  // An iPhone's inset is mostly empty margin. Android's can be filled by its three buttons.
+  const overlap = Platform.OS === 'ios' ? 8 : 0;
+  return Math.max(bottomInset - overlap, spacing.betweenCards);
 }
 
 /** The room that content leaves for the status bar above, and for the home bar or tab bar below. */

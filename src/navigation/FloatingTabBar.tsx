@@ -1,6 +1,6 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
-import { StyleSheet, Text, View } from 'react-native';
+import { Platform, StyleSheet, Text, View, type ViewProps } from 'react-native';
 import { Glass } from '../components/Glass';
 import { SubjectIcon, type SubjectIconName } from '../components/Icon';
 import { Touchable } from '../components/Touchable';
@@ -17,6 +17,11 @@ const TABS: Record<keyof TabRoutes, { label: string; icon: SubjectIconName }> =
     SettingsTab: { label: 'Settings', icon: 'cog' },
   };
 
+// iOS has no trait for a tab. VoiceOver says "tab" for a button in a tab bar.
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
+const BAR_ROLE: ViewProps =
+  Platform.OS === 'ios' ? { accessibilityRole: 'tabbar' } : { role: 'tablist' };
+
 export function FloatingTabBar({
   state,
   navigation,
@@ -24,7 +29,7 @@ export function FloatingTabBar({
 }: BottomTabBarProps): ReactElement {
   return (
     <View style={[surfaces.dock, { bottom: tabBarLift(insets.bottom) }]}>
-      <Glass role="tablist" style={styles.bar}>
+      <Glass {...BAR_ROLE} style={styles.bar}>
         {state.routes.map((route, index) => {
           const { label, icon } = TABS[route.name as keyof TabRoutes];
           const selected = index === state.index;
@@ -41,7 +46,7 @@ export function FloatingTabBar({
           return (
             <Touchable
               key={route.key}
-              role="tab"
+              role={TAB_ROLE}
               aria-selected={selected}
               onPress={open}
               style={[

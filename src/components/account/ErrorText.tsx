@@ -1,5 +1,6 @@
-import { useEffect, type ReactElement } from 'react';
-import { AccessibilityInfo, Text } from 'react-native';
+import type { ReactElement } from 'react';
+import { Text } from 'react-native';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { text } from '../../styles/text';
 
 export function ErrorText({
@@ -7,10 +8,7 @@ export function ErrorText({
 }: {
   message: string | null;
 }): ReactElement | null {
-  // On a phone the role alone is not read out.
-  useEffect(() => {
-    if (message) AccessibilityInfo.announceForAccessibility(message);
-  }, [message]);
+  useAnnouncement(message);
   if (!message) return null;
   return (
     <Text role="alert" style={text.error}>
