@@ -1,9 +1,9 @@
-import { DAY_MS, HOUR_MS, type DateKey } from './calendar';
+import { DAY_MS, HOUR_MS, MINUTE_MS, type DateKey } from './calendar';
 import { remembering } from './remembering';
 
 export const ROLLOVER_HOUR = 3;
 
-/** What the phone says it is: an instant in epoch milliseconds, and an IANA zone. */
+/** What the phone says it is: an instant in epoch milliseconds, and a zone's name or offset. */
 export interface Moment {
   now: number;
   zone: string;
@@ -29,13 +29,25 @@ function formatterFor(zone: string): Intl.DateTimeFormat {
   return formatter;
 }
 
+/** A phone that takes its zone from the network can give only an offset, which Intl refuses. */
+const OFFSET_ZONE = /^(?:GMT|UTC)?([+-])(\d{1,2}):?(\d{2})?$/;
+
 /** The wall clock to the second, as the instant at which UTC would read the same. */
 function readWall(instant: number, zone: string): number {
-  const [month = 1, day, year = 0, hour, minute, second] = formatterFor(zone)
-    .format(instant)
+  const [, sign, hours, minutes = 0] = OFFSET_ZONE.exec(zone) ?? [];
+  if (sign) {
+    const offset = Number(hours) * HOUR_MS + Number(minutes) * MINUTE_MS;
+    return instant - (instant % 1000) + (sign === '+' ? offset : -offset);
+  }
+
+  const text = formatterFor(zone).format(instant);
+  const [month = 1, day, year = 0, hour = 0, minute, second] = text
     .split(/\D+/)
     .map(Number);
-  return Date.UTC(year, month - 1, day, hour, minute, second);
+  // An iPhone set to the 12-hour clock adds AM or PM whatever is asked for.
+  const half = /([AP])M/i.exec(text)?.[1]?.toUpperCase();
+  const hourOf24 = half ? (hour % 12) + (half === 'P' ? 12 : 0) : hour;
+  return Date.UTC(year, month - 1, day, hourOf24, minute, second);
 }
 
 function offsetAt(instant: number, zone: string): number {

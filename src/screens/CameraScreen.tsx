@@ -3,11 +3,12 @@ import { useKeepAwake } from 'expo-keep-awake';
 import { useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
-import { refusedCopy } from '../components/camera/cameraCopy';
+import { discardLines, refusedCopy } from '../components/camera/cameraCopy';
 import { CameraHeader } from '../components/camera/CameraHeader';
 import { CameraLayout } from '../components/camera/CameraLayout';
 import { CameraMessage } from '../components/camera/CameraMessage';
 import { FramingPane } from '../components/camera/FramingPane';
+import { LeaveGuard } from '../components/camera/LeaveGuard';
 import { ReviewPane } from '../components/camera/ReviewPane';
 import { CapsuleButton } from '../components/CapsuleButton';
 import { spacing } from '../constants/theme';
@@ -31,15 +32,19 @@ export function CameraScreen({
   const day = attempt && dayOn(attempt, date);
   const dayOne = attempt && baselineDay(attempt)?.photo;
   const [replaces] = useState(!!day?.photo);
-  const overdue = useChallenge(
-    ({ moment }) =>
-      !!attempt && refusalFor(attempt, date, moment) === 'day_closed',
+  const refusalNow = useChallenge(({ moment }) =>
+    attempt ? refusalFor(attempt, date, moment) : 'day_closed',
   );
+  const overdue = refusalNow === 'day_closed';
   const flow = useCaptureFlow(date);
   const step = useStore(flow.step);
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
 
   const saved = step.name === 'saved';
+  const unsaved = step.name === 'capturing' || ('photo' in step && !saved);
+  // Once the shutter has fired the day is held open, so only an idle camera follows the clock.
+  const idle = step.name === 'framing' || step.name === 'counting';
+  const refusal = step.name === 'refused' ? step.refusal : idle && refusalNow;
   useEffect(() => {
     if (saved && navigation.isFocused()) navigation.goBack();
   }, [saved, navigation]);
@@ -59,13 +64,13 @@ export function CameraScreen({
         saving={saved || step.name === 'saving'}
         onClose={navigation.goBack}
       />
-      {step.name === 'refused' ? (
+      {refusal ? (
         <CameraLayout
           controls={
             <CapsuleButton label="Back to Today" onPress={navigation.goBack} />
           }
         >
-          <CameraMessage {...refusedCopy(step.refusal)} />
+          <CameraMessage {...refusedCopy[refusal]} />
         </CameraLayout>
       ) : 'photo' in step || step.name === 'blocked' ? (
         <ReviewPane
@@ -79,6 +84,13 @@ export function CameraScreen({
           flow={flow}
           step={step}
           dayOneFile={dayOne?.elsewhere ? undefined : dayOne?.file}
+        />
+      )}
+      {unsaved && attempt && (
+        <LeaveGuard
+          flow={flow}
+          step={step}
+          lines={discardLines(attempt, { replaces, overdue })}
         />
       )}
     </View>

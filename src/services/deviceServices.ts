@@ -33,7 +33,7 @@ export function openDeviceServices(
 ): Services {
   const dsn = process.env.EXPO_PUBLIC_SENTRY_DSN;
   const reportError = dsn
-    ? startCrashReports(dsn, () => import('./crashReports/sentry'))
+    ? startCrashReports(dsn)
     : () => {};
 
   const tokens = createTokenVault(openDeviceSecrets(storage));

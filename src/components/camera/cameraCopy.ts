@@ -1,7 +1,9 @@
 import { Platform } from 'react-native';
-import { refusalCopy } from '../../constants/refusalCopy';
 import { hues } from '../../constants/theme';
 import type { Refusal } from '../../rules/checklist';
+import { latestDay, tasksLeft } from '../../rules/days';
+import { costOfMiss, type MissCost } from '../../rules/missCost';
+import type { Attempt } from '../../rules/model';
 import type { CameraFault } from '../../services/camera/camera';
 import type { BannerProps } from '../Banner';
 import type { ExplainerProps } from '../Explainer';
@@ -60,13 +62,39 @@ export const blockedCopy: Record<'face' | 'darkness', ExplainerProps> = {
   },
 };
 
-export function refusedCopy(refusal: Refusal): ExplainerProps {
-  return {
+export const refusedCopy: Record<Refusal, ExplainerProps> = {
+  day_closed: {
     icon: 'clock-alert-outline',
     hue: hues.yellow,
-    title: 'No photo was saved',
-    lines: [refusalCopy[refusal]],
-  };
+    title: 'This day has ended',
+    lines: ['It is too late to take its photo.'],
+  },
+  clock_wrong: {
+    icon: 'clock-alert-outline',
+    hue: hues.yellow,
+    title: 'Check the phone’s clock',
+    lines: ['This day can take no photo until the clock is sorted out.'],
+  },
+};
+
+const COST_OF_DISCARDING: Record<MissCost, string> = {
+  grace: 'Without it, the day uses this week’s grace.',
+  pause: 'Without it, the day is missed and your run pauses.',
+  reset: 'Without it, the day is missed and your run resets.',
+};
+
+/** What discarding the photo under review would mean. */
+export function discardLines(
+  attempt: Attempt,
+  { replaces, overdue }: { replaces: boolean; overdue: boolean },
+): string[] {
+  if (replaces) return ['The day keeps its earlier photo.'];
+  if (!overdue) return ['It has not been saved, and the day still needs one.'];
+  const tooLate = 'The day has ended, so no other photo can be taken.';
+  // With another task left open the day is missed either way.
+  return tasksLeft(attempt.rules, latestDay(attempt)).length === 1
+    ? [tooLate, COST_OF_DISCARDING[costOfMiss(attempt)]]
+    : [tooLate];
 }
 
 export const noticeCopy = {

@@ -1,12 +1,9 @@
-import { captureException, flush, init } from '@sentry/react-native';
+import { captureException, init } from '@sentry/react-native';
 import { scrubEvent } from './scrubEvent';
 
-export interface Reporter {
-  capture(error: unknown, handled: boolean): void;
-  flush(): Promise<unknown>;
-}
+export type CaptureError = (error: unknown, handled: boolean) => void;
 
-export function startSentry(dsn: string): Reporter {
+export function startSentry(dsn: string): CaptureError {
   init({
     dsn,
     sendDefaultPii: false,
@@ -16,10 +13,7 @@ export function startSentry(dsn: string): Reporter {
     maxBreadcrumbs: 0,
     beforeSend: scrubEvent,
   });
-  return {
-    capture(error, handled) {
-      captureException(error, { mechanism: { type: 'generic', handled } });
-    },
-    flush,
+  return (error, handled) => {
+    captureException(error, { mechanism: { type: 'generic', handled } });
   };
 }
