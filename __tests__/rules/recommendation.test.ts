@@ -2,6 +2,7 @@ import { MODE_KEYS } from '../../src/rules/modes';
 import {
   QUESTION_KEYS,
   QUESTIONS,
+  seasonAnswer,
   type Answers,
 } from '../../src/rules/questions';
 import {
@@ -72,4 +73,25 @@ test.each([
   [{ training: 'most', water: 'plenty', reading: 'daily' }, 19],
 ])('the reminder hour for %j is %i', (answers, hour) => {
   expect(suggestReminderHour(answers)).toBe(hour);
+});
+
+test('every mode is recommended to someone from October to January', () => {
+  expect(modesFor({ season: 'winter' })).toEqual(new Set(MODE_KEYS));
+});
+
+test('1–2 training days and quitting after misses gives Soft, in winter too', () => {
+  expect(modesFor({ training: 'some', misses: 'quit' })).toEqual(
+    new Set(['soft']),
+  );
+});
+
+test.each([
+  ['2027-01-31', 'winter'],
+  ['2027-02-01', 'spring'],
+  ['2027-05-31', 'spring'],
+  ['2027-06-01', 'summer'],
+  ['2027-09-30', 'summer'],
+  ['2027-10-01', 'winter'],
+])('on %s the season question starts at %s', (date, answer) => {
+  expect(seasonAnswer(date)).toBe(answer);
 });

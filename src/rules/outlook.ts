@@ -5,7 +5,12 @@ import { closingOf } from './deadline';
 import type { Attempt, DayLog } from './model';
 import { MODES, type Mode } from './modes';
 import { isLive } from './standing';
-import { challengeDate, endOfDate, type Moment } from './wallClock';
+import {
+  challengeDate,
+  endOfDate,
+  ROLLOVER_HOUR,
+  type Moment,
+} from './wallClock';
 import { latestWeekIndex, weekStart } from './weeks';
 
 const LATE_START_MS = 8 * HOUR_MS;
@@ -49,6 +54,12 @@ export function startOutlook(mode: Mode, moment: Moment): StartOutlook {
     firstDayClosesAt,
     isLate: firstDayClosesAt - moment.now < LATE_START_MS,
   };
+}
+
+/** Whether a run started just after this hour would have too little of Day 1 left. */
+export function isLateHour(hour: number): boolean {
+  const hoursLeft = 24 - ((hour - ROLLOVER_HOUR + 24) % 24);
+  return hoursLeft * HOUR_MS <= LATE_START_MS;
 }
 
 export type StartWarning =

@@ -10,7 +10,6 @@ jest.mock('expo-notifications', () =>
   require('../../support/fakeNotifications'),
 );
 jest.mock('expo-linking', () => ({ openSettings: jest.fn() }));
-jest.mock('../../../src/services/photos/captures');
 jest.useFakeTimers();
 
 test('notifications that are off ask once, then lead to the phone’s settings, and show when allowed there', async () => {

@@ -1,9 +1,14 @@
 import { Platform } from 'react-native';
 import { latestDay } from '../../../src/rules/days';
-import { MODES, togglesOf } from '../../../src/rules/modes';
+import { togglesOf } from '../../../src/rules/modes';
 import { wallClock } from '../../../src/rules/wallClock';
 import { formatHour } from '../../../src/constants/wording';
 import { openDeviceNotifier } from '../../../src/services/reminders/deviceNotifier';
+import {
+  startRun,
+  suggestedPlan,
+  waitForFullDay,
+} from '../../../src/store/account/starting';
 import { sampleAttempt } from '../../../samples/sampleAttempt';
 import { AccountRig, settle } from '../../support/accountRig';
 import { latestOf, PHOTO } from '../../support/challengeRig';
@@ -12,10 +17,6 @@ import { system } from '../../support/fakeNotifications';
 jest.mock('expo-notifications', () =>
   require('../../support/fakeNotifications'),
 );
-jest.mock('../../../src/services/photos/captures');
-jest.mock('../../../src/services/photos/photoCaches', () => ({
-  clearPhotoCaches: async () => {},
-}));
 jest.useFakeTimers();
 
 let rig: AccountRig;
@@ -27,6 +28,10 @@ function local(instant: number): string {
 
 const instants = () =>
   [...system.pending.values()].map(({ at }) => at).sort((a, b) => a - b);
+const words = () =>
+  [...system.pending.values()]
+    .sort((a, b) => a.at - b.at)
+    .map(({ text }) => text);
 const pending = () => instants().map(local);
 const today = () => latestDay(latestOf(rig.user.challenge)).date;
 
@@ -52,7 +57,8 @@ async function completeToday(): Promise<void> {
   const shot = challenge.fireShutter(today());
   if (typeof shot === 'string') throw new Error(shot);
   await shot.save(PHOTO, 'clear');
-  for (const task of togglesOf(MODES.soft)) challenge.toggle(today(), task);
+  for (const task of togglesOf(latestOf(challenge).rules))
+    challenge.toggle(today(), task);
   await settle();
 }
 
@@ -127,7 +133,8 @@ describe.each(['ios', 'android'] as const)('on %s', platform => {
         '03-06 19:00',
         '05-04 19:00',
       ]);
-      expect([system.scheduled, system.cancelled]).toEqual([2, 0]);
+      // Two new dates, and new words for the one that is now today.
+      expect([system.scheduled, system.cancelled]).toEqual([3, 0]);
     });
 
     test('is all scheduled again at a cold start', async () => {
@@ -147,7 +154,38 @@ describe.each(['ios', 'android'] as const)('on %s', platform => {
       expect(pending()).toHaveLength(60);
     });
 
-    test('is not looked at for a tap that completes nothing', async () => {
+    test('names what is left today, and follows each tick with one call to the system', async () => {
+      await start();
+      expect(words()[0]).toBe(
+        'Still to do today Workout, Water, Read and Progress photo',
+      );
+      const { challenge } = rig.user;
+      challenge.writeNote(today(), 'Private');
+      system.scheduled = system.cancelled = 0;
+      challenge.toggle(today(), 'workout');
+      await settle();
+      expect(words().slice(0, 2)).toEqual([
+        'Still to do today Water, Read and Progress photo',
+        'Today’s checklist is waiting There is still time to finish the day.',
+      ]);
+      expect([system.scheduled, system.cancelled]).toEqual([1, 0]);
+      challenge.undo(today());
+      await settle();
+      expect(words()[0]).toContain('Workout');
+      await passTo('2027-03-05T12:00:00-05:00');
+      expect(words()[0]).toContain('Still to do today');
+    });
+
+    test('sends no second reminder for a tick made after the first', async () => {
+      await start();
+      rig.at = '2027-03-04T19:00:30-05:00';
+      system.deliverUpTo(Date.parse(rig.at));
+      rig.user.challenge.toggle(today(), 'workout');
+      await settle();
+      expect(pending()[0]).toBe('03-05 19:00');
+    });
+
+    test('is not made again for a tap that completes nothing', async () => {
       await start();
       const reads = jest.spyOn(rig.services.reminders, 'schedule');
       const cancels = jest.spyOn(rig.services.reminders, 'cancelToday');
@@ -199,14 +237,18 @@ describe.each(['ios', 'android'] as const)('on %s', platform => {
   });
 
   describe('the hour', () => {
+    // Android may deliver an hour late, and 03:00 would be too late.
+    const twoOClock = platform === 'ios' ? '02:00' : '01:30';
+
     test.each([0, 1, 2])(
       '%i fires the next morning, for the day that is ending',
       async hour => {
         await start();
         await setHour(hour);
-        expect(pending()[0]).toBe(`03-05 0${hour}:00`);
+        const time = hour === 2 ? twoOClock : `0${hour}:00`;
+        expect(pending()[0]).toBe(`03-05 ${time}`);
         await completeToday();
-        expect(pending()[0]).toBe(`03-06 0${hour}:00`);
+        expect(pending()[0]).toBe(`03-06 ${time}`);
       },
     );
 
@@ -214,9 +256,9 @@ describe.each(['ios', 'android'] as const)('on %s', platform => {
       await start('2027-03-12T12:00:00-05:00');
       await setHour(2);
       expect(pending().slice(0, 3)).toEqual([
-        '03-13 02:00',
-        '03-14 01:00',
-        '03-15 02:00',
+        `03-13 ${twoOClock}`,
+        platform === 'ios' ? '03-14 01:00' : '03-14 00:30',
+        `03-15 ${twoOClock}`,
       ]);
     });
 
@@ -258,7 +300,63 @@ describe.each(['ios', 'android'] as const)('on %s', platform => {
     });
   });
 
+  describe('a waiting start', () => {
+    async function waitAt(hour: number): Promise<void> {
+      rig.at = '2027-03-04T22:00:00-05:00';
+      await rig.launch();
+      await rig.signIn();
+      await rig.user.billing.purchase('yearly');
+      waitForFullDay(rig.user, { mode: 'medium', targets: {}, hour });
+      await rig.user.reminders.askPermission();
+      await settle();
+    }
+
+    test.each([
+      [17, '03-05 17:00'],
+      [19, '03-05 09:00'],
+      [1, '03-05 09:00'],
+    ])(
+      'with the hour %i gets one reminder, on %s, in time for a full day',
+      async (hour, time) => {
+        await waitAt(hour);
+        expect(words()).toEqual([expect.stringMatching(/^Start Medium today/)]);
+        await passTo('2027-03-09T12:00:00-05:00');
+        expect([system.delivered.map(local), pending()]).toEqual([[time], []]);
+      },
+    );
+
+    test('that is started before its reminder gets the checklist’s in its place', async () => {
+      await waitAt(17);
+      await passTo('2027-03-05T08:00:00-05:00');
+      startRun(rig.user, suggestedPlan(rig.user, 'medium'), undefined);
+      await settle();
+      expect(pending()[0]).toBe('03-05 17:00');
+      expect(words()[0]).toContain('Still to do today');
+    });
+
+    test('beside a live run adds no second reminder, and moves none', async () => {
+      await start();
+      const before = pending();
+      waitForFullDay(rig.user, { mode: 'hard', targets: {}, hour: 8 });
+      await settle();
+      expect(pending()).toEqual(before);
+    });
+  });
+
   describe('there is none', () => {
+    test('past the date on which the run would reset', async () => {
+      await start();
+      const { challenge } = rig.user;
+      challenge.start('medium', latestOf(challenge).id);
+      await settle();
+      expect(pending()).toEqual(['03-04 19:00', '03-05 19:00']);
+      challenge.start('hard', latestOf(challenge).id);
+      await settle();
+      expect(pending()).toEqual(['03-04 19:00']);
+      await completeToday();
+      expect(pending()).toEqual(['03-05 19:00']);
+    });
+
     test('after a reset, until the next attempt', async () => {
       await start();
       const { challenge } = rig.user;

@@ -10,6 +10,7 @@ export function createRecordingNotifier(): RecordingNotifier {
   const recorded = new Map<string, number>();
   return {
     recorded,
+    lateByMs: 0,
     permissionStatus: async () => 'unsupported',
     requestPermission: async () => {},
     pendingIds: async () => [...recorded.keys()],

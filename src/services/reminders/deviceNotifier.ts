@@ -11,16 +11,10 @@ import {
   setNotificationHandler,
 } from 'expo-notifications';
 import { Platform } from 'react-native';
+import { HOUR_MS } from '../../rules/calendar';
 import type { Notifier } from './notifier';
 
 const CHANNEL_ID = 'daily-reminder';
-
-// No day number: a pause or a reset would make it wrong before it is shown.
-const CONTENT = {
-  title: 'Today’s checklist is waiting',
-  body: 'There is still time to finish the day.',
-  sound: true,
-};
 
 export function openDeviceNotifier(): Notifier {
   let prepared = false;
@@ -46,6 +40,8 @@ export function openDeviceNotifier(): Notifier {
   }
 
   return {
+    // Android promises an inexact alarm only within the hour, and an exact one needs a special permission.
+    lateByMs: Platform.OS === 'android' ? HOUR_MS : 0,
     async permissionStatus() {
       await prepare();
       // Not `status`: Android 13 says "denied" before it has ever asked.
@@ -63,11 +59,11 @@ export function openDeviceNotifier(): Notifier {
       const pending = await getAllScheduledNotificationsAsync();
       return pending.map(({ identifier }) => identifier);
     },
-    async add(identifier, date) {
+    async add(identifier, date, message) {
       await prepare();
       await scheduleNotificationAsync({
         identifier,
-        content: CONTENT,
+        content: { ...message, sound: true },
         trigger: {
           type: SchedulableTriggerInputTypes.DATE,
           date,

@@ -1,5 +1,5 @@
-import { shallow } from 'zustand/vanilla/shallow';
-import { reminderSpan } from '../../rules/reminders';
+import { runReminders } from '../../rules/reminders';
+import { lapsesAt } from '../../rules/subscription';
 import type { Unsubscribe } from '../../services/foreground';
 import type { Services } from '../../services/services';
 import { latestAttempt } from '../challenge/challengeState';
@@ -11,26 +11,36 @@ export function keepReminders(
   services: Pick<Services, 'reminders' | 'onForeground' | 'reportError'>,
 ): Unsubscribe {
   const { challenge, profile, billing, reminders } = user;
-  let settled: { inputs: object; complete: boolean } | undefined;
+  let settled: { timing: string; left: string } | undefined;
 
-  function reconcile(): void {
+  /** A tick asks for the least work: the whole plan is made again only when its dates or times can have changed. */
+  function workNeeded(): Promise<void> | undefined {
     const state = challenge.state.getState();
     const { zone } = state.moment;
     const { entitlement } = billing.state.getState();
-    const { reminderHour } = profile.state.getState();
+    const { reminderHour, waitingStart } = profile.state.getState();
     const { permission } = reminders.state.getState();
-    const span = reminderSpan(latestAttempt(state), entitlement, zone);
-    const { todayComplete: complete = false, ...dates } = span ?? {};
-    const inputs = { ...dates, reminderHour, zone, permission };
-    const sameInputs = shallow(inputs, settled?.inputs);
-    if (sameInputs && complete === settled?.complete) return;
+    const { run, tasksLeft } = runReminders(latestAttempt(state), zone);
+    const dates = { run, waitingStart, until: lapsesAt(entitlement) };
+    const wanted = !!entitlement?.active && !!(run ?? waitingStart);
 
-    settled = { inputs, complete };
-    let work: Promise<void>;
-    if (!span) work = services.reminders.cancelAll();
-    else if (sameInputs && complete) work = services.reminders.cancelToday();
-    else work = services.reminders.schedule(reminderHour, span);
-    work.catch((error: unknown) => {
+    const before = settled;
+    settled = {
+      timing: JSON.stringify([wanted, dates, reminderHour, zone, permission]),
+      left: tasksLeft.join(),
+    };
+    if (settled.timing === before?.timing) {
+      if (!wanted || settled.left === before.left) return undefined;
+      if (!settled.left) return services.reminders.cancelToday();
+      if (before.left) return services.reminders.rewordToday(tasksLeft);
+    }
+    return wanted
+      ? services.reminders.schedule(reminderHour, { ...dates, tasksLeft })
+      : services.reminders.cancelAll();
+  }
+
+  function reconcile(): void {
+    workNeeded()?.catch((error: unknown) => {
       settled = undefined;
       services.reportError(error);
     });
