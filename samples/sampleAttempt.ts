@@ -5,12 +5,12 @@ import {
   type DateKey,
 } from '../src/rules/calendar';
 import { catchUp } from '../src/rules/catchUp';
-import { toggleTask } from '../src/rules/checklist';
+import { addWater, toggleTask, writeNote } from '../src/rules/checklist';
 import { latestDay } from '../src/rules/days';
 import { beginAttempt } from '../src/rules/lifecycle';
 import { answerMisses } from '../src/rules/missedDays';
-import type { Attempt } from '../src/rules/model';
-import { togglesOf, type Mode } from '../src/rules/modes';
+import type { Attempt, Targets } from '../src/rules/model';
+import { togglesOf, type Mode, type ToggleKey } from '../src/rules/modes';
 import { setPhoto } from '../src/rules/photos';
 import { endOfDate } from '../src/rules/wallClock';
 import { photoFileName } from '../src/store/challenge/photoFileName';
@@ -25,6 +25,12 @@ export interface SamplePlan {
   days: string;
   zone: string;
   sequence?: number;
+  targets?: Targets;
+  // The next three are keyed by a date's place in `days`, from 0.
+  /** Tasks left undone on a `c` or `t` date. */
+  missed?: Record<number, ToggleKey[]>;
+  notes?: Record<number, string>;
+  waterMl?: Record<number, number>;
 }
 
 /** An attempt lived through the real rules, for tests, benchmarks and the demo. */
@@ -34,21 +40,28 @@ export function sampleAttempt({
   days,
   zone,
   sequence = 1,
+  targets,
+  missed = {},
+  notes = {},
+  waterMl = {},
 }: SamplePlan): Attempt {
   const eveningOf = (offset: number): number =>
     endOfDate(shiftDate(startDate, offset), zone) - DAY_MS + 15 * HOUR_MS;
   const id = `00000000-0000-4000-8000-${String(sequence).padStart(12, '0')}`;
   let attempt = beginAttempt(
-    { id, sequence, mode },
+    { id, sequence, mode, targets },
     { now: eveningOf(0), zone },
   );
 
   for (const [offset, letter] of [...days].entries()) {
     const now = eveningOf(offset);
     attempt = answerMisses(catchUp(attempt, { now, zone }));
+    if (waterMl[offset]) attempt = addWater(attempt, waterMl[offset], now);
+    if (notes[offset]) attempt = writeNote(attempt, notes[offset]);
     if ('ct'.includes(letter)) {
+      const skipped = [...latestDay(attempt).done, ...(missed[offset] ?? [])];
       for (const task of togglesOf(attempt.rules))
-        attempt = toggleTask(attempt, task, now);
+        if (!skipped.includes(task)) attempt = toggleTask(attempt, task, now);
     }
     if ('cp'.includes(letter)) {
       attempt = setPhoto(attempt, {

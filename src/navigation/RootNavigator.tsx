@@ -1,3 +1,4 @@
+import type { InitialState } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 import { useUser } from '../contexts/UserContext';
@@ -11,14 +12,21 @@ import { PaywallScreen } from '../screens/PaywallScreen';
 import { QuestionnaireScreen } from '../screens/QuestionnaireScreen';
 import { RecoveredScreen } from '../screens/RecoveredScreen';
 import { WelcomeScreen } from '../screens/WelcomeScreen';
+import type { UserData } from '../store/userData';
 import { RootScreen, RootStack } from './RootStack';
 import { TabNavigator } from './TabNavigator';
 
-// The tabs lie beneath, so that Back leads to Settings.
-const QUESTIONNAIRE_FIRST = {
-  index: 1,
-  routes: [{ name: 'Tabs' }, { name: 'Questionnaire' }],
-};
+/** A user with no attempt goes on from where they left off. The tabs lie beneath, so that Back leads to Settings. */
+function firstScreens({
+  challenge,
+  profile,
+}: UserData): InitialState | undefined {
+  const { attempts, unreadable } = challenge.state.getState();
+  const { waitingStart, questionnaire } = profile.state.getState();
+  if (attempts.length + unreadable.length > 0 || waitingStart) return undefined;
+  const name = questionnaire ? 'ChooseMode' : 'Questionnaire';
+  return { index: 1, routes: [{ name: 'Tabs' }, { name }] };
+}
 
 export function WelcomeNavigator(): ReactElement {
   return (
@@ -30,8 +38,11 @@ export function WelcomeNavigator(): ReactElement {
 
 /** The signed-in user's screens: the Paywall alone, until they have an entitlement. */
 export function RootNavigator(): ReactElement {
-  const { billing, challenge } = useUser();
-  const entitled = useStore(billing.state, state => state.entitlement?.active);
+  const user = useUser();
+  const entitled = useStore(
+    user.billing.state,
+    state => state.entitlement?.active,
+  );
   if (!entitled) {
     return (
       <RootStack key="paywall">
@@ -40,10 +51,8 @@ export function RootNavigator(): ReactElement {
     );
   }
 
-  const { attempts, unreadable } = challenge.state.getState();
-  const isNew = attempts.length + unreadable.length === 0;
   return (
-    <RootStack key="app" initialState={isNew ? QUESTIONNAIRE_FIRST : undefined}>
+    <RootStack key="app" initialState={firstScreens(user)}>
       <RootScreen name="Tabs" component={TabNavigator} />
       <RootScreen
         name="Questionnaire"

@@ -27,7 +27,11 @@ export type RootRoutes = {
   Camera: { date: DateKey };
   Finish: { attemptId: string };
   Day: { attemptId: string; date: DateKey };
-  Compare: { attemptId: string; date?: DateKey };
+  /** `weekIndex` counts from 0. */
+  Week: { attemptId: string; weekIndex: number };
+  /** It opens on the photos of `from` and `date`, or else the attempt's first and last. */
+  Compare: { attemptId: string; from?: DateKey; date?: DateKey };
+  PlayThrough: { attemptId: string };
   Recovered: undefined;
 };
 
