@@ -15,6 +15,7 @@ import {
   daysWithPhotos,
   remoteKeyOf,
 } from '../../src/rules/photos';
+import { scheduleScores } from '../../src/rules/scoreSchedule';
 import {
   ApiError,
   type AccountApi,
@@ -29,7 +30,14 @@ import { startSync } from '../../src/store/sync/startSync';
 import { createSyncStatus } from '../../src/store/sync/syncStatus';
 import { ChallengeRig, evening, latestOf, PHOTO, USER } from './challengeRig';
 
-type CallName = Exclude<keyof AccountApi, 'updateAccount' | 'deleteAccount'>;
+/** The calls that the rig records. Those that keep the account's records are not its concern. */
+type CallName =
+  | 'uploadPhoto'
+  | 'checkBaseline'
+  | 'requestScore'
+  | 'getScore'
+  | 'deletePhoto'
+  | 'deleteAttempt';
 /** Stands between a call and the server: `reach` does the server's work. */
 type Interceptor = (
   reach: () => Promise<unknown>,
@@ -59,6 +67,19 @@ export const withFaceCheck = (
   dayNumber: number,
   faceCheck: Photo['faceCheck'],
 ) => amendPhoto(attempt, photoOf(attempt, dayNumber).file, { faceCheck });
+
+/** As another phone's copy holds the photo. */
+export const takenElsewhere = (
+  attempt: Attempt,
+  dayNumber: number,
+  uploadState: Photo['uploadState'],
+) =>
+  scheduleScores(
+    amendPhoto(attempt, photoOf(attempt, dayNumber).file, {
+      elsewhere: true,
+      uploadState,
+    }),
+  );
 
 function checked(reply: ScoreReply): ScoreReply {
   const { data } = scoreReplySchema.safeParse(reply);
@@ -254,6 +275,10 @@ export class SyncRig {
           }),
         );
       },
+      checkBaseline: request =>
+        this.call('checkBaseline', request.baselineKey, () =>
+          backend.checkBaseline(user, request),
+        ),
       requestScore: request =>
         this.call('requestScore', `Day ${request.dayNumber}`, () =>
           backend.requestScore(user, request).then(checked),

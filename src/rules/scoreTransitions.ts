@@ -1,14 +1,16 @@
+import type { BaselineReply } from '../../contract/baselines';
 import type { ScoreReply } from '../../contract/scores';
 import type { Attempt, Photo, Score, ScoreFailure } from './model';
-import { amendPhoto } from './photos';
+import { amendPhoto, type DayWithPhoto } from './photos';
 import {
   photosOfScore,
-  scoresAwaitingUpload,
+  scoresWaitingFor,
   sendablePair,
   type QueuedScore,
 } from './scoreQueue';
+import { scheduleScores, usesSamePhotos, withScores } from './scoreSchedule';
 
-export const MAX_TRIES = 5;
+const MAX_TRIES = 5;
 
 /** The same two photos would only give these again. */
 const FINAL_FAILURES: readonly ScoreFailure[] = [
@@ -16,6 +18,7 @@ const FINAL_FAILURES: readonly ScoreFailure[] = [
   'photo_not_cleared',
   'no_person_in_baseline',
   'no_person_in_photo',
+  'nothing_measured',
 ];
 
 /** Why a call came to nothing. One that is `passing` fails the score only on its last try. */
@@ -24,11 +27,16 @@ export interface Setback {
   passing?: boolean;
 }
 
+/** A 404 costs a try, or a server that keeps nothing would be sent the same photos for ever. */
+const FORGOTTEN: Setback = { failure: 'server_error', passing: true };
+
 const subjectOf = ({
   dayNumber,
+  baseline,
   compared,
-}: Score): Pick<Score, 'dayNumber' | 'compared'> => ({
+}: Score): Pick<Score, 'dayNumber' | 'baseline' | 'compared'> => ({
   dayNumber,
+  baseline,
   compared,
 });
 
@@ -50,12 +58,8 @@ function setBack(score: QueuedScore, { failure, passing }: Setback): Score {
     : failed(score, failure);
 }
 
-/** Returns the same attempt when no score changed, so that nothing is written. */
 function mapScores(attempt: Attempt, change: (score: Score) => Score): Attempt {
-  const scores = attempt.scores.map(change);
-  return scores.every((score, index) => score === attempt.scores[index])
-    ? attempt
-    : { ...attempt, scores };
+  return withScores(attempt, attempt.scores.map(change));
 }
 
 /** Drops what comes late for a score that has been replaced or withdrawn since it was `asked`. */
@@ -65,11 +69,25 @@ function ifStillQueued(
   change: (score: QueuedScore) => Score,
 ): Attempt {
   return mapScores(attempt, score =>
-    score.state === 'queued' &&
-    score.dayNumber === asked.dayNumber &&
-    score.compared?.file === asked.compared?.file
+    score.state === 'queued' && usesSamePhotos(score, asked)
       ? change(score)
       : score,
+  );
+}
+
+/** A photo that is on another phone cannot be sent from here, so it is left as it is. */
+function moveUpload(
+  attempt: Attempt,
+  days: (DayWithPhoto | undefined)[],
+  from: Photo['uploadState'],
+  to: Photo['uploadState'],
+): Attempt {
+  return days.reduce(
+    (current, day) =>
+      day?.photo.uploadState === from && !day.photo.elsewhere
+        ? amendPhoto(current, day.photo.file, { uploadState: to })
+        : current,
+    attempt,
   );
 }
 
@@ -79,17 +97,15 @@ function sendAgain(
   ifState: Photo['uploadState'],
 ): Attempt {
   const { baseline, compared } = photosOfScore(attempt, score);
-  return [baseline, compared].reduce(
-    (current, day) =>
-      day?.photo.uploadState === ifState
-        ? amendPhoto(current, day.photo.file, { uploadState: 'pending' })
-        : current,
-    attempt,
-  );
+  return moveUpload(attempt, [baseline, compared], ifState, 'pending');
 }
 
-/** Fails the queued scores whose photos may not be sent, and queues again those that now may. */
-export function applyFaceChecks(attempt: Attempt): Attempt {
+/**
+ * Fails the queued scores whose photos may not be sent, and queues again those that now may.
+ * It schedules first, as a score queued by release 1.0.0 may name another baseline.
+ */
+export function applyFaceChecks(stored: Attempt): Attempt {
+  const attempt = scheduleScores(stored);
   return mapScores(attempt, score => {
     if (score.state === 'queued' && !sendablePair(attempt, score))
       return failed(score, 'photo_not_cleared');
@@ -99,40 +115,65 @@ export function applyFaceChecks(attempt: Attempt): Attempt {
   });
 }
 
+export function setBackScores(
+  attempt: Attempt,
+  asked: readonly Score[],
+  setback: Setback,
+): Attempt {
+  return asked.reduce(
+    (current, each) =>
+      ifStillQueued(current, each, score => setBack(score, setback)),
+    attempt,
+  );
+}
+
+/** A baseline that no score waits for has no tries to spend: it is given up only if it is refused. */
 export function setBackUpload(
   attempt: Attempt,
   file: string,
   setback: Setback,
 ): Attempt {
-  const awaiting: Score[] = scoresAwaitingUpload(attempt, file);
-  const after = mapScores(attempt, score =>
-    score.state === 'queued' && awaiting.includes(score)
-      ? setBack(score, setback)
-      : score,
-  );
-  return after !== attempt && scoresAwaitingUpload(after, file).length === 0
-    ? amendPhoto(after, file, { uploadState: 'failed' })
-    : after;
+  const waiting = scoresWaitingFor(attempt, 'upload', file);
+  if (!waiting || (waiting.length === 0 && setback.passing)) return attempt;
+  const after = setBackScores(attempt, waiting, setback);
+  return scoresWaitingFor(after, 'upload', file)?.length
+    ? after
+    : amendPhoto(after, file, { uploadState: 'failed' });
 }
 
-export function setBackScore(
+function withVerdict(
   attempt: Attempt,
-  asked: Score,
-  setback: Setback,
+  file: string,
+  asBaseline: Photo['asBaseline'],
 ): Attempt {
-  return ifStillQueued(attempt, asked, score => setBack(score, setback));
+  return scheduleScores(amendPhoto(attempt, file, { asBaseline }));
 }
 
-/**
- * After a 404. A forgotten score is asked for again, and forgotten photos are
- * sent again. It costs a try, or a server that keeps nothing would be sent them for ever.
- */
+export function acceptBaselineReply(
+  attempt: Attempt,
+  file: string,
+  reply: BaselineReply,
+): Attempt {
+  if (reply.state === 'queued') return attempt;
+  if (reply.state === 'usable') return withVerdict(attempt, file, 'usable');
+  if (reply.reason !== 'scorer_error')
+    return withVerdict(attempt, file, reply.reason);
+  // The scorer's own fault says nothing about the photo, so the question stays owed.
+  const waiting = scoresWaitingFor(attempt, 'check', file) ?? [];
+  return setBackScores(attempt, waiting, { failure: reply.reason });
+}
+
+/** After a 404 on its check. The baseline is sent again when a score needs it. */
+export function loseBaseline(attempt: Attempt, day: DayWithPhoto): Attempt {
+  const waiting = scoresWaitingFor(attempt, 'check', day.photo.file) ?? [];
+  const after = setBackScores(attempt, waiting, FORGOTTEN);
+  return moveUpload(after, [day], 'uploaded', 'failed');
+}
+
+/** After a 404. A forgotten score is asked for again, and forgotten photos are sent again. */
 export function startScoreOver(attempt: Attempt, asked: QueuedScore): Attempt {
   const after = ifStillQueued(attempt, asked, score =>
-    setBack(
-      { ...queued(score), failedTries: score.failedTries },
-      { failure: 'server_error', passing: true },
-    ),
+    setBack({ ...queued(score), failedTries: score.failedTries }, FORGOTTEN),
   );
   return after === attempt || asked.remoteId
     ? after
@@ -144,6 +185,13 @@ export function acceptReply(
   asked: Score,
   reply: ScoreReply,
 ): Attempt {
+  if (
+    reply.state === 'failed' &&
+    reply.reason === 'no_person_in_baseline' &&
+    asked.baseline?.file
+  )
+    return withVerdict(attempt, asked.baseline.file, reply.reason);
+
   return ifStillQueued(attempt, asked, score => {
     switch (reply.state) {
       case 'failed':

@@ -1,11 +1,12 @@
 import { FIXED_SCORE } from '../../../server/standIn/fixedScore';
 import { chartLayout, yOf } from '../../../src/components/progress/chartLayout';
 import type { Score } from '../../../src/rules/model';
+import { DIM, NO_CHANGE } from '../../support/sampleScores';
 
-const done = (dayNumber: number): Score => ({
+const done = (dayNumber: number, figures = FIXED_SCORE): Score => ({
   dayNumber,
   state: 'done',
-  figures: FIXED_SCORE,
+  figures,
 });
 
 test('a score is drawn as its range, with the dot at the middle', () => {
@@ -40,4 +41,21 @@ test('ninety days fit a small phone, with room between their labels', () => {
   expect(dayLabels.map(label => label.dayNumber)).toEqual([
     15, 30, 45, 60, 75, 90,
   ]);
+});
+
+test('a low-confidence score lies on the floor, and the line passes over it', () => {
+  const { marks, runs } = chartLayout([done(5), done(10, DIM), done(15)], 300);
+  expect(marks[1]).toMatchObject({ found: 'not_compared', highY: yOf(0) });
+  expect(runs).toEqual([[marks[0], marks[2]]]);
+});
+
+test('the line never peaks at a score that found nothing', () => {
+  const small = { ...FIXED_SCORE, low: 5, high: 30 };
+  const wide = { ...NO_CHANGE, high: 62 };
+  const { marks, runs } = chartLayout(
+    [done(5, small), done(10, wide), done(15, small)],
+    300,
+  );
+  expect(marks[1]).toMatchObject({ found: 'no_change', middleY: yOf(31) });
+  expect(runs).toEqual([[marks[0]], [marks[2]]]);
 });

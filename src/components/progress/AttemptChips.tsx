@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 import { modeCopy } from '../../constants/modeCopy';
 import { spacing } from '../../constants/theme';
-import type { Attempt } from '../../rules/model';
 import { formatDate } from '../../constants/wording';
+import type { Attempt } from '../../rules/model';
 import { Chip } from '../Chip';
 
 interface AttemptChipsProps {
@@ -17,29 +17,28 @@ export function AttemptChips({
   selectedId,
   onSelect,
 }: AttemptChipsProps): ReactElement {
-  const years = new Set(attempts.map(({ startDate }) => startDate.slice(0, 4)));
-  const dateStyle = years.size > 1 ? 'withYear' : 'short';
   return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      style={styles.strip}
-    >
-      <View role="radiogroup" aria-label="Attempt" style={styles.chips}>
-        {attempts.map(({ id, mode, startDate }) => (
+    <View role="radiogroup" aria-label="Attempt" style={styles.strip}>
+      <FlatList
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        contentContainerStyle={styles.chips}
+        initialNumToRender={4}
+        data={attempts}
+        extraData={selectedId}
+        renderItem={({ item: { id, mode, startDate } }) => (
           <Chip
-            key={id}
-            label={`${modeCopy[mode].name} · ${formatDate(startDate, dateStyle)}`}
+            label={`${modeCopy[mode].name} · ${formatDate(startDate, 'short')}`}
             selected={id === selectedId}
             onPress={() => onSelect(id)}
           />
-        ))}
-      </View>
-    </ScrollView>
+        )}
+      />
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  strip: { flexGrow: 0, marginHorizontal: -spacing.gutter },
-  chips: { flexDirection: 'row', gap: 8, paddingHorizontal: spacing.gutter },
+  strip: { marginHorizontal: -spacing.gutter },
+  chips: { gap: 8, paddingHorizontal: spacing.gutter },
 });

@@ -5,20 +5,45 @@ import { PLOT_HEIGHT, type ChartLayout, type Mark } from './chartLayout';
 
 const { vivid, text: bright } = hues.purple;
 
+export const DOTS: Record<
+  Mark['found'],
+  { fill: string; stroke: string; words: string }
+> = {
+  change: { fill: palette.text, stroke: palette.text, words: 'Change found' },
+  no_change: { fill: palette.card, stroke: bright, words: 'No clear change' },
+  not_compared: {
+    fill: palette.secondary,
+    stroke: palette.secondary,
+    words: 'Not compared',
+  },
+};
+
 const along = (run: Mark[], y: 'highY' | 'middleY' | 'lowY'): string[] =>
   run.map(mark => `${mark.x},${mark[y]}`);
 
 export function ChartMarks({
-  layout,
+  layout: { marks, runs, slotWidth },
   width,
 }: {
   layout: ChartLayout;
   width: number;
 }): ReactElement {
-  const radius = Math.min(6, layout.slotWidth / 4);
+  const radius = Math.min(6, slotWidth / 4);
   return (
     <Svg width={width} height={PLOT_HEIGHT}>
-      {layout.runs.map((run, index) => (
+      {marks.map(({ dayNumber, x, highY, lowY, found }) => (
+        <Rect
+          key={dayNumber}
+          x={x - radius}
+          y={highY}
+          width={2 * radius}
+          height={lowY - highY}
+          rx={radius}
+          fill={vivid}
+          opacity={found === 'change' ? 0.65 : 0.2}
+        />
+      ))}
+      {runs.map((run, index) => (
         <Fragment key={index}>
           <Polygon
             points={[
@@ -28,18 +53,6 @@ export function ChartMarks({
             fill={vivid}
             opacity={0.25}
           />
-          {run.map(({ dayNumber, x, highY, lowY }) => (
-            <Rect
-              key={dayNumber}
-              x={x - radius}
-              y={highY}
-              width={2 * radius}
-              height={lowY - highY}
-              rx={radius}
-              fill={vivid}
-              opacity={0.65}
-            />
-          ))}
           <Polyline
             points={along(run, 'middleY').join(' ')}
             fill="none"
@@ -47,18 +60,18 @@ export function ChartMarks({
             strokeWidth={2.5}
             strokeLinejoin="round"
           />
-          {run.map(({ dayNumber, x, middleY, doubtful }) => (
-            <Circle
-              key={dayNumber}
-              cx={x}
-              cy={middleY}
-              r={radius - 1}
-              fill={doubtful ? palette.card : palette.text}
-              stroke={palette.text}
-              strokeWidth={2}
-            />
-          ))}
         </Fragment>
+      ))}
+      {marks.map(({ dayNumber, x, middleY, found }) => (
+        <Circle
+          key={dayNumber}
+          cx={x}
+          cy={middleY}
+          r={radius - 1}
+          fill={DOTS[found].fill}
+          stroke={DOTS[found].stroke}
+          strokeWidth={1.5}
+        />
       ))}
     </Svg>
   );

@@ -51,8 +51,8 @@ export function ComparedPhotos({
       </View>
       {dayNumber !== score.dayNumber && (
         <Text style={text.explanation}>
-          Day {score.dayNumber} had no photo, so the one from Day {dayNumber}{' '}
-          was used.
+          There is no Day {score.dayNumber} photo, so the one from Day{' '}
+          {dayNumber} was used.
         </Text>
       )}
     </>

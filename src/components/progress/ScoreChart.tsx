@@ -2,13 +2,20 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, Text, View, type LayoutChangeEvent } from 'react-native';
 import { palette } from '../../constants/theme';
 import type { Score } from '../../rules/model';
-import { isDone } from '../../rules/scoreOutlook';
+import { isDone, isReliable } from '../../rules/scoreOutlook';
 import { surfaces } from '../../styles/surfaces';
 import { text } from '../../styles/text';
 import { Touchable } from '../Touchable';
-import { chartLayout, GRID_VALUES, PLOT_HEIGHT, yOf } from './chartLayout';
-import { ChartMarks } from './ChartMarks';
+import {
+  chartLayout,
+  findingOf,
+  GRID_VALUES,
+  PLOT_HEIGHT,
+  yOf,
+} from './chartLayout';
+import { ChartMarks, DOTS } from './ChartMarks';
 import { DrawIn } from './DrawIn';
+import { Legend } from './Legend';
 import { spokenRange } from './scoreCopy';
 
 const AXIS_WIDTH = 30;
@@ -19,15 +26,17 @@ interface ScoreChartProps {
   onOpen(dayNumber: number): void;
 }
 
-/** One picture to a screen reader or a keyboard, which reach each score through the list below it. */
+/** One picture to a screen reader or a keyboard, which reach each score through its row. */
 export function ScoreChart({ scores, onOpen }: ScoreChartProps): ReactElement {
   const [width, setWidth] = useState(0);
   const layout = width > 0 ? chartLayout(scores, width) : undefined;
-  const done = scores.filter(isDone);
-  const spoken = done.map(
-    ({ dayNumber, figures }) => `Day ${dayNumber}, ${spokenRange(figures)}`,
-  );
-  const anyDoubtful = done.some(({ figures }) => figures.confidence === 'low');
+  const spoken = scores
+    .filter(isDone)
+    .map(
+      score =>
+        `Day ${score.dayNumber}, ${isReliable(score) ? spokenRange(score.figures) : 'not compared'}`,
+    );
+  const kinds = new Set(scores.filter(isDone).map(findingOf));
 
   function measure({ nativeEvent }: LayoutChangeEvent): void {
     // A hidden tab measures 0 in a browser, which would draw the chart in again on each return.
@@ -37,55 +46,58 @@ export function ScoreChart({ scores, onOpen }: ScoreChartProps): ReactElement {
 
   return (
     <View style={styles.chart}>
-      <View
-        accessible
-        role="img"
-        aria-label={`Chart of scores. ${spoken.join('. ')}.`}
-        onLayout={measure}
-        style={styles.plot}
-      >
-        {GRID_VALUES.map(value => (
-          <View
-            key={value}
-            style={[styles.gridRow, { top: yOf(value) - LABEL.height / 2 }]}
-          >
-            <View style={[surfaces.rest, styles.gridLine]} />
-            <Text allowFontScaling={false} style={[styles.label, styles.value]}>
-              {value}
+      <Text style={text.eyebrow}>Change since Day 1</Text>
+      <View>
+        <View
+          accessible
+          role="img"
+          aria-label={`Chart of scores. ${spoken.join('. ')}.`}
+          onLayout={measure}
+          style={styles.plot}
+        >
+          {GRID_VALUES.map(value => (
+            <View
+              key={value}
+              style={[styles.gridRow, { top: yOf(value) - LABEL.height / 2 }]}
+            >
+              <View style={[surfaces.rest, styles.gridLine]} />
+              <Text
+                allowFontScaling={false}
+                style={[styles.label, styles.value]}
+              >
+                {value}
+              </Text>
+            </View>
+          ))}
+          {layout && (
+            <DrawIn width={width}>
+              <ChartMarks layout={layout} width={width} />
+            </DrawIn>
+          )}
+          {layout?.dayLabels.map(({ dayNumber, x }) => (
+            <Text
+              key={dayNumber}
+              allowFontScaling={false}
+              style={[styles.label, styles.day, { left: x - LABEL.width / 2 }]}
+            >
+              {dayNumber}
             </Text>
-          </View>
-        ))}
-        {layout && (
-          <DrawIn width={width}>
-            <ChartMarks layout={layout} width={width} />
-          </DrawIn>
-        )}
-        {layout?.dayLabels.map(({ dayNumber, x }) => (
-          <Text
+          ))}
+        </View>
+        {layout?.marks.map(({ dayNumber, x }) => (
+          <Touchable
             key={dayNumber}
-            allowFontScaling={false}
-            style={[styles.label, styles.day, { left: x - LABEL.width / 2 }]}
-          >
-            {dayNumber}
-          </Text>
+            aria-hidden
+            tabIndex={-1}
+            onPress={() => onOpen(dayNumber)}
+            style={[
+              styles.slot,
+              { left: x - layout.slotWidth / 2, width: layout.slotWidth },
+            ]}
+          />
         ))}
       </View>
-      {layout?.runs.flat().map(({ dayNumber, x }) => (
-        <Touchable
-          key={dayNumber}
-          aria-hidden
-          tabIndex={-1}
-          onPress={() => onOpen(dayNumber)}
-          style={[
-            styles.slot,
-            { left: x - layout.slotWidth / 2, width: layout.slotWidth },
-          ]}
-        />
-      ))}
-      <Text style={text.caption}>
-        By challenge day. Each band is a score’s range, and its dot the middle.
-        {anyDoubtful && ' A hollow dot has low confidence.'}
-      </Text>
+      <Legend keys={[...kinds].map(kind => DOTS[kind])} />
     </View>
   );
 }

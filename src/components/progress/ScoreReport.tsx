@@ -1,16 +1,68 @@
 import type { ReactElement } from 'react';
-import { Text } from 'react-native';
-import { BODY_AREAS } from '../../../contract/scoreTerms';
-import type { Attempt } from '../../rules/model';
-import type { DoneScore } from '../../rules/scoreOutlook';
+import { StyleSheet, Text, View } from 'react-native';
+import { BODY_AREAS, type AreaChange } from '../../../contract/scoreTerms';
+import { hues, spacing } from '../../constants/theme';
+import type { Attempt, Figures } from '../../rules/model';
+import {
+  isReliable,
+  trustedFigures,
+  type DoneScore,
+} from '../../rules/scoreOutlook';
 import { text } from '../../styles/text';
 import { GroupedRows } from '../GroupedRows';
 import { SectionTitle } from '../SectionTitle';
-import { AreaRow } from './AreaRow';
 import { ComparedPhotos } from './ComparedPhotos';
-import { ConfidenceCard } from './ConfidenceCard';
-import { WHAT_IT_MEASURES } from './scoreCopy';
+import { Meter } from './Meter';
+import {
+  capitalised,
+  confidenceCause,
+  rangeText,
+  spokenRange,
+  tipFor,
+  WHAT_IT_MEASURES,
+} from './scoreCopy';
 import { ScoreHeadline } from './ScoreHeadline';
+import { ScoreActions } from './ScoreRow';
+
+const CHANGE_NAMES: Record<AreaChange, string> = {
+  narrower: 'Narrower',
+  wider: 'Wider',
+  unclear: 'No clear change',
+  unmeasured: 'Not measured',
+};
+
+/** Only a change that was found gets a bar: the range of the others is noise. */
+function AreaRow({
+  row,
+  reliable,
+}: {
+  row: Figures['areas'][number];
+  reliable: boolean;
+}): ReactElement {
+  const { area, change, low, high } = row;
+  const measured = change !== 'unmeasured';
+  const changed = measured && change !== 'unclear';
+  const finding = reliable || !measured ? CHANGE_NAMES[change] : 'Cannot tell';
+  const spoken = [capitalised(area), finding, measured && spokenRange(row)];
+  return (
+    <View
+      accessible
+      role="group"
+      aria-label={spoken.filter(Boolean).join(', ')}
+      style={styles.area}
+    >
+      <View style={styles.words}>
+        <Text style={[text.body, styles.name]}>{capitalised(area)}</Text>
+        <Text style={changed ? [text.row, styles.changed] : text.explanation}>
+          {measured ? `${finding} · ${rangeText(row)}` : finding}
+        </Text>
+      </View>
+      {changed && (
+        <Meter share={low / 100} reach={high / 100} color={hues.purple.vivid} />
+      )}
+    </View>
+  );
+}
 
 export function ScoreReport({
   attempt,
@@ -19,28 +71,36 @@ export function ScoreReport({
   attempt: Attempt;
   score: DoneScore;
 }): ReactElement {
-  const { figures } = score;
+  const figures = trustedFigures(score.figures);
   const shouldersFirst = BODY_AREAS.flatMap(area =>
     figures.areas.filter(row => row.area === area),
   );
+  const advice = [confidenceCause(figures), `Tip: ${tipFor(figures)}`];
   return (
     <>
-      <ScoreHeadline label="Transformation Score" figures={figures} />
-      <Text style={text.explanation}>{WHAT_IT_MEASURES}</Text>
-      <ConfidenceCard figures={figures} />
+      <ComparedPhotos attempt={attempt} score={score} />
+      <ScoreHeadline score={score} />
+      <Text style={text.explanation}>{advice.filter(Boolean).join(' ')}</Text>
+      <ScoreActions attempt={attempt} score={score} />
       <SectionTitle>By area</SectionTitle>
       <GroupedRows>
         {shouldersFirst.map(row => (
-          <AreaRow key={row.area} score={row} />
+          <AreaRow key={row.area} row={row} reliable={isReliable(score)} />
         ))}
       </GroupedRows>
-      {figures.areas.some(row => row.change === 'unmeasured') && (
-        <Text style={text.explanation}>
-          An area that is not clear in both photos is left out of the score.
-        </Text>
-      )}
-      <SectionTitle>The two photos</SectionTitle>
-      <ComparedPhotos attempt={attempt} score={score} />
+      <Text style={text.explanation}>{WHAT_IT_MEASURES}</Text>
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  area: { paddingVertical: spacing.betweenCards, gap: 8 },
+  words: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: 8,
+  },
+  name: { flexGrow: 1 },
+  changed: { fontSize: 15, color: hues.purple.text },
+});

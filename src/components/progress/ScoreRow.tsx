@@ -2,48 +2,55 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import { hues, palette, spacing } from '../../constants/theme';
+import { useUser } from '../../contexts/UserContext';
 import { useSync } from '../../hooks/useSync';
-import { useRetryScore } from '../../hooks/useRetryScore';
 import type { Attempt, Score } from '../../rules/model';
-import { dateToRetake, type DoneScore } from '../../rules/scoreOutlook';
+import {
+  dateToRetake,
+  isDone,
+  trustedFigures,
+  type DoneScore,
+} from '../../rules/scoreOutlook';
 import type { QueuedScore } from '../../rules/scoreQueue';
-import { canRetry } from '../../rules/scoreTransitions';
+import { canRetry, retryScore } from '../../rules/scoreTransitions';
 import { text } from '../../styles/text';
 import { CapsuleButton } from '../CapsuleButton';
 import { ControlIcon } from '../Icon';
 import { ListRow } from '../ListRow';
 import {
-  confidenceNames,
-  failureCopy,
-  NO_CLEAR_CHANGE,
+  failureText,
   rangeText,
-  spokenRange,
+  scoreSentence,
+  spokenScore,
 } from './scoreCopy';
 
-type FailedScore = Extract<Score, { state: 'failed' }>;
+interface ScoreProps {
+  attempt: Attempt;
+  score: Score;
+}
 
-const titleOf = ({ dayNumber }: Score): string => `Day ${dayNumber}`;
-
-export function DoneScoreRow({
+function DoneRow({
   score,
   onPress,
 }: {
   score: DoneScore;
   onPress(): void;
 }): ReactElement {
-  const { figures } = score;
-  const confidence = confidenceNames[figures.confidence];
-  const detail =
-    figures.low > 0 ? confidence : `${NO_CLEAR_CHANGE}\n${confidence}`;
+  const figures = trustedFigures(score.figures);
+  const color = figures.low > 0 ? hues.purple.text : palette.secondaryBright;
   return (
     <ListRow
-      title={titleOf(score)}
-      detail={detail}
-      aria-label={`${titleOf(score)}, ${spokenRange(figures)}, ${detail.replace('\n', ', ')}`}
+      title={`Day ${score.dayNumber}`}
+      detail={scoreSentence(figures)}
+      aria-label={spokenScore(score.dayNumber, figures)}
       onPress={onPress}
       trailing={
         <>
-          <Text style={[text.row, styles.range]}>{rangeText(figures)}</Text>
+          {figures.confidence !== 'low' && (
+            <Text style={[text.row, styles.range, { color }]}>
+              {rangeText(figures)}
+            </Text>
+          )}
           <ControlIcon
             name="chevron-right"
             size={20}
@@ -64,59 +71,46 @@ function queuedDetail(
   return remoteId ? 'Comparing with Day 1…' : 'Sending the two photos…';
 }
 
-function QueuedScoreRow({ score }: { score: QueuedScore }): ReactElement {
+function QueuedRow({ score }: { score: QueuedScore }): ReactElement {
   const cutOff = useSync(state => state.waitingForConnection);
   return (
     <ListRow
-      title={titleOf(score)}
+      title={`Day ${score.dayNumber}`}
       detail={queuedDetail(score, cutOff)}
       trailing={cutOff ? 'Waiting' : 'Scoring'}
     />
   );
 }
 
-function FailedScoreRow({
+/** Retake and Retry, where they could mend the score. */
+export function ScoreActions({
   attempt,
   score,
-}: {
-  attempt: Attempt;
-  score: FailedScore;
-}): ReactElement {
+}: ScoreProps): ReactElement | null {
   const navigation = useNavigation();
-  const retry = useRetryScore();
-  const { why, tip } = failureCopy[score.failure];
+  const { challenge } = useUser();
   const date = dateToRetake(attempt, score);
+  if (!date && !canRetry(score)) return null;
   return (
-    <View style={styles.failed}>
-      <ListRow
-        title={titleOf(score)}
-        trailing={
-          score.failure === 'no_photo' ? (
-            'Skipped: no photo'
-          ) : (
-            <Text style={text.error}>Failed</Text>
-          )
-        }
-      />
-      <View style={styles.advice}>
-        <Text style={text.caption}>
-          {why} {tip}
-        </Text>
-        {canRetry(score) && (
-          <CapsuleButton
-            look="secondary"
-            label="Retry"
-            onPress={() => retry(attempt.id, score.dayNumber)}
-          />
-        )}
-        {date && (
-          <CapsuleButton
-            look="secondary"
-            label="Retake photo"
-            onPress={() => navigation.navigate('Camera', { date })}
-          />
-        )}
-      </View>
+    <View style={styles.actions}>
+      {date && (
+        <CapsuleButton
+          look="secondary"
+          label="Retake"
+          onPress={() => navigation.navigate('Camera', { date })}
+        />
+      )}
+      {canRetry(score) && (
+        <CapsuleButton
+          look="secondary"
+          label="Retry"
+          onPress={() =>
+            void challenge.update(attempt.id, current =>
+              retryScore(current, score.dayNumber),
+            )
+          }
+        />
+      )}
     </View>
   );
 }
@@ -126,17 +120,44 @@ export function UnfinishedScoreRow({
   score,
 }: {
   attempt: Attempt;
-  score: QueuedScore | FailedScore;
+  score: Exclude<Score, DoneScore>;
 }): ReactElement {
-  return score.state === 'queued' ? (
-    <QueuedScoreRow score={score} />
-  ) : (
-    <FailedScoreRow attempt={attempt} score={score} />
+  if (score.state === 'queued') return <QueuedRow score={score} />;
+  return (
+    <>
+      <ListRow
+        title={`Day ${score.dayNumber}`}
+        detail={failureText(attempt, score)}
+        trailing={
+          score.failure === 'no_photo' ? (
+            'Skipped: no photo'
+          ) : (
+            <Text style={text.error}>Failed</Text>
+          )
+        }
+      />
+      <ScoreActions attempt={attempt} score={score} />
+    </>
+  );
+}
+
+/** A score in any state. Only a finished one opens. */
+export function ScoreRow({
+  attempt,
+  score,
+  onOpen,
+}: ScoreProps & { onOpen(dayNumber: number): void }): ReactElement {
+  if (!isDone(score))
+    return <UnfinishedScoreRow attempt={attempt} score={score} />;
+  return (
+    <>
+      <DoneRow score={score} onPress={() => onOpen(score.dayNumber)} />
+      <ScoreActions attempt={attempt} score={score} />
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  range: { color: hues.purple.text, fontVariant: ['tabular-nums'] },
-  failed: { paddingBottom: spacing.betweenCards },
-  advice: { gap: spacing.betweenCards, marginTop: -spacing.betweenCards },
+  range: { fontVariant: ['tabular-nums'] },
+  actions: { gap: 8, paddingBottom: spacing.betweenCards },
 });

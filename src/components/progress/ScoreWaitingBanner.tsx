@@ -1,11 +1,13 @@
 import type { ReactElement } from 'react';
 import { hues } from '../../constants/theme';
+import { useUser } from '../../contexts/UserContext';
 import { useChallenge } from '../../hooks/useChallenge';
 import { useSync } from '../../hooks/useSync';
 import { hasQueuedScore } from '../../rules/scoreQueue';
 import { Banner } from '../Banner';
 
 export function ScoreWaitingBanner(): ReactElement | null {
+  const { sync } = useUser();
   const cutOff = useSync(state => state.waitingForConnection);
   const waiting = useChallenge(
     state => cutOff && state.attempts.some(hasQueuedScore),
@@ -15,6 +17,7 @@ export function ScoreWaitingBanner(): ReactElement | null {
       hue={hues.purple}
       icon="cloud-off-outline"
       title="Score waiting for connection"
+      action={{ label: 'Try now', onPress: sync.tryNow }}
     />
   ) : null;
 }

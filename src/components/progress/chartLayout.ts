@@ -1,8 +1,8 @@
 import type { Score } from '../../rules/model';
-import { isDone } from '../../rules/scoreOutlook';
+import { isDone, isReliable, type DoneScore } from '../../rules/scoreOutlook';
 import { SCORE_EVERY_DAYS } from '../../rules/scoreSchedule';
 
-export const PLOT_HEIGHT = 200;
+export const PLOT_HEIGHT = 180;
 export const GRID_VALUES = [100, 50, 0];
 /** Keeps a dot at 0 or 100 whole. */
 const EDGE = 8;
@@ -16,18 +16,44 @@ export interface Mark {
   highY: number;
   middleY: number;
   lowY: number;
-  doubtful: boolean;
+  found: 'change' | 'no_change' | 'not_compared';
 }
 
 export interface ChartLayout {
   slotWidth: number;
-  /** Scores that follow one another. Any score without figures leaves a gap between two runs. */
+  marks: Mark[];
+  /**
+   * The stretches of the line and band. Only a change that was found is on
+   * them: the middle of a range that starts at 0 measures noise, and would peak.
+   */
   runs: Mark[][];
   dayLabels: { dayNumber: number; x: number }[];
 }
 
 export const yOf = (points: number): number =>
   EDGE + (PLOT_HEIGHT - 2 * EDGE) * (1 - points / 100);
+
+export function findingOf(score: DoneScore): Mark['found'] {
+  if (!isReliable(score)) return 'not_compared';
+  return score.figures.low > 0 ? 'change' : 'no_change';
+}
+
+/** The line passes over a score that could not be compared, and breaks at any other that found no change. */
+function runsOf(marks: Mark[]): Mark[][] {
+  const runs: Mark[][] = [];
+  let reached: number | undefined;
+  for (const mark of marks) {
+    const follows = reached === mark.dayNumber - SCORE_EVERY_DAYS;
+    if (mark.found === 'change') {
+      if (follows) runs.at(-1)?.push(mark);
+      else runs.push([mark]);
+      reached = mark.dayNumber;
+    } else if (mark.found === 'not_compared' && follows) {
+      reached = mark.dayNumber;
+    }
+  }
+  return runs;
+}
 
 export function chartLayout(
   scores: readonly Score[],
@@ -41,20 +67,20 @@ export function chartLayout(
   const xOf = (dayNumber: number): number =>
     (dayNumber / SCORE_EVERY_DAYS - 0.5) * slotWidth;
 
-  const runs: Mark[][] = [];
-  for (const { dayNumber, figures } of scores.filter(isDone)) {
-    const mark: Mark = {
+  const marks = scores.filter(isDone).map((score): Mark => {
+    const { dayNumber } = score;
+    const { low, high } = isReliable(score)
+      ? score.figures
+      : { low: 0, high: 0 };
+    return {
       dayNumber,
       x: xOf(dayNumber),
-      highY: yOf(figures.high),
-      middleY: yOf((figures.low + figures.high) / 2),
-      lowY: yOf(figures.low),
-      doubtful: figures.confidence === 'low',
+      highY: yOf(high),
+      middleY: yOf((low + high) / 2),
+      lowY: yOf(low),
+      found: findingOf(score),
     };
-    const run = runs.at(-1);
-    if (run?.at(-1)?.dayNumber === dayNumber - SCORE_EVERY_DAYS) run.push(mark);
-    else runs.push([mark]);
-  }
+  });
 
   const stride = Math.ceil(LABEL_ROOM / slotWidth);
   const dayLabels = Array.from(
@@ -64,5 +90,5 @@ export function chartLayout(
       return { dayNumber, x: xOf(dayNumber) };
     },
   );
-  return { slotWidth, runs, dayLabels };
+  return { slotWidth, marks, runs: runsOf(marks), dayLabels };
 }

@@ -1,23 +1,18 @@
-import type { ScoreFigures } from '../../../contract/scores';
-import type {
-  AreaChange,
-  BodyArea,
-  Confidence,
-  ConfidenceReason,
+import {
+  BODY_AREAS,
+  type AreaChange,
+  type BodyArea,
+  type Confidence,
+  type ConfidenceReason,
 } from '../../../contract/scoreTerms';
-import type { ScoreFailure } from '../../rules/model';
+import { listed } from '../../constants/wording';
+import type { Attempt, Figures, Score, ScoreFailure } from '../../rules/model';
+import { faceFoundIn, trustedFigures } from '../../rules/scoreOutlook';
 
-interface Advice {
-  why: string;
-  tip: string;
-}
-
-type Range = Pick<ScoreFigures, 'low' | 'high'>;
+type Range = Pick<Figures, 'low' | 'high'>;
 
 export const WHAT_IT_MEASURES =
-  'The score measures how much your outline has changed since your own Day 1 photo, in either direction, from 0 to 100.';
-
-export const NO_CLEAR_CHANGE = 'No clear change yet';
+  'A score is how much your outline has changed since your own Day 1 photo, in either direction, from 0 to 100.';
 
 export const rangeText = ({ low, high }: Range): string =>
   `${Math.round(low)}–${Math.round(high)}`;
@@ -26,110 +21,124 @@ export const rangeText = ({ low, high }: Range): string =>
 export const spokenRange = ({ low, high }: Range): string =>
   `${Math.round(low)} to ${Math.round(high)}`;
 
+export const capitalised = (words: string): string =>
+  words.charAt(0).toUpperCase() + words.slice(1);
+
 export const confidenceNames: Record<Confidence, string> = {
   low: 'Low confidence',
   medium: 'Medium confidence',
   high: 'High confidence',
 };
 
-export const areaNames: Record<BodyArea, string> = {
-  shoulders: 'Shoulders',
-  arms: 'Arms',
-  chest: 'Chest',
-  waist: 'Waist',
-  hips: 'Hips',
-  legs: 'Legs',
-};
-
-export const changeNames: Record<AreaChange, string> = {
-  narrower: 'Narrower',
-  wider: 'Wider',
-  unclear: NO_CLEAR_CHANGE,
-  unmeasured: 'Not measured',
-};
-
-export const reasonCopy: Record<ConfidenceReason | 'unstated', Advice> = {
-  well_matched: {
-    why: 'Your pose, framing and light match Day 1 closely.',
-    tip: 'Keep to the same spot and the same clothes.',
-  },
+const REASONS: Record<ConfidenceReason, { cause?: string; tip: string }> = {
+  well_matched: { tip: 'Keep to the same spot, pose and clothes as on Day 1.' },
   pose_differs: {
-    why: 'Your pose differs from Day 1, so the range is wider.',
+    cause: 'the pose differs',
     tip: 'Face the camera, and hold your arms and feet as you did on Day 1.',
   },
   light_differs: {
-    why: 'The light differs from Day 1, so the range is wider.',
-    tip: 'Use the same room and lights, at about the same time of day.',
+    cause: 'the light differs',
+    tip: 'Use the same room and lights as on Day 1.',
   },
   framing_differs: {
-    why: 'The camera’s distance or angle differs from Day 1, so the range is wider.',
-    tip: 'Stand the phone upright in the same place, and fill the guide from shoulders to knees.',
+    cause: 'the distance or angle differs',
+    tip: 'Stand the phone upright where it was on Day 1, and fill the guide.',
   },
   body_unclear: {
-    why: 'Your outline was hard to make out, so the range is wider.',
+    cause: 'your outline is hard to make out',
     tip: 'Wear close-fitting clothes that stand out against a plain wall.',
   },
   clothes_differ: {
-    why: 'Your clothes differ from Day 1, so the range is wider.',
+    cause: 'the clothes differ',
     tip: 'Wear what you wore on Day 1.',
   },
   arms_hide_body: {
-    why: 'Your arms hide part of your outline.',
+    cause: 'your arms hide your sides',
     tip: 'Hold your arms out from your sides.',
-  },
-  unstated: {
-    why: 'Confidence shows how closely the two photos match in pose, framing and light.',
-    tip: 'Take each photo in the same spot, pose and clothes as on Day 1.',
   },
 };
 
-export const failureCopy: Record<ScoreFailure, Advice> = {
-  no_photo: {
-    why: 'There was no photo from this day or the days just before it.',
-    tip: 'One photo in every five days is enough for a score.',
-  },
-  photo_not_cleared: {
-    why: 'One of the two photos has not passed the face check, so both stay on this phone.',
-    tip: 'The score goes ahead by itself if a later check is clear.',
-  },
-  photo_missing: {
-    why: 'One of the two photos could not be found on this phone.',
-    tip: 'History shows which one.',
-  },
-  upload_failed: {
-    why: 'The photos could not be sent. They are safe on this phone.',
-    tip: 'Try again on a steady connection.',
-  },
-  no_room: {
-    why: 'Your account has no room for more photos to score.',
-    tip: 'Delete an old attempt in History, then try again.',
-  },
-  server_error: {
-    why: 'The server had a problem. Your photos are safe on this phone.',
-    tip: 'Try again in a moment.',
-  },
-  scorer_error: {
-    why: 'Scoring stopped before it finished. Your photos are not at fault.',
-    tip: 'Try again in a moment.',
-  },
-  invalid_result: {
-    why: 'The result did not make sense, so it was not kept.',
-    tip: 'Try again in a moment.',
-  },
-  unreadable_photo: {
-    why: 'The server could not open one of the two photos.',
-    tip: 'Try again, or retake it if it is today’s.',
-  },
-  nothing_measured: {
-    why: 'No part of your outline could be measured in both photos.',
-    tip: 'Hold your arms out, and stand as you did on Day 1.',
-  },
-  no_person_in_photo: {
-    why: 'No body could be made out in this photo.',
-    tip: 'Step back until your shoulders and knees are both in the guide.',
-  },
-  no_person_in_baseline: {
-    why: 'No body could be made out in your Day 1 photo, so there is nothing to compare with. Your days count as usual.',
-    tip: 'On your next Day 1, fit your shoulders and knees in the guide.',
-  },
+export const tipFor = ({ reason = 'well_matched' }: Figures): string =>
+  REASONS[reason].tip;
+
+/** What the confidence rests on. A low one has said so in its sentence already. */
+export function confidenceCause({
+  confidence,
+  reason,
+}: Figures): string | undefined {
+  if (!reason || confidence === 'low') return undefined;
+  const { cause } = REASONS[reason];
+  return cause
+    ? `${capitalised(cause)}, so it is less exact.`
+    : 'Your pose, framing and light match Day 1.';
+}
+
+function areasThatAre(change: AreaChange, { areas }: Figures): BodyArea[] {
+  return BODY_AREAS.filter(name =>
+    areas.some(row => row.area === name && row.change === change),
+  );
+}
+
+/** Whether and where the body has changed, as in "Waist and hips narrower than Day 1". */
+export function scoreSentence(figures: Figures): string {
+  if (figures.confidence === 'low') {
+    const cause = figures.reason && REASONS[figures.reason].cause;
+    return `Could not be compared: ${cause ?? 'the photos differ too much'}`;
+  }
+  const changes = (['narrower', 'wider'] as const).flatMap(change => {
+    const areas = areasThatAre(change, figures);
+    return areas.length > 0 ? [`${listed(areas)} ${change}`] : [];
+  });
+  if (changes.length > 0)
+    return `${capitalised(changes.join(', '))} than Day 1`;
+  return figures.low > 0
+    ? 'Your outline has changed since Day 1'
+    : 'No clear change since Day 1';
+}
+
+/** So that "no clear change" is not taken to cover what could not be seen. */
+export function unmeasuredNote(figures: Figures): string | undefined {
+  const areas = areasThatAre('unmeasured', figures);
+  return areas.length > 0
+    ? `${capitalised(listed(areas))} not measured`
+    : undefined;
+}
+
+/** All of a finished score, for a screen reader. */
+export function spokenScore(dayNumber: number, figures: Figures): string {
+  return [
+    `Day ${dayNumber}`,
+    spokenRange(trustedFigures(figures)),
+    confidenceNames[figures.confidence],
+    scoreSentence(figures),
+  ].join(', ');
+}
+
+const FAILURES: Record<ScoreFailure, string> = {
+  no_photo: 'There is no photo from this day or the four before it.',
+  photo_not_cleared:
+    'A photo has still to be checked for a face. The score follows once it is clear.',
+  photo_missing: 'One of the two photos could not be found on this phone.',
+  upload_failed: 'The photos could not be sent. They are safe on this phone.',
+  no_room:
+    'Your account has no room for more photos. Delete an old attempt in History, then retry.',
+  server_error: 'The server had a problem. Your photos are safe on this phone.',
+  scorer_error: 'Scoring stopped early. Your photos are not at fault.',
+  invalid_result: 'The result made no sense, so it was not kept.',
+  unreadable_photo: 'The server could not open one of the two photos.',
+  no_person_in_photo:
+    'No body could be measured. Fit the guide from neck to knees, with your arms out.',
+  no_person_in_baseline: 'No body could be measured in your Day 1 photo.',
+  nothing_measured:
+    'No area is clear in both photos. Stand as on Day 1, neck to knees, with your arms out.',
 };
+
+export function failureText(
+  attempt: Attempt,
+  score: Extract<Score, { state: 'failed' }>,
+): string {
+  const face = faceFoundIn(attempt, score);
+  if (!face) return FAILURES[score.failure];
+  const photo = face === 'baseline' ? 'your Day 1 photo' : 'this photo';
+  return `A face was found in ${photo}, so it is never sent for scoring.`;
+}

@@ -1,67 +1,109 @@
+import type { BaselineReply } from '../../../contract/baselines';
 import type { ScoreReply } from '../../../contract/scores';
 import type { Attempt } from '../../rules/model';
-import { remoteKeyOf } from '../../rules/photos';
-import type { QueuedScore, WaitingScore } from '../../rules/scoreQueue';
+import { remoteKeyOf, type DayWithPhoto } from '../../rules/photos';
+import type { QueuedScore, ScorePair } from '../../rules/scoreQueue';
 import {
+  acceptBaselineReply,
   acceptReply,
-  setBackScore,
+  loseBaseline,
+  setBackScores,
   startScoreOver,
 } from '../../rules/scoreTransitions';
 import { ApiError } from '../../services/api/api';
 import { outcomeOf, settle, type Job, type JobNeeds } from './job';
 
-function applyResult(
+/** A question to the scorer, which is put again for as long as it stays owed. */
+interface Question<Reply> {
+  key: string;
+  waiting: QueuedScore[];
+  ask(): Promise<Reply>;
+  onReply(attempt: Attempt, reply: Reply): Attempt;
+  onNotFound(attempt: Attempt): Attempt;
+}
+
+function applyResult<Reply>(
   attempt: Attempt,
-  asked: QueuedScore,
-  result: ScoreReply | ApiError,
+  { waiting, onReply, onNotFound }: Question<Reply>,
+  result: Reply | ApiError,
 ): Attempt {
-  if (!(result instanceof ApiError)) return acceptReply(attempt, asked, result);
+  if (!(result instanceof ApiError)) return onReply(attempt, result);
   switch (result.failure) {
     case 'unreachable':
     case 'rate_limited':
     case 'signed_out':
       return attempt;
     case 'not_found':
-      return startScoreOver(attempt, asked);
+      return onNotFound(attempt);
     case 'invalid_reply':
-      return setBackScore(attempt, asked, { failure: 'invalid_result' });
-    case 'timeout':
-      return setBackScore(attempt, asked, {
+      return setBackScores(attempt, waiting, { failure: 'invalid_result' });
+    default:
+      return setBackScores(attempt, waiting, {
         failure: 'server_error',
-        passing: true,
+        passing: result.failure === 'timeout',
       });
-    case 'server':
-    case 'refused':
-      return setBackScore(attempt, asked, { failure: 'server_error' });
   }
+}
+
+function questionJob<Reply>(
+  needs: JobNeeds,
+  attemptId: string,
+  question: Question<Reply>,
+): Job {
+  return {
+    key: question.key,
+    lane: 'score',
+    async run() {
+      const result = await settle(needs, question.ask);
+      await needs.challenge.update(attemptId, attempt =>
+        applyResult(attempt, question, result),
+      );
+      return outcomeOf(result);
+    },
+  };
+}
+
+/** Asks whether a body can be measured in a Day 1 photo that is on the server. */
+export function baselineJob(
+  needs: JobNeeds,
+  attempt: Attempt,
+  day: DayWithPhoto,
+  waiting: QueuedScore[],
+): Job {
+  return questionJob<BaselineReply>(needs, attempt.id, {
+    key: `baseline/${day.photo.file}`,
+    waiting,
+    ask: () =>
+      needs.api.checkBaseline({
+        attemptId: attempt.id,
+        baselineKey: remoteKeyOf(attempt, day.photo),
+      }),
+    onReply: (current, reply) =>
+      acceptBaselineReply(current, day.photo.file, reply),
+    onNotFound: current => loseBaseline(current, day),
+  });
 }
 
 /** Asks for a score whose photos are on the server, and from then on asks after it. */
 export function scoreJob(
   needs: JobNeeds,
   attempt: Attempt,
-  { score, baseline, compared }: WaitingScore,
+  { baseline, compared }: ScorePair,
+  score: QueuedScore,
 ): Job {
-  const { api, challenge } = needs;
-  const ask = (): Promise<ScoreReply> =>
-    score.remoteId
-      ? api.getScore(score.remoteId)
-      : api.requestScore({
-          attemptId: attempt.id,
-          dayNumber: score.dayNumber,
-          baselineKey: remoteKeyOf(attempt, baseline.photo),
-          comparedKey: remoteKeyOf(attempt, compared.photo),
-        });
-
-  return {
+  return questionJob<ScoreReply>(needs, attempt.id, {
     key: `score/${compared.photo.file}`,
-    lane: 'score',
-    async run() {
-      const result = await settle(needs, ask);
-      await challenge.update(attempt.id, current =>
-        applyResult(current, score, result),
-      );
-      return outcomeOf(result);
-    },
-  };
+    waiting: [score],
+    ask: () =>
+      score.remoteId
+        ? needs.api.getScore(score.remoteId)
+        : needs.api.requestScore({
+            attemptId: attempt.id,
+            dayNumber: score.dayNumber,
+            baselineKey: remoteKeyOf(attempt, baseline.photo),
+            comparedKey: remoteKeyOf(attempt, compared.photo),
+          }),
+    onReply: (current, reply) => acceptReply(current, score, reply),
+    onNotFound: current => startScoreOver(current, score),
+  });
 }

@@ -1,18 +1,20 @@
-import { nextUpload, waitingScores } from '../../rules/scoreQueue';
+import { scoringSteps } from '../../rules/scoreQueue';
 import type { Job, JobNeeds } from './job';
-import { scoreJob } from './scoreJob';
+import { baselineJob, scoreJob } from './scoreJob';
 import { uploadJob } from './uploadJob';
 
-/** The next step of each queued score, newest first. Scores that share an upload share its key. */
+/** The next call for each baseline and each queued score, newest first. */
 export function owedScoring(needs: JobNeeds): Job[] {
   return needs.challenge.state.getState().attempts.flatMap(attempt =>
-    waitingScores(attempt)
-      .reverse()
-      .map(waiting => {
-        const day = nextUpload(waiting);
-        return day
-          ? uploadJob(needs, attempt.id, day)
-          : scoreJob(needs, attempt, waiting);
-      }),
+    scoringSteps(attempt).map(step => {
+      switch (step.call) {
+        case 'upload':
+          return uploadJob(needs, attempt.id, step.day);
+        case 'check':
+          return baselineJob(needs, attempt, step.day, step.scores);
+        case 'score':
+          return scoreJob(needs, attempt, step.pair, step.score);
+      }
+    }),
   );
 }

@@ -1,5 +1,5 @@
 import { amendPhoto, type DayWithPhoto } from '../../rules/photos';
-import { scoresAwaitingUpload } from '../../rules/scoreQueue';
+import { scoresWaitingFor } from '../../rules/scoreQueue';
 import { setBackUpload, type Setback } from '../../rules/scoreTransitions';
 import { ApiError } from '../../services/api/api';
 import { attemptById } from '../challenge/challengeState';
@@ -42,7 +42,7 @@ export function uploadJob(
     return (
       needs.isRunning() &&
       !!attempt &&
-      scoresAwaitingUpload(attempt, file).length > 0
+      scoresWaitingFor(attempt, 'upload', file) !== undefined
     );
   }
 

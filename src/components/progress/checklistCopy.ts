@@ -1,0 +1,42 @@
+import { counted, listed } from '../../constants/wording';
+import { TASKS, type TaskKey } from '../../rules/modes';
+import { mostMissed, type DayTally } from '../../rules/taskRates';
+
+export const taskNames = (tasks: readonly TaskKey[]): string =>
+  listed(tasks.map(task => TASKS[task].label));
+
+const MOST_TASKS_NAMED = 2;
+
+/** What keeps beating the user, as in "Rise early: missed 4 times". */
+export function checklistSentence(tally: DayTally): string {
+  const worst = mostMissed(tally);
+  if (worst[0]) {
+    const { missed } = worst[0];
+    const names =
+      worst.length > MOST_TASKS_NAMED
+        ? `${worst.length} tasks`
+        : taskNames(worst.map(rate => rate.task));
+    const times = ['once', 'twice'][missed - 1] ?? `${missed} times`;
+    return `${names}: missed ${times}${worst.length > 1 ? ' each' : ''}`;
+  }
+  if (tally.empty > 0)
+    return `${counted(tally.empty, 'day')} with nothing logged`;
+  return tally.complete > 0
+    ? `Nothing missed in ${counted(tally.complete, 'day')}`
+    : 'No day finished yet';
+}
+
+const DAY_KINDS = [
+  ['complete', 'complete'],
+  ['partial', 'partly done'],
+  ['empty', 'with nothing logged'],
+] as const;
+
+/** The complete days, and the other kinds if there were any, as in "2 partly done". */
+export function dayCounts(
+  tally: DayTally,
+): { kind: (typeof DAY_KINDS)[number][0]; words: string }[] {
+  return DAY_KINDS.filter(
+    ([kind]) => kind === 'complete' || tally[kind] > 0,
+  ).map(([kind, words]) => ({ kind, words: `${tally[kind]} ${words}` }));
+}
