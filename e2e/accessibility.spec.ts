@@ -1,10 +1,8 @@
 import { AxeBuilder } from '@axe-core/playwright';
 import type { Page } from '@playwright/test';
-import { cameraScreens } from './support/cameraScreens';
-import { coreScreens } from './support/coreScreens';
+import { allScenes } from './support/allScenes';
 import { clippedText, doubleTextSize } from './support/largeText';
 import { expect, test } from './support/phone';
-import { scoreScreens } from './support/scoreScreens';
 
 const SIZES = [
   { width: 390, height: 844 },
@@ -19,11 +17,7 @@ async function keepPicture(page: Page, name: string): Promise<void> {
   await page.screenshot({ path: `${folder}/${name}.png` });
 }
 
-for (const [name, reach] of Object.entries({
-  ...coreScreens,
-  ...cameraScreens,
-  ...scoreScreens,
-})) {
+for (const [name, reach] of allScenes) {
   test(`${name}: axe finds nothing serious, and no text is clipped when small or doubled`, async ({
     phone,
     page,
@@ -62,4 +56,18 @@ test('the clipping check sees text that is cut off', async ({ page }) => {
   expect(await clippedText(page)).toEqual([]);
   await doubleTextSize(page);
   expect(await clippedText(page)).toEqual(['Fits until doubled']);
+});
+
+test('a page with more below shows an arrow, until it fits or is scrolled', async ({ phone, page }) => {
+  await phone.launch('2027-03-04T12:00:00-05:00');
+  await phone.button('Privacy').click();
+  const arrow = page.getByTestId('more-below').filter({ visible: true });
+  await expect(arrow).toBeInViewport();
+  await page.setViewportSize({ width: 390, height: 4000 });
+  await expect(arrow).toBeHidden();
+  await page.setViewportSize(SIZES[0]!);
+  await expect(arrow).toBeInViewport();
+  await page.mouse.move(200, 400);
+  await page.mouse.wheel(0, 100);
+  await expect(arrow).toBeHidden();
 });

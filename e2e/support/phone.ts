@@ -9,6 +9,12 @@ import { signedInStorage } from './signIn';
 
 export const ZONE = 'America/New_York';
 
+export const WEB_ROOT = process.env.WEB_DIR ?? 'dist/web';
+
+export function startServer(port = 0, webRoot = WEB_ROOT): Promise<StandIn> {
+  return startStandIn({ port, webRoot });
+}
+
 export function attemptOf(plan: Omit<SamplePlan, 'zone'>): Attempt {
   return sampleAttempt({ zone: ZONE, ...plan });
 }
@@ -111,9 +117,7 @@ export class Phone {
 export const test = base.extend<{ server: StandIn; phone: Phone }>({
   // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern
   server: async ({}, provide) => {
-    const server = await startStandIn({
-      webRoot: process.env.WEB_DIR ?? 'dist/web',
-    });
+    const server = await startServer();
     await provide(server);
     await server.close();
   },
