@@ -6,7 +6,7 @@ import {
 } from '../src/rules/calendar';
 import { catchUp } from '../src/rules/catchUp';
 import { addWater, toggleTask, writeNote } from '../src/rules/checklist';
-import { latestDay } from '../src/rules/days';
+import { latestDay, openDay } from '../src/rules/days';
 import { beginAttempt } from '../src/rules/lifecycle';
 import { answerMisses } from '../src/rules/missedDays';
 import type { Attempt, Targets } from '../src/rules/model';
@@ -20,7 +20,8 @@ export interface SamplePlan {
   startDate: DateKey;
   /**
    * A letter a date: `c` everything done, `t` every task but the photo,
-   * `p` only the photo, `-` nothing. The last date is left open.
+   * `p` only the photo, `-` nothing. The last date is left open, and
+   * the dates after the attempt ends are left out.
    */
   days: string;
   zone: string;
@@ -56,6 +57,7 @@ export function sampleAttempt({
   for (const [offset, letter] of [...days].entries()) {
     const now = eveningOf(offset);
     attempt = answerMisses(catchUp(attempt, { now, zone }));
+    if (!openDay(attempt)) break;
     if (waterMl[offset]) attempt = addWater(attempt, waterMl[offset], now);
     if (notes[offset]) attempt = writeNote(attempt, notes[offset]);
     if ('ct'.includes(letter)) {

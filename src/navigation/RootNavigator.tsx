@@ -9,12 +9,17 @@ import { DayScreen } from '../screens/DayScreen';
 import { FinishScreen } from '../screens/FinishScreen';
 import { ModeDetailScreen } from '../screens/ModeDetailScreen';
 import { PaywallScreen } from '../screens/PaywallScreen';
+import { PlayThroughScreen } from '../screens/PlayThroughScreen';
 import { QuestionnaireScreen } from '../screens/QuestionnaireScreen';
 import { RecoveredScreen } from '../screens/RecoveredScreen';
+import { WeekScreen } from '../screens/WeekScreen';
 import { WelcomeScreen } from '../screens/WelcomeScreen';
 import type { UserData } from '../store/userData';
 import { RootScreen, RootStack } from './RootStack';
 import { TabNavigator } from './TabNavigator';
+
+// On these screens a sideways drag, or Back, means something of its own.
+const NO_SWIPE_BACK = { gestureEnabled: false };
 
 /** A user with no attempt goes on from where they left off. The tabs lie beneath, so that Back leads to Settings. */
 function firstScreens({
@@ -57,19 +62,33 @@ export function RootNavigator(): ReactElement {
       <RootScreen
         name="Questionnaire"
         getComponent={() => QuestionnaireScreen}
-        options={{ gestureEnabled: false }}
+        options={NO_SWIPE_BACK}
       />
       <RootScreen name="ChooseMode" getComponent={() => ChooseModeScreen} />
       <RootScreen name="ModeDetail" getComponent={() => ModeDetailScreen} />
       <RootScreen name="Camera" getComponent={() => CameraScreen} />
       <RootScreen name="Finish" getComponent={() => FinishScreen} />
+      <RootScreen name="Week" getComponent={() => WeekScreen} />
       <RootScreen
         name="Day"
         getComponent={() => DayScreen}
-        options={{ gestureEnabled: false }}
+        options={NO_SWIPE_BACK}
       />
-      <RootScreen name="Compare" getComponent={() => CompareScreen} />
-      <RootScreen name="Recovered" getComponent={() => RecoveredScreen} />
+      <RootScreen
+        name="Compare"
+        getComponent={() => CompareScreen}
+        options={NO_SWIPE_BACK}
+      />
+      <RootScreen
+        name="PlayThrough"
+        getComponent={() => PlayThroughScreen}
+        options={NO_SWIPE_BACK}
+      />
+      <RootScreen
+        name="Recovered"
+        getComponent={() => RecoveredScreen}
+        options={NO_SWIPE_BACK}
+      />
     </RootStack>
   );
 }

@@ -1,79 +1,88 @@
 import type { StackScreenProps } from '@react-navigation/stack';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
-import { Chip } from '../components/Chip';
-import { DividerCompare } from '../components/history/DividerCompare';
-import { PhotoStrip } from '../components/history/PhotoStrip';
-import { WeekByWeek } from '../components/history/WeekByWeek';
+import { GlassDisc } from '../components/GlassDisc';
+import { WholePhoto } from '../components/history/DayPicture';
+import { FullScreen } from '../components/history/FullScreen';
+import { PhotoPicker, type Side } from '../components/history/PhotoPicker';
 import { Page } from '../components/Page';
-import { PhotoPair } from '../components/PhotoPair';
-import { useAttempt } from '../hooks/useAttempt';
+import { useAnimatedParts } from '../components/useAnimatedParts';
+import { counted } from '../constants/wording';
+import { useChallenge } from '../hooks/useChallenge';
+import { usePhotosLocked } from '../hooks/usePhotoLock';
 import type { RootRoutes } from '../navigation/routes';
-import { comparablePhotos } from '../rules/comparison';
+import { daysBetween, type DateKey } from '../rules/calendar';
+import { openingPair, photoOn } from '../rules/comparison';
 import { text } from '../styles/text';
-
-const VIEWS = ['Side by side', 'Divider', 'Week by week'] as const;
 
 export function CompareScreen({
   route,
   navigation,
 }: StackScreenProps<RootRoutes, 'Compare'>): ReactElement {
-  const attempt = useAttempt(route.params.attemptId);
-  const [view, setView] = useState<(typeof VIEWS)[number]>('Side by side');
-  const [date, setDate] = useState(route.params.date);
-  const photos = attempt && comparablePhotos(attempt);
+  const { attemptId, date, from } = route.params;
+  const attempts = useChallenge(state => state.attempts);
+  const gestures = useAnimatedParts();
+  const locked = usePhotosLocked();
+  const [divided, setDivided] = useState(true);
+  const [picks, setPicks] = useState<
+    Record<Side, { attemptId: string; date?: DateKey }>
+  >({ 0: { attemptId, date: from }, 1: { attemptId } });
 
-  if (!photos) {
+  const opening = openingPair(attempts, attemptId, date);
+  if (!opening) {
     return (
       <Page title="Compare" onBack={navigation.goBack}>
         <Text style={text.explanation}>
-          Comparing takes two photos from one attempt.
+          Comparing takes two photos on this phone.
         </Text>
       </Page>
     );
   }
 
-  const after = photos.later.find(day => day.date === date) ?? photos.last;
-  const Pair = view === 'Divider' ? DividerCompare : PhotoPair;
+  const shown = (side: Side): (typeof opening)[Side] =>
+    photoOn(attempts, picks[side].attemptId, picks[side].date) ?? opening[side];
+  const [left, right] = [shown(0), shown(1)];
+  const apart = Math.abs(daysBetween(left.day.date, right.day.date));
+  const Pair = divided ? gestures?.PhotosDivided : gestures?.PhotosBeside;
+
   return (
-    <Page title="Compare" onBack={navigation.goBack}>
-      <View role="radiogroup" aria-label="View" style={styles.views}>
-        {VIEWS.map(name => (
-          <Chip
-            key={name}
-            label={name}
-            selected={name === view}
-            onPress={() => setView(name)}
-          />
-        ))}
-      </View>
-      {view === 'Week by week' ? (
-        <WeekByWeek
-          attempt={attempt}
-          onSelect={picked => {
-            setDate(picked);
-            setView('Side by side');
-          }}
+    <FullScreen
+      title="Compare"
+      subtitle={apart > 0 ? `${counted(apart, 'day')} apart` : 'The same day'}
+      onClose={navigation.goBack}
+      accessory={
+        <GlassDisc
+          icon={divided ? 'columns' : 'code'}
+          label={divided ? 'Side by side' : 'Divider'}
+          onPress={() => setDivided(!divided)}
         />
-      ) : (
-        <>
-          <Pair before={photos.first} after={after} />
-          <PhotoStrip
-            days={photos.later}
-            selected={after.date}
-            onSelect={setDate}
-          />
-          {photos.first.dayNumber > 1 && (
-            <Text style={text.explanation}>
-              There is no Day 1 photo, so the earliest one stands in.
-            </Text>
-          )}
-        </>
-      )}
-    </Page>
+      }
+      stage={
+        // A locked photo's cover needs the tap that the gestures would take.
+        Pair && !locked ? (
+          <Pair left={left.day} right={right.day} />
+        ) : (
+          <View style={styles.plain}>
+            <WholePhoto day={left.day} />
+            <WholePhoto day={right.day} />
+          </View>
+        )
+      }
+    >
+      <PhotoPicker
+        attempts={attempts}
+        pair={[left, right]}
+        onPick={(side, { attempt, day }) =>
+          setPicks({
+            ...picks,
+            [side]: { attemptId: attempt.id, date: day.date },
+          })
+        }
+      />
+    </FullScreen>
   );
 }
 
 const styles = StyleSheet.create({
-  views: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
+  plain: { flex: 1, flexDirection: 'row', gap: 2 },
 });

@@ -1,20 +1,18 @@
 import type { StackScreenProps } from '@react-navigation/stack';
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, Text } from 'react-native';
 import { CapsuleButton } from '../components/CapsuleButton';
 import { dayStatusLook } from '../components/dayStatusLook';
-import { DayChecklist } from '../components/history/DayChecklist';
+import { DayDetails } from '../components/history/DayDetails';
 import { DayPicture } from '../components/history/DayPicture';
-import { DeletePhotoSheet } from '../components/history/DeletePhotoSheet';
+import { DeletePhotoSheet } from '../components/history/DeleteSheets';
 import { PhotoViewer } from '../components/history/PhotoViewer';
-import { whereaboutsCopy } from '../components/history/whereaboutsCopy';
 import { Page } from '../components/Page';
-import { useAttempt } from '../hooks/useAttempt';
-import type { RootRoutes } from '../navigation/routes';
-import { comparablePhotos } from '../rules/comparison';
-import { dayStatus } from '../rules/days';
 import { formatDate } from '../constants/wording';
-import { text } from '../styles/text';
+import { useAttempt } from '../hooks/useAttempt';
+import { useChallenge } from '../hooks/useChallenge';
+import type { RootRoutes } from '../navigation/routes';
+import { canCompare } from '../rules/comparison';
+import { dayStatus, isEmpty } from '../rules/days';
 
 export function DayScreen({
   route,
@@ -22,13 +20,14 @@ export function DayScreen({
 }: StackScreenProps<RootRoutes, 'Day'>): ReactElement {
   const { attemptId, date: openedOn } = route.params;
   const attempt = useAttempt(attemptId);
+  const comparable = useChallenge(state => canCompare(state.attempts));
   const [date, setDate] = useState(openedOn);
   const [deleting, setDeleting] = useState(false);
 
   // Swiping skips the untouched days of a pause.
   const days =
     attempt?.days.filter(
-      log => log.done.length > 0 || [openedOn, date].includes(log.date),
+      log => !isEmpty(log) || [openedOn, date].includes(log.date),
     ) ?? [];
   const index = days.findIndex(log => log.date === date);
   const day = days[index];
@@ -40,7 +39,6 @@ export function DayScreen({
     );
   }
 
-  const photos = comparablePhotos(attempt);
   return (
     <>
       <PhotoViewer
@@ -49,12 +47,15 @@ export function DayScreen({
         index={index}
         count={days.length}
         onIndexChange={next => setDate(days[next]?.date ?? date)}
-        renderPage={page => days[page] && <DayPicture day={days[page]} />}
+        renderPage={page =>
+          days[page] && <DayPicture attempt={attempt} day={days[page]} />
+        }
         onClose={navigation.goBack}
         onDelete={day.photo && (() => setDeleting(true))}
         control={
-          photos &&
-          day.photo && (
+          comparable &&
+          day.photo &&
+          !day.photo.elsewhere && (
             <CapsuleButton
               look="secondary"
               label="Compare"
@@ -65,10 +66,7 @@ export function DayScreen({
           )
         }
       >
-        <DayChecklist mode={attempt.mode} day={day} />
-        <Text style={[text.caption, text.centred, styles.whereabouts]}>
-          {day.photo ? whereaboutsCopy(day.photo) : ' '}
-        </Text>
+        <DayDetails attempt={attempt} day={day} />
       </PhotoViewer>
       {deleting && (
         <DeletePhotoSheet
@@ -80,5 +78,3 @@ export function DayScreen({
     </>
   );
 }
-
-const styles = StyleSheet.create({ whereabouts: { marginTop: 8 } });

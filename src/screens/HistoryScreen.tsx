@@ -1,32 +1,61 @@
-import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { FlashList } from '@shopify/flash-list';
+import { useCallback, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { Explainer } from '../components/Explainer';
 import { HistoryHeader } from '../components/history/HistoryHeader';
 import { HistoryListRow } from '../components/history/HistoryListRow';
-import { ListPage } from '../components/ListPage';
-import { hues } from '../constants/theme';
-import { useHistoryRows } from '../hooks/useHistoryRows';
+import { hues, spacing } from '../constants/theme';
+import { useHistoryRows, type HistoryRow } from '../hooks/useHistoryRows';
+import { usePageInsets } from '../hooks/usePageInsets';
 import { surfaces } from '../styles/surfaces';
 
-export function HistoryScreen(): ReactElement {
-  const { rows, flip } = useHistoryRows();
+const keyOf = (row: HistoryRow): string => row.key;
+const kindOf = (row: HistoryRow): string => row.kind;
+// Otherwise a new attempt would arrive above the top of the screen.
+const KEEP_OFFSET = { disabled: true };
+
+function NoAttempts(): ReactElement {
   return (
-    <ListPage
-      data={rows}
-      renderItem={({ item }) => <HistoryListRow row={item} onFlip={flip} />}
-      ListHeaderComponent={HistoryHeader}
-      ListEmptyComponent={
-        <View style={surfaces.middle}>
-          <Explainer
-            icon="image-multiple"
-            hue={hues.purple}
-            title="Your photos will be here"
-            lines={[
-              'Start a challenge on Today. Each attempt appears here week by week, with its daily photos and checklists.',
-            ]}
-          />
-        </View>
-      }
-    />
+    <View style={surfaces.middle}>
+      <Explainer
+        icon="image-multiple"
+        hue={hues.purple}
+        title="Your photos will be here"
+        lines={['Start a challenge on Today, and watch it grow week by week.']}
+      />
+    </View>
   );
 }
+
+export function HistoryScreen(): ReactElement {
+  const { rows, setUnfolded } = useHistoryRows();
+  const insets = usePageInsets();
+  const renderRow = useCallback(
+    ({ item }: { item: HistoryRow }) => (
+      <HistoryListRow row={item} onUnfold={setUnfolded} />
+    ),
+    [setUnfolded],
+  );
+  return (
+    <View style={[surfaces.page, { paddingTop: insets.top }]}>
+      <FlashList
+        data={rows}
+        renderItem={renderRow}
+        keyExtractor={keyOf}
+        getItemType={kindOf}
+        maintainVisibleContentPosition={KEEP_OFFSET}
+        ListHeaderComponent={HistoryHeader}
+        ListEmptyComponent={NoAttempts}
+        contentContainerStyle={[
+          surfaces.column,
+          styles.content,
+          { paddingBottom: insets.bottom },
+        ]}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, paddingHorizontal: spacing.gutter, paddingTop: 8 },
+});

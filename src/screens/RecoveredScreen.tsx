@@ -2,10 +2,11 @@ import type { StackScreenProps } from '@react-navigation/stack';
 import { useState, type ReactElement } from 'react';
 import { Text } from 'react-native';
 import { ConfirmSheet } from '../components/ConfirmSheet';
-import { ONLY_COPY } from '../components/history/deleteCopy';
+import { ErrorText } from '../components/account/ErrorText';
 import { PhotoViewer } from '../components/history/PhotoViewer';
 import { Page } from '../components/Page';
 import { PhotoImage } from '../components/PhotoImage';
+import { useLockedDelete } from '../hooks/usePhotoLock';
 import { useRecoveredPhotos } from '../hooks/useRecoveredPhotos';
 import type { RootRoutes } from '../navigation/routes';
 import { formatDate } from '../constants/wording';
@@ -19,6 +20,9 @@ export function RecoveredScreen({
   const { files, remove } = useRecoveredPhotos();
   const [wanted, setWanted] = useState(0);
   const [deletion, setDeletion] = useState<'asking' | 'failed' | null>(null);
+  const removeFile = useLockedDelete(async (name: string) =>
+    setDeletion((await remove(name)) ? null : 'failed'),
+  );
   const index = Math.min(wanted, files.length - 1);
   const file = files[index];
 
@@ -62,18 +66,20 @@ export function RecoveredScreen({
         <ConfirmSheet
           icon="delete"
           title="Delete this recovered photo?"
-          lines={[ONLY_COPY]}
+          lines={[
+            `The photo${date ? ` of ${formatDate(date, 'withYear')}` : ''} goes from this phone for good.`,
+          ]}
           confirmLabel="Delete photo"
           onCancel={() => setDeletion(null)}
-          onConfirm={() =>
-            void remove(file).then(gone => setDeletion(gone ? null : 'failed'))
-          }
+          onConfirm={() => void removeFile(file)}
         >
-          {deletion === 'failed' && (
-            <Text role="alert" style={[text.error, text.centred]}>
-              The photo could not be deleted. Try again.
-            </Text>
-          )}
+          <ErrorText
+            message={
+              deletion === 'failed'
+                ? 'The photo could not be deleted. Try again.'
+                : null
+            }
+          />
         </ConfirmSheet>
       )}
     </>

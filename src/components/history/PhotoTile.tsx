@@ -1,31 +1,20 @@
-import type { ReactElement, ReactNode } from 'react';
-import {
-  StyleSheet,
-  Text,
-  View,
-  type StyleProp,
-  type ViewStyle,
-} from 'react-native';
+import type { ReactElement } from 'react';
+import { StyleSheet, Text } from 'react-native';
 import { palette, radii } from '../../constants/theme';
 import { PhotoImage } from '../PhotoImage';
 import { Touchable, type TouchableProps } from '../Touchable';
 
-type PhotoTileProps = Omit<TouchableProps, 'style' | 'children'> & {
+type PhotoTileProps = TouchableProps & {
   file: string | undefined;
-  title: string;
-  detail?: string;
-  /** In the top right corner. */
-  badge?: ReactNode;
-  style?: StyleProp<ViewStyle>;
+  caption: string;
 };
 
-/** A rounded thumbnail with its caption, or a blank of the same shape for a day without one. */
+/** A rounded thumbnail with a small caption in its corner, or a blank of the same shape. */
 export function PhotoTile({
   file,
-  title,
-  detail,
-  badge,
+  caption,
   style,
+  children,
   ...press
 }: PhotoTileProps): ReactElement {
   return (
@@ -37,41 +26,39 @@ export function PhotoTile({
           style={StyleSheet.absoluteFill}
         />
       )}
-      {badge && <View style={styles.badge}>{badge}</View>}
-      <View style={[styles.caption, !!file && styles.overPhoto]}>
-        <Text maxFontSizeMultiplier={1.5} style={styles.title}>
-          {title}
-        </Text>
-        {detail && (
-          <Text maxFontSizeMultiplier={1.5} style={styles.detail}>
-            {detail}
-          </Text>
-        )}
-      </View>
+      {children}
+      <Text
+        maxFontSizeMultiplier={1.5}
+        style={[styles.caption, !!file && styles.overPhoto]}
+      >
+        {caption}
+      </Text>
     </Touchable>
   );
 }
 
 export const tileShape = StyleSheet.create({
-  tile: { aspectRatio: 3 / 4, borderRadius: radii.chip },
+  tile: {
+    aspectRatio: 3 / 4,
+    borderRadius: radii.chip,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
 });
 
 const styles = StyleSheet.create({
-  tile: {
-    overflow: 'hidden',
-    justifyContent: 'flex-end',
-    backgroundColor: palette.card,
-  },
-  badge: { position: 'absolute', top: 4, right: 4 },
+  tile: { overflow: 'hidden', backgroundColor: palette.card },
   caption: {
-    paddingHorizontal: 6,
-    paddingVertical: 3,
-  },
-  overPhoto: { backgroundColor: palette.captionShade },
-  title: {
-    fontSize: 12,
+    position: 'absolute',
+    left: 4,
+    bottom: 4,
+    paddingHorizontal: 5,
+    paddingVertical: 1,
+    borderRadius: 8,
+    overflow: 'hidden',
+    fontSize: 11,
     fontWeight: '700',
     color: palette.text,
   },
-  detail: { fontSize: 11, color: palette.text },
+  overPhoto: { backgroundColor: palette.captionShade },
 });

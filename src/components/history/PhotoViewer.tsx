@@ -1,11 +1,12 @@
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, StyleSheet, Text, View } from 'react-native';
-import { palette, sizes, spacing } from '../../constants/theme';
-import { usePageInsets } from '../../hooks/usePageInsets';
+import { View } from 'react-native';
+import { palette } from '../../constants/theme';
+import { usePhotosLocked } from '../../hooks/usePhotoLock';
 import { surfaces } from '../../styles/surfaces';
-import { text } from '../../styles/text';
 import { GlassDisc } from '../GlassDisc';
+import { ScrollArea } from '../ScrollArea';
 import { useAnimatedParts } from '../useAnimatedParts';
+import { FullScreen } from './FullScreen';
 import type { PagerProps } from './SwipeZoom';
 
 interface PhotoViewerProps extends PagerProps {
@@ -31,48 +32,39 @@ export function PhotoViewer({
   ...pager
 }: PhotoViewerProps): ReactElement {
   const gestures = useAnimatedParts();
-  const insets = usePageInsets();
+  // A locked photo's cover needs the tap that the gestures would take.
+  const locked = usePhotosLocked();
   const { index, count, onIndexChange, renderPage } = pager;
   return (
-    <View
-      style={[
-        surfaces.page,
-        { paddingTop: insets.top, paddingBottom: insets.bottom },
-      ]}
-    >
-      <View style={[surfaces.column, surfaces.row, styles.bar]}>
-        <GlassDisc icon="x" label="Close" onPress={onClose} />
-        <View accessible aria-live="polite" style={surfaces.rest}>
-          <Text role="heading" aria-level={1} style={[text.row, text.centred]}>
-            {title}
-          </Text>
-          <Text style={[text.caption, text.centred]}>{subtitle}</Text>
-        </View>
-        {onDelete ? (
+    <FullScreen
+      announced
+      title={title}
+      subtitle={subtitle}
+      onClose={onClose}
+      accessory={
+        onDelete && (
           <GlassDisc
             icon="trash-2"
             label="Delete photo"
             color={palette.destructiveText}
             onPress={onDelete}
           />
+        )
+      }
+      stage={
+        gestures && !locked ? (
+          <gestures.SwipeZoom {...pager} />
         ) : (
-          <View style={styles.discSpace} />
-        )}
-      </View>
-      <View style={styles.stage}>
-        {gestures ? <gestures.SwipeZoom {...pager} /> : renderPage(index)}
-      </View>
-      <ScrollView
-        tabIndex={0}
-        style={styles.details}
-        contentContainerStyle={[surfaces.column, styles.bar]}
-      >
-        {children}
-      </ScrollView>
-      <View style={[surfaces.column, surfaces.row, styles.bar]}>
+          renderPage(index)
+        )
+      }
+    >
+      <ScrollArea>{children}</ScrollArea>
+      <View style={surfaces.row}>
         <GlassDisc
           icon="chevron-left"
           label="Previous"
+          repeatable
           disabled={index === 0}
           onPress={() => onIndexChange(index - 1)}
         />
@@ -80,17 +72,11 @@ export function PhotoViewer({
         <GlassDisc
           icon="chevron-right"
           label="Next"
+          repeatable
           disabled={index === count - 1}
           onPress={() => onIndexChange(index + 1)}
         />
       </View>
-    </View>
+    </FullScreen>
   );
 }
-
-const styles = StyleSheet.create({
-  bar: { paddingHorizontal: spacing.gutter, paddingVertical: 6 },
-  discSpace: { width: sizes.disc },
-  stage: { flex: 1, minHeight: 120 },
-  details: { flexGrow: 0, maxHeight: '30%' },
-});

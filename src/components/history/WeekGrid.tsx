@@ -1,108 +1,127 @@
-import { memo, type ReactElement } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
-import { hues, palette, spacing } from '../../constants/theme';
-import { weekTally } from '../../rules/historyWeeks';
-import type { Attempt } from '../../rules/model';
-import { weekSlots, type DateSlot } from '../../rules/weeks';
+import { hues, palette, sizes } from '../../constants/theme';
 import { formatDate } from '../../constants/wording';
-import { surfaces } from '../../styles/surfaces';
+import { useBottle } from '../../hooks/useBottle';
+import { weekOf } from '../../rules/historyWeeks';
+import type { Attempt } from '../../rules/model';
+import { waterOver } from '../../rules/totals';
 import { text } from '../../styles/text';
-import { Ring } from '../Ring';
+import { ControlIcon } from '../Icon';
+import { Touchable } from '../Touchable';
 import { DayTile } from './DayTile';
+import { waterTotal, weekDates } from './historyCopy';
 import { tileShape } from './PhotoTile';
-import { weekDates } from './weekDates';
 
-/** A week as seven dated slots, and a ring of its complete days in the eighth. */
-export const WeekGrid = memo(function WeekGrid({
+/** A week in History: a heading that opens its review, a tile for each date, its tally, and its latest note. */
+export function WeekGrid({
   attempt,
   weekIndex,
 }: {
   attempt: Attempt;
   weekIndex: number;
 }): ReactElement {
-  const slots = weekSlots(attempt, weekIndex);
-  const { complete, outOf } = weekTally(attempt, slots);
-
-  function tile({ date, day }: DateSlot): ReactElement {
-    if (!day) {
-      return (
-        <View
-          key={date}
-          style={[
-            tileShape.tile,
-            styles.cell,
-            styles.unlogged,
-            surfaces.centred,
-          ]}
-        >
-          <Text style={[text.caption, text.centred]}>
-            {formatDate(date, 'short')}
-          </Text>
-        </View>
-      );
-    }
-    return (
-      <DayTile
-        key={date}
-        attemptId={attempt.id}
-        mode={attempt.mode}
-        day={day}
-        style={styles.cell}
-      />
-    );
-  }
+  const { navigate } = useNavigation();
+  const { unit } = useBottle();
+  const { slots, days, complete, outOf } = weekOf(attempt, weekIndex);
+  const attemptId = attempt.id;
+  const title = `Week ${weekIndex + 1}`;
+  const dates = weekDates(attempt, {
+    firstWeek: weekIndex,
+    lastWeek: weekIndex,
+  });
+  const water = waterTotal(waterOver(attempt.rules, days), unit);
+  const noted = days.findLast(day => day.note);
 
   return (
-    <View role="group" aria-label={`Week ${weekIndex + 1}`} style={styles.week}>
-      <View style={styles.heading}>
-        <Text
-          role="heading"
-          aria-level={2}
-          style={text.section}
-        >{`Week ${weekIndex + 1}`}</Text>
-        <Text style={text.eyebrow}>
-          {weekDates(attempt, { firstWeek: weekIndex, lastWeek: weekIndex })}
-        </Text>
-      </View>
-      <View style={styles.line}>{slots.slice(0, 4).map(tile)}</View>
-      <View style={styles.line}>
-        {slots.slice(4).map(tile)}
-        <View accessible style={[styles.cell, styles.tally, surfaces.centred]}>
-          <Ring
-            size={40}
-            stroke={7}
-            filled={complete / outOf}
-            hue={hues.lime}
+    <View role="group" aria-label={title} style={styles.week}>
+      <Touchable
+        aria-label={`Review ${title}, ${dates}`}
+        onPress={() => navigate('Week', { attemptId, weekIndex })}
+        style={styles.heading}
+      >
+        <Text style={text.section}>{title}</Text>
+        <ControlIcon name="chevron-right" size={20} color={palette.accent} />
+        <Text style={[text.eyebrow, styles.dates]}>{dates}</Text>
+      </Touchable>
+      {/* Keyed by place, so that the list can reuse a week's tiles for the next week. */}
+      {slots.map(({ date, day }, place) =>
+        day ? (
+          <DayTile
+            key={place}
+            rules={attempt.rules}
+            day={day}
+            style={styles.cell}
+            onPress={() => navigate('Day', { attemptId, date })}
           />
-          <Text
-            style={[text.caption, text.centred]}
-          >{`${complete} of ${outOf}`}</Text>
+        ) : (
+          <View key={place} style={[tileShape.tile, styles.cell, styles.ahead]}>
+            <Text style={[text.explanation, styles.date]}>
+              {formatDate(date, 'dayMonth')}
+            </Text>
+          </View>
+        ),
+      )}
+      {outOf > 0 && (
+        <View accessible style={[styles.cell, styles.tally]}>
+          <Text maxFontSizeMultiplier={1.5} style={styles.days}>
+            {complete}
+            <Text style={styles.outOf}>{` of ${outOf}`}</Text>
+          </Text>
+          {water.value > 0 && (
+            <Text maxFontSizeMultiplier={1.5} style={styles.water}>
+              {`${water.value} ${water.unit} water`}
+            </Text>
+          )}
         </View>
-      </View>
+      )}
+      {noted && (
+        <Text numberOfLines={2} style={[text.explanationBright, styles.note]}>
+          <Text style={styles.noteDay}>{`Day ${noted.dayNumber}  `}</Text>
+          {noted.note}
+        </Text>
+      )}
     </View>
   );
-});
-
-const GAP = 6;
+}
 
 const styles = StyleSheet.create({
-  week: { gap: GAP, marginTop: spacing.gutter, marginBottom: 4 },
-  heading: {
+  week: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    alignItems: 'baseline',
-    justifyContent: 'space-between',
+    rowGap: 6,
+    columnGap: '1.7%',
+    paddingTop: 14,
   },
-  line: {
+  heading: {
+    width: '100%',
+    minHeight: sizes.touch,
+    marginBottom: -4,
     flexDirection: 'row',
-    justifyContent: 'space-between',
+    flexWrap: 'wrap',
     alignItems: 'center',
+    alignContent: 'center',
+    columnGap: 2,
   },
+  dates: { flexGrow: 1, flexShrink: 1, textAlign: 'right' },
   cell: { width: '23.7%' },
-  unlogged: {
-    borderWidth: 1,
-    borderStyle: 'dashed',
-    borderColor: palette.hairline,
+  ahead: { borderWidth: 1, borderColor: palette.raised },
+  date: { fontSize: 12, textAlign: 'center' },
+  tally: { minHeight: sizes.button, justifyContent: 'center' },
+  days: {
+    fontSize: 28,
+    fontWeight: '700',
+    textAlign: 'center',
+    color: hues.lime.text,
   },
-  tally: { gap: GAP },
+  outOf: { fontSize: 15, textTransform: 'uppercase' },
+  water: {
+    fontSize: 12,
+    fontWeight: '600',
+    textAlign: 'center',
+    color: hues.blue.text,
+  },
+  note: { width: '100%', paddingTop: 2 },
+  noteDay: { fontWeight: '600', color: palette.text },
 });
