@@ -1,7 +1,12 @@
-import type { ScoreFigures } from '../../contract/scores';
+import {
+  DIM,
+  figuresWith,
+  NO_CHANGE,
+  scored,
+} from '../../__tests__/support/sampleScores';
 import { FIXED_SCORE } from '../../server/standIn';
-import type { Attempt, ScoreFailure } from '../../src/rules/model';
-import { removePhoto } from '../../src/rules/photos';
+import type { Attempt, Figures, Photo } from '../../src/rules/model';
+import { amendPhoto, removePhoto } from '../../src/rules/photos';
 import { scene, type Scene } from './coreScreens';
 import { attemptOf, expect } from './phone';
 import { waitingBanner } from './scoreSteps';
@@ -9,51 +14,37 @@ import { finishedRuns } from './withPhotos';
 
 const START = '2027-01-11';
 
-const UNCLEAR: ScoreFigures = {
-  low: 0,
-  high: 31,
-  confidence: 'low',
-  reason: 'pose_differs',
-  areas: FIXED_SCORE.areas.map(({ area }) =>
-    area === 'legs'
-      ? { area, low: 0, high: 100, change: 'unmeasured' }
-      : { area, low: 0, high: 31, change: 'unclear' },
-  ),
-};
-
-function figuresOn(dayNumber: number): ScoreFigures {
-  if (dayNumber === 5) return UNCLEAR;
-  const low = Math.round(dayNumber * 0.6);
-  return { ...FIXED_SCORE, low, high: low + 14 + (dayNumber % 15) };
-}
-
-/** Finishes the attempt's queued scores, except the days given a failure. */
-function scored(
-  attempt: Attempt,
-  failures: Record<number, ScoreFailure> = {},
-): Attempt {
-  return {
-    ...attempt,
-    scores: attempt.scores.map(score => {
-      if (score.state !== 'queued') return score;
-      const failure = failures[score.dayNumber];
-      return failure
-        ? { ...score, state: 'failed', failure }
-        : { ...score, state: 'done', figures: figuresOn(score.dayNumber) };
-    }),
-  };
+function rising(dayNumber: number): Figures {
+  return dayNumber === 5
+    ? NO_CHANGE
+    : figuresWith(
+        { waist: 'narrower', hips: 'narrower' },
+        Math.round(dayNumber * 0.6),
+      );
 }
 
 const run = (days: string, mode: Attempt['mode'] = 'hard') =>
   attemptOf({ mode, startDate: START, days });
 
+const marked = (attempt: Attempt, index: number, marks: Partial<Photo>) => [
+  amendPhoto(attempt, attempt.days.at(index)!.photo!.file, marks),
+];
+
 function withGap(): Attempt[] {
   const attempt = run(`${'c'.repeat(29)}p`);
   const days11To15 = attempt.days.slice(10, 15).map(day => day.date);
-  return [scored(['2027-01-30', ...days11To15].reduce(removePhoto, attempt))];
+  const gapped = ['2027-01-30', ...days11To15].reduce(removePhoto, attempt);
+  return [scored(gapped, {}, rising)];
 }
 
-const dayFive = () => [scored(run('ccccp'))];
+const dayFive = (figures: Figures) => () => [
+  scored(run('ccccp'), { 5: figures }),
+];
+/** Release 1.0.0 named changes at low confidence. */
+const oldLowScore = dayFive({ ...FIXED_SCORE, confidence: 'low' });
+const dimLastDay = () => [
+  scored(run('c'.repeat(75)), { 30: DIM, 75: DIM }, rising),
+];
 const failures = () => [
   scored(run(`${'c'.repeat(14)}p`), {
     5: 'no_room',
@@ -61,95 +52,87 @@ const failures = () => [
     15: 'no_person_in_photo',
   }),
 ];
-const baselineDeleted = () => [removePhoto(scored(run('c'.repeat(12))), START)];
-const tenAttempts = () => finishedRuns(10).map(attempt => scored(attempt));
-const scoring = scene(
-  () => [run('ccccp')],
-  '01-15T20:00',
-  'Comparing with Day 1',
-  'Progress',
-);
+const noBody = () =>
+  marked(run('p'), 0, { asBaseline: 'no_person_in_baseline' });
+const baselineDeleted = () => [
+  removePhoto(scored(run('c'.repeat(12)), {}, rising), START),
+];
+const tenAttempts = () =>
+  finishedRuns(10).map(attempt => scored(attempt, {}, rising));
+
+const winterWithPauses = () => [
+  scored(
+    attemptOf({
+      mode: 'winter',
+      startDate: START,
+      days: 'ccccccccc---cccccccccccp',
+      missed: {
+        2: ['early_wake'],
+        6: ['early_wake', 'no_scrolling'],
+        15: ['early_wake'],
+        20: ['early_wake'],
+      },
+    }),
+    {},
+    () => NO_CHANGE,
+  ),
+];
+
+const afterResets = () => [
+  attemptOf({ mode: 'hard', startDate: START, days: 'cc--' }),
+  attemptOf({
+    mode: 'hard',
+    startDate: '2027-01-15',
+    days: 'cccc-',
+    missed: { 3: ['read_10_pages'] },
+    sequence: 2,
+  }),
+  attemptOf({ mode: 'hard', startDate: '2027-01-19', days: 'p', sequence: 3 }),
+];
+
+const progress = (
+  attempts: () => Attempt[],
+  at: string,
+  shows: string | RegExp,
+  ...presses: (string | RegExp)[]
+) => scene(attempts, at, shows, 'Progress', ...presses);
 
 const stillScoring: Scene = (phone, page) => {
   phone.server.setScoreMode('queued');
-  return scoring(phone, page);
+  return progress(
+    () => [run('ccccp')],
+    '01-15T20:00',
+    'Comparing with Day 1',
+  )(phone, page);
 };
 
 export const scoreScreens: Record<string, Scene> = {
-  'progress-no-photo-yet': scene(
-    () => [run('-')],
-    '01-11T20:00',
-    'Start with your Day 1 photo',
-    'Progress',
-  ),
-  'progress-no-score-yet': scene(
-    () => [run('cp')],
-    '01-12T20:00',
-    'Friday 15 January',
-    'Progress',
-  ),
-  'progress-no-baseline': scene(
-    () => [run('tp', 'medium')],
-    '01-12T20:00',
-    'Day 1 closed without a photo',
-    'Progress',
-  ),
-  'progress-baseline-deleted': scene(
-    baselineDeleted,
-    '01-22T20:00',
-    'Day 1 photo was deleted',
-    'Progress',
-  ),
+  'progress-no-photo-yet': progress(() => [run('-')], '01-11T20:00', 'Start with your Day 1 photo'),
+  'progress-no-score-yet': progress(() => [run('cccp')], '01-14T20:00', 'First score on Day 5'),
+  'progress-no-baseline': progress(() => [run('tp', 'medium')], '01-12T20:00', 'Day 1 closed without a photo'),
+  'progress-no-body': progress(noBody, '01-11T20:00', 'Retake it today'),
+  'progress-baseline-deleted': progress(baselineDeleted, '01-22T20:00', 'Day 1 photo was deleted'),
   'progress-scoring': stillScoring,
   async 'progress-offline'(phone, page) {
     await stillScoring(phone, page);
     await page.context().setOffline(true);
-    await expect(waitingBanner(page)).toBeVisible();
+    await expect(waitingBanner(page).last()).toBeVisible();
   },
-  'progress-first-score': scene(
-    dayFive,
+  'progress-winter': progress(winterWithPauses, '02-03T20:00', 'Rise early: missed 4 times'),
+  'progress-after-resets': progress(afterResets, '01-19T20:00', 'What ended each attempt'),
+  'progress-gap': progress(withGap, '02-09T20:00', 'Skipped: no photo'),
+  'progress-dim-last-day': progress(dimLastDay, '03-26T20:00', 'Could not be compared: the light differs'),
+  'progress-failures': progress(failures, '01-25T20:00', 'No body could be measured'),
+  'progress-earlier-attempt': progress(tenAttempts, '03-16T20:00', 'Nothing missed in 75 days', /^Hard · .*2026$/),
+  'score-detail': progress(withGap, '02-09T20:00', 'the one from Day 19 was used', /^Day 20,/),
+  'score-detail-no-change': progress(dayFive(NO_CHANGE), '01-15T20:00', /^Not measured/, /^Day 5,/),
+  'score-detail-low-confidence': progress(oldLowScore, '01-15T20:00', 'Cannot tell', /^Day 5,/),
+  'score-detail-photo-deleted': progress(baselineDeleted, '01-22T20:00', /^Photo deleted/, /^Day 10,/),
+  'today-score-ready': scene(dayFive(NO_CHANGE), '01-15T20:00', 'Today’s score is ready'),
+  'today-score-retake': scene(dayFive(DIM), '01-15T20:00', 'Could not be compared: the light differs'),
+  'today-face-found': scene(
+    () => marked(run('ccccp'), -1, { faceCheck: 'face' }),
     '01-15T20:00',
-    'No clear change yet',
-    'Progress',
-  ),
-  'progress-gap': scene(
-    withGap,
-    '02-09T20:00',
-    'Skipped: no photo',
-    'Progress',
-  ),
-  'progress-failures': scene(
-    failures,
-    '01-25T20:00',
-    'Retake photo',
-    'Progress',
-  ),
-  'progress-earlier-attempt': scene(
-    tenAttempts,
-    '03-16T20:00',
-    'No more scores',
-    'Progress',
-    'Hard · 1 Jan 2026',
-  ),
-  'score-detail': scene(
-    withGap,
-    '02-09T20:00',
-    'the one from Day 19 was used',
-    'Progress',
-    /^Day 20,/,
-  ),
-  'score-detail-unclear': scene(
-    dayFive,
-    '01-15T20:00',
-    'Not measured',
-    'Progress',
-    /^Day 5,/,
-  ),
-  'score-detail-photo-deleted': scene(
-    baselineDeleted,
-    '01-22T20:00',
-    /^Photo deleted/,
-    'Progress',
-    /^Day 10,/,
+    'A face was found in today’s photo',
   ),
 };

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import { hues, palette, spacing } from '../../constants/theme';
@@ -6,6 +7,7 @@ import { weekTallies, type DayTally } from '../../rules/taskRates';
 import { WEEK_DAYS } from '../../rules/weeks';
 import { surfaces } from '../../styles/surfaces';
 import { text } from '../../styles/text';
+import { Touchable } from '../Touchable';
 import { dayCounts } from './checklistCopy';
 import { Legend } from './Legend';
 
@@ -27,10 +29,7 @@ function Bar({ week }: { week?: DayTally }): ReactElement {
         dayCounts(week).map(({ kind }) => (
           <View
             key={kind}
-            style={{
-              height: week[kind] * DAY_HEIGHT,
-              backgroundColor: FILLS[kind],
-            }}
+            style={{ height: week[kind] * DAY_HEIGHT, backgroundColor: FILLS[kind] }}
           />
         ))}
     </View>
@@ -45,6 +44,7 @@ export function WeekBars({
   attempt: Attempt;
   tally: DayTally;
 }): ReactElement {
+  const navigation = useNavigation();
   const weeks = weekTallies(attempt);
   const planned = Math.ceil(attempt.rules.lengthDays / WEEK_DAYS);
   const shown = Array.from(
@@ -53,13 +53,7 @@ export function WeekBars({
   ).slice(-MOST_WEEKS);
   const labelEvery = Math.ceil(shown.length / MOST_LABELS);
   const spoken = shown.flatMap(({ weekIndex, week }) =>
-    week
-      ? [
-          `Week ${weekIndex + 1}, ${dayCounts(week)
-            .map(({ words }) => words)
-            .join(', ')}`,
-        ]
-      : [],
+    week ? [`Week ${weekIndex + 1}, ${dayCounts(week).map(({ words }) => words).join(', ')}`] : [],
   );
 
   return (
@@ -81,13 +75,23 @@ export function WeekBars({
             </View>
           ))}
         </View>
+        <View style={[StyleSheet.absoluteFill, styles.weeks]}>
+          {shown.map(({ weekIndex, week }) => (
+            <Touchable
+              key={weekIndex}
+              aria-hidden
+              tabIndex={-1}
+              disabled={!week}
+              onPress={() =>
+                navigation.navigate('Week', { attemptId: attempt.id, weekIndex })
+              }
+              style={styles.week}
+            />
+          ))}
+        </View>
       </View>
       <Legend
-        keys={dayCounts(tally).map(({ kind, words }) => ({
-          words,
-          fill: FILLS[kind],
-        }))}
-      />
+ keys={dayCounts(tally).map(({ kind, words }) => ({ words, fill: FILLS[kind] }))} />
     </View>
   );
 }
