@@ -63,21 +63,33 @@ test('an open Score Detail follows a delete made in another tab', async ({
   await expect(page.getByText('This score went when its photo')).toBeVisible();
 });
 
-test('after a dim last photo the last reliable score still leads, with Retake in view', async ({ phone, page }) => {
+test('after a dim last photo the last reliable score still leads, with Retake in view', async ({
+  phone,
+  page,
+}) => {
   await page.setViewportSize({ width: 375, height: 667 });
   await scoreScreens['progress-dim-last-day']!(phone, page);
-  const leading = phone.button(/^Day 70, .*Waist and hips narrower than Day 1$/);
-  const dim = phone.button(/^Day 75, .*Could not be compared: the light differs$/);
+  const leading = phone.button(
+    /^Day 70, .*Waist and hips narrower than Day 1$/,
+  );
+  const dim = phone.button(
+    /^Day 75, .*Could not be compared: the light differs$/,
+  );
   await expect(leading).toBeInViewport({ ratio: 1 });
   await expect(phone.button('Retake')).toBeInViewport({ ratio: 1 });
-  expect((await leading.boundingBox())!.y).toBeLessThan((await dim.boundingBox())!.y);
+  expect((await leading.boundingBox())!.y).toBeLessThan(
+    (await dim.boundingBox())!.y,
+  );
   await expect(chart(page)).toHaveAccessibleName(/Day 75, not compared/);
 
   await phone.button('Retake').click();
   await expect(phone.button('Take photo')).toBeVisible();
 });
 
-test('Score Detail opens on the two photos and one sentence', async ({ phone, page }) => {
+test('Score Detail opens on the two photos and one sentence', async ({
+  phone,
+  page,
+}) => {
   await page.setViewportSize({ width: 375, height: 667 });
   await scoreScreens['score-detail']!(phone, page);
   for (const first of [
@@ -89,20 +101,30 @@ test('Score Detail opens on the two photos and one sentence', async ({ phone, pa
   await expect(page.getByText('had no photo')).toHaveCount(0);
 });
 
-test('a low-confidence score from 1.0.0 names no area as changed', async ({ phone, page }) => {
+test('a low-confidence score from 1.0.0 names no area as changed', async ({
+  phone,
+  page,
+}) => {
   await scoreScreens['score-detail-low-confidence']!(phone, page);
   await expect(areaRows(page)).toHaveCount(6);
   await expect(page.getByText(/narrower|wider/i)).toHaveCount(0);
 });
 
-test('the checklist’s weeks and tasks are counted, and a bar opens its week', async ({ phone, page }) => {
+test('the checklist’s weeks and tasks are counted, and a bar opens its week', async ({
+  phone,
+  page,
+}) => {
   await scoreScreens['progress-winter']!(phone, page);
   const weeks = page.getByRole('img', { name: /^Chart of weeks/ });
   await expect(weeks).toHaveAccessibleName(
     /Week 1, 5 complete, 2 partly done. Week 2, 4 complete, 3 with nothing logged/,
   );
-  await expect(page.getByRole('group', { name: 'Rise early, 16 of 20' })).toBeVisible();
-  await expect(page.getByRole('group', { name: 'Train, 20 of 20' })).toBeVisible();
+  await expect(
+    page.getByRole('group', { name: 'Rise early, 16 of 20' }),
+  ).toBeVisible();
+  await expect(
+    page.getByRole('group', { name: 'Train, 20 of 20' }),
+  ).toBeVisible();
 
   await weeks.evaluate(element => element.scrollIntoView({ block: 'center' }));
   const bar = (await weeks.getByText('2', { exact: true }).boundingBox())!;
@@ -110,8 +132,13 @@ test('the checklist’s weeks and tasks are counted, and a bar opens its week', 
   await expect(page.getByRole('heading', { name: 'Week 2' })).toBeVisible();
 });
 
-test('after resets, Progress names the task that ended each attempt', async ({ phone, page }) => {
+test('after resets, Progress names the task that ended each attempt', async ({
+  phone,
+  page,
+}) => {
   await scoreScreens['progress-after-resets']!(phone, page);
   await expect(page.getByText(/ReadHard · 18 JanDay 4$/)).toBeVisible();
-  await expect(page.getByText(/Nothing loggedHard · 13 JanDay 3$/)).toBeVisible();
+  await expect(
+    page.getByText(/Nothing loggedHard · 13 JanDay 3$/),
+  ).toBeVisible();
 });

@@ -68,9 +68,7 @@ test('check 9, on the real server: a real retake, taken offline, is scored as no
     await context.setOffline(false);
     await phone.openTab('Progress');
     await phone
-      .button(
-        /^Day 5, 0 to \d+, (Low|Medium|High) confidence, /,
-      )
+      .button(/^Day 5, 0 to \d+, (Low|Medium|High) confidence, /)
       .click({ timeout: 60_000 });
     await expect(areaRows(page)).toHaveCount(6);
     await expect(page.getByText(/Tip: /)).toBeVisible();

@@ -101,7 +101,10 @@ for (const [fault, cause] of Object.entries(faults)) {
   });
 }
 
-test('Today says that it is a score day, and then that the score is ready', async ({ phone, page }) => {
+test('Today says that it is a score day, and then that the score is ready', async ({
+  phone,
+  page,
+}) => {
   await openOnDay5(phone, 'cccc-');
   await expect(page.getByText('Score day')).toBeVisible();
   await retake(phone, 1);
@@ -110,13 +113,19 @@ test('Today says that it is a score day, and then that the score is ready', asyn
   await expect(phone.button(DONE)).toBeVisible();
 });
 
-test('a Day 1 photo with no body in it is retaken from Today that day', async ({ phone, page, server }) => {
+test('a Day 1 photo with no body in it is retaken from Today that day', async ({
+  phone,
+  page,
+  server,
+}) => {
   server.setBaselineMode('no_person_in_baseline');
   await phone.open('2027-01-11T20:00:00-05:00', [
     attemptOf({ mode: 'hard', startDate: '2027-01-11', days: '-' }),
   ]);
   await retake(phone, 0);
-  const notice = page.getByText('No body could be measured in your Day 1 photo');
+  const notice = page.getByText(
+    'No body could be measured in your Day 1 photo',
+  );
   await expect(notice).toBeVisible();
 
   server.setBaselineMode('usable');
@@ -129,7 +138,10 @@ test('a Day 1 photo with no body in it is retaken from Today that day', async ({
   await expect.poll(() => daysOnServer(phone)).toEqual([1]);
 });
 
-test('a face found later asks for a retake on Today, and Progress promises no score from that photo', async ({ phone, page }) => {
+test('a face found later asks for a retake on Today, and Progress promises no score from that photo', async ({
+  phone,
+  page,
+}) => {
   await scoreScreens['today-face-found']!(phone, page);
   await phone.openTab('Progress');
   await expect(page.getByText('A face was found in this photo')).toBeVisible();
@@ -138,7 +150,11 @@ test('a face found later asks for a retake on Today, and Progress promises no sc
   expect(daysOnServer(phone)).not.toContain(5);
 });
 
-test('a server that is away fails nothing, and Try now gets the score once it is back', async ({ phone, page, server }) => {
+test('a server that is away fails nothing, and Try now gets the score once it is back', async ({
+  phone,
+  page,
+  server,
+}) => {
   server.fail('POST /scores', 'badGateway');
   await openOnDay5(phone);
   await expect(waitingBanner(page)).toBeVisible();

@@ -11,7 +11,7 @@ import {
   scoreOutlook,
 } from '../../src/rules/scoreOutlook';
 import { applyFaceChecks } from '../../src/rules/scoreTransitions';
-import { DIM, NO_CHANGE, scored } from '../support/sampleScores';
+import { DIM, NO_CHANGE, scored } from '../../samples/sampleScores';
 
 const zone = 'America/New_York';
 const attemptOf = (mode: Mode, days: string) =>

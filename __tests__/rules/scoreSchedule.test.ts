@@ -9,7 +9,7 @@ import {
   setPhoto,
 } from '../../src/rules/photos';
 import { scheduleScores } from '../../src/rules/scoreSchedule';
-import { scored } from '../support/sampleScores';
+import { scored } from '../../samples/sampleScores';
 import { takenElsewhere } from '../support/syncRig';
 
 const soft = (days: string) =>

@@ -2,7 +2,7 @@ import type { Locator, Page } from '@playwright/test';
 import type { Attempt } from '../../src/rules/model';
 import { amendPhoto, daysWithPhotos } from '../../src/rules/photos';
 import { attemptKey } from '../../src/store/storage/keys';
-import { DIM, figuresWith, scored } from '../../__tests__/support/sampleScores';
+import { DIM, figuresWith, scored } from '../../samples/sampleScores';
 import { scene, type Scene } from './coreScreens';
 import { attemptOf, expect } from './phone';
 import { finishedRuns, prepareWithPhotos } from './withPhotos';

@@ -3,7 +3,7 @@ import {
   figuresWith,
   NO_CHANGE,
   scored,
-} from '../../__tests__/support/sampleScores';
+} from '../../samples/sampleScores';
 import { FIXED_SCORE } from '../../server/standIn';
 import type { Attempt, Figures, Photo } from '../../src/rules/model';
 import { amendPhoto, removePhoto } from '../../src/rules/photos';
@@ -107,29 +107,94 @@ const stillScoring: Scene = (phone, page) => {
 };
 
 export const scoreScreens: Record<string, Scene> = {
-  'progress-no-photo-yet': progress(() => [run('-')], '01-11T20:00', 'Start with your Day 1 photo'),
-  'progress-no-score-yet': progress(() => [run('cccp')], '01-14T20:00', 'First score on Day 5'),
-  'progress-no-baseline': progress(() => [run('tp', 'medium')], '01-12T20:00', 'Day 1 closed without a photo'),
+  'progress-no-photo-yet': progress(
+    () => [run('-')],
+    '01-11T20:00',
+    'Start with your Day 1 photo',
+  ),
+  'progress-no-score-yet': progress(
+    () => [run('cccp')],
+    '01-14T20:00',
+    'First score on Day 5',
+  ),
+  'progress-no-baseline': progress(
+    () => [run('tp', 'medium')],
+    '01-12T20:00',
+    'Day 1 closed without a photo',
+  ),
   'progress-no-body': progress(noBody, '01-11T20:00', 'Retake it today'),
-  'progress-baseline-deleted': progress(baselineDeleted, '01-22T20:00', 'Day 1 photo was deleted'),
+  'progress-baseline-deleted': progress(
+    baselineDeleted,
+    '01-22T20:00',
+    'Day 1 photo was deleted',
+  ),
   'progress-scoring': stillScoring,
   async 'progress-offline'(phone, page) {
     await stillScoring(phone, page);
     await page.context().setOffline(true);
     await expect(waitingBanner(page).last()).toBeVisible();
   },
-  'progress-winter': progress(winterWithPauses, '02-03T20:00', 'Rise early: missed 4 times'),
-  'progress-after-resets': progress(afterResets, '01-19T20:00', 'What ended each attempt'),
+  'progress-winter': progress(
+    winterWithPauses,
+    '02-03T20:00',
+    'Rise early: missed 4 times',
+  ),
+  'progress-after-resets': progress(
+    afterResets,
+    '01-19T20:00',
+    'What ended each attempt',
+  ),
   'progress-gap': progress(withGap, '02-09T20:00', 'Skipped: no photo'),
-  'progress-dim-last-day': progress(dimLastDay, '03-26T20:00', 'Could not be compared: the light differs'),
-  'progress-failures': progress(failures, '01-25T20:00', 'No body could be measured'),
-  'progress-earlier-attempt': progress(tenAttempts, '03-16T20:00', 'Nothing missed in 75 days', /^Hard · .*2026$/),
-  'score-detail': progress(withGap, '02-09T20:00', 'the one from Day 19 was used', /^Day 20,/),
-  'score-detail-no-change': progress(dayFive(NO_CHANGE), '01-15T20:00', /^Not measured/, /^Day 5,/),
-  'score-detail-low-confidence': progress(oldLowScore, '01-15T20:00', 'Cannot tell', /^Day 5,/),
-  'score-detail-photo-deleted': progress(baselineDeleted, '01-22T20:00', /^Photo deleted/, /^Day 10,/),
-  'today-score-ready': scene(dayFive(NO_CHANGE), '01-15T20:00', 'Today’s score is ready'),
-  'today-score-retake': scene(dayFive(DIM), '01-15T20:00', 'Could not be compared: the light differs'),
+  'progress-dim-last-day': progress(
+    dimLastDay,
+    '03-26T20:00',
+    'Could not be compared: the light differs',
+  ),
+  'progress-failures': progress(
+    failures,
+    '01-25T20:00',
+    'No body could be measured',
+  ),
+  'progress-earlier-attempt': progress(
+    tenAttempts,
+    '03-16T20:00',
+    'Nothing missed in 75 days',
+    /^Hard · .*2026$/,
+  ),
+  'score-detail': progress(
+    withGap,
+    '02-09T20:00',
+    'the one from Day 19 was used',
+    /^Day 20,/,
+  ),
+  'score-detail-no-change': progress(
+    dayFive(NO_CHANGE),
+    '01-15T20:00',
+    /^Not measured/,
+    /^Day 5,/,
+  ),
+  'score-detail-low-confidence': progress(
+    oldLowScore,
+    '01-15T20:00',
+    'Cannot tell',
+    /^Day 5,/,
+  ),
+  'score-detail-photo-deleted': progress(
+    baselineDeleted,
+    '01-22T20:00',
+    /^Photo deleted/,
+    /^Day 10,/,
+  ),
+  'today-score-ready': scene(
+    dayFive(NO_CHANGE),
+    '01-15T20:00',
+    'Today’s score is ready',
+  ),
+  'today-score-retake': scene(
+    dayFive(DIM),
+    '01-15T20:00',
+    'Could not be compared: the light differs',
+  ),
   'today-face-found': scene(
     () => marked(run('ccccp'), -1, { faceCheck: 'face' }),
     '01-15T20:00',

@@ -1,7 +1,7 @@
 import { FIXED_SCORE } from '../../../server/standIn/fixedScore';
 import { chartLayout, yOf } from '../../../src/components/progress/chartLayout';
 import type { Score } from '../../../src/rules/model';
-import { DIM, NO_CHANGE } from '../../support/sampleScores';
+import { DIM, NO_CHANGE } from '../../../samples/sampleScores';
 
 const done = (dayNumber: number, figures = FIXED_SCORE): Score => ({
   dayNumber,

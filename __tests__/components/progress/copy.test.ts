@@ -12,7 +12,7 @@ import {
   figuresWith,
   NO_CHANGE,
   scored,
-} from '../../support/sampleScores';
+} from '../../../samples/sampleScores';
 import { attemptWith, withFaceCheck } from '../../support/syncRig';
 
 test.each<[string, Figures]>([

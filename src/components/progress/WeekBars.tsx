@@ -29,7 +29,10 @@ function Bar({ week }: { week?: DayTally }): ReactElement {
         dayCounts(week).map(({ kind }) => (
           <View
             key={kind}
-            style={{ height: week[kind] * DAY_HEIGHT, backgroundColor: FILLS[kind] }}
+            style={{
+              height: week[kind] * DAY_HEIGHT,
+              backgroundColor: FILLS[kind],
+            }}
           />
         ))}
     </View>
@@ -53,7 +56,13 @@ export function WeekBars({
   ).slice(-MOST_WEEKS);
   const labelEvery = Math.ceil(shown.length / MOST_LABELS);
   const spoken = shown.flatMap(({ weekIndex, week }) =>
-    week ? [`Week ${weekIndex + 1}, ${dayCounts(week).map(({ words }) => words).join(', ')}`] : [],
+    week
+      ? [
+          `Week ${weekIndex + 1}, ${dayCounts(week)
+            .map(({ words }) => words)
+            .join(', ')}`,
+        ]
+      : [],
   );
 
   return (
@@ -83,7 +92,10 @@ export function WeekBars({
               tabIndex={-1}
               disabled={!week}
               onPress={() =>
-                navigation.navigate('Week', { attemptId: attempt.id, weekIndex })
+                navigation.navigate('Week', {
+                  attemptId: attempt.id,
+                  weekIndex,
+                })
               }
               style={styles.week}
             />
@@ -91,7 +103,11 @@ export function WeekBars({
         </View>
       </View>
       <Legend
- keys={dayCounts(tally).map(({ kind, words }) => ({ words, fill: FILLS[kind] }))} />
+        keys={dayCounts(tally).map(({ kind, words }) => ({
+          words,
+          fill: FILLS[kind],
+        }))}
+      />
     </View>
   );
 }

@@ -2,9 +2,9 @@ import {
   BODY_AREAS,
   type AreaChange,
   type BodyArea,
-} from '../../contract/scoreTerms';
-import { FIXED_SCORE } from '../../server/standIn/fixedScore';
-import type { Attempt, Figures, ScoreFailure } from '../../src/rules/model';
+} from '../contract/scoreTerms';
+import { FIXED_SCORE } from '../server/standIn/fixedScore';
+import type { Attempt, Figures, ScoreFailure } from '../src/rules/model';
 
 /** A high-confidence result in which the areas that are not named show no clear change. */
 export function figuresWith(
