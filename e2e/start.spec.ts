@@ -24,7 +24,9 @@ async function pick(
   label: string,
 ): Promise<void> {
   await phone.button(row).click();
-  await phone.page.getByRole('combobox', { name: wheel }).selectOption({ label });
+  await phone.page
+    .getByRole('combobox', { name: wheel })
+    .selectOption({ label });
 }
 
 async function setTarget(phone: Phone, task: string, words: string) {
@@ -227,10 +229,17 @@ for (const { locale, water, closes, dates, wake } of [
       await phone.open(NOON);
       await answerQuestions(phone, LEAST_READY.with(1, water));
       await phone.button(/^Winter/).click();
-      await expect(page.getByText(`Each day closes at ${closes}`)).toBeVisible();
+      await expect(
+        page.getByText(`Each day closes at ${closes}`),
+      ).toBeVisible();
       await expect(page.getByText(dates)).toBeVisible();
       await pick(phone, /^Your wake time/, 'Your wake time', wake);
-      await pick(phone, /^Your screen rule/, 'Your screen rule', 'No phone in bed');
+      await pick(
+        phone,
+        /^Your screen rule/,
+        'Your screen rule',
+        'No phone in bed',
+      );
       await phone.button('Start').click();
       await phone.shootAndSave();
       await expect(phone.task('Rise early')).toContainText(wake);

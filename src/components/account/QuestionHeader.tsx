@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import { palette, radii, spacing } from '../../constants/theme';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { QUESTION_KEYS } from '../../rules/questions';
 import { surfaces } from '../../styles/surfaces';
 import { text } from '../../styles/text';
@@ -17,6 +18,7 @@ export function QuestionHeader({
   prompt,
   onBack,
 }: QuestionHeaderProps): ReactElement {
+  const live = useAnnouncement(prompt);
   return (
     <View style={styles.header}>
       <View style={surfaces.row}>
@@ -35,7 +37,7 @@ export function QuestionHeader({
           </View>
         </View>
       </View>
-      <Text role="heading" aria-level={1} aria-live="polite" style={text.title}>
+      <Text role="heading" aria-level={1} {...live} style={text.title}>
         {prompt}
       </Text>
     </View>
