@@ -199,7 +199,7 @@ test('a Winter run lies over its season, with the finish that its pauses moved',
     'The season: Oct, Nov, Dec, Jan. Day 30 on 6 Nov. Day 60 on 8 Dec. Finish on 7 Jan 2028',
   );
   await expect(
-    page.getByText('moved the finish from 2 Jan 2028 to 7 Jan 2028').last(),
+    page.getByText('moved the finish from 2 Jan to 7 Jan 2028').last(),
   ).toBeVisible();
 });
 

@@ -124,7 +124,7 @@ test('what a miss does is worded from the rules, whatever the mode', () => {
   const rules = { ...MODES.hard, gracesPerWeek: 2, onMiss: 'pause' } as const;
   expect([missSummary(rules), missPolicy(rules)]).toEqual([
     'Grace',
-    '2 misses a week are graced, and still count. Another pauses the run and moves your finish a day later.',
+    '2 misses a week are graced, and still count. Another only pauses the run, and you finish a day later.',
   ]);
   expect(missPolicy(MODES.hard)).toBe('Any miss resets you to Day 1.');
 });

@@ -20,12 +20,8 @@ export function missPolicy({ gracesPerWeek, onMiss }: Rules): string {
   const cost =
     onMiss === 'reset'
       ? 'resets you to Day 1'
-      : 'pauses the run and moves your finish a day later';
-  if (gracesPerWeek === 0) {
-    return onMiss === 'reset'
-      ? `Any miss ${cost}.`
-      : `A miss ${cost}. It never ends it.`;
-  }
+      : 'only pauses the run, and you finish a day later';
+  if (gracesPerWeek === 0) return `Any miss ${cost}.`;
   const graced =
     gracesPerWeek === 1
       ? 'One miss a week is graced, and still counts'

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, Text } from 'react-native';
+import { StyleSheet, Text, View } from 'react-native';
 import { missPolicy, modeCopy } from '../../constants/modeCopy';
 import { modeHues } from '../../constants/theme';
 import { counted } from '../../constants/wording';
 import { MODES, type Mode } from '../../rules/modes';
 import { text } from '../../styles/text';
-import { ControlIcon } from '../Icon';
-import { modeIcons } from '../subjectIcons';
+import { ControlIcon, SubjectIcon } from '../Icon';
+import { modeIcons, taskIcons } from '../subjectIcons';
 import { TintedRow } from '../TintedRow';
 
 interface ModeChoiceProps {
@@ -34,6 +34,11 @@ export function ModeChoice({
       }
       onPress={onPress}
     >
+      <View style={[styles.line, styles.tasks]}>
+        {rules.tasks.map(task => (
+          <SubjectIcon key={task} name={taskIcons[task]} size={20} />
+        ))}
+      </View>
       {(reasons ?? [`${pitch} ${missPolicy(rules)}`]).map(line => (
         <Text key={line} style={[text.explanationBright, styles.line]}>
           {line}
@@ -43,4 +48,7 @@ export function ModeChoice({
   );
 }
 
-const styles = StyleSheet.create({ line: { marginTop: 6 } });
+const styles = StyleSheet.create({
+  line: { marginTop: 6 },
+  tasks: { flexDirection: 'row', flexWrap: 'wrap', gap: 10 },
+});

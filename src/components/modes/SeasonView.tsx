@@ -41,7 +41,7 @@ function finishLine(season: Season): string {
   if (!finish) return `Stopped after ${counted(daysDone, 'day')}`;
   const date = formatDate(finish, 'short');
   if (daysPaused === 0) return `No pauses. The finish is ${date}.`;
-  return `${counted(daysPaused, 'paused day')} moved the finish from ${formatDate(firstFinish, 'short')} to ${date}.`;
+  return `${counted(daysPaused, 'paused day')} moved the finish from ${formatDate(firstFinish, 'dayMonth')} to ${date}.`;
 }
 
 function Pin({ mark }: { mark: SeasonMark }): ReactElement {

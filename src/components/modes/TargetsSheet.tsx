@@ -47,7 +47,7 @@ export function TargetsForm({
           Your targets
         </Text>
         <Text style={text.explanationBright}>
-          Put each task in your own words. The rules stay the same.
+          Your own words. The rules stay the same.
         </Text>
       </View>
       <View style={styles.group}>
