@@ -3,5 +3,8 @@ module.exports = {
   ...require('./jest.config'),
   displayName: 'android',
   preset: 'jest-expo/android',
-  testMatch: ['<rootDir>/__tests__/App.test.tsx'],
+  testMatch: [
+    '<rootDir>/__tests__/App.test.tsx',
+    '<rootDir>/__tests__/wholeApp/*.test.tsx',
+  ],
 };

@@ -1,12 +1,14 @@
+// Stands in for expo-camera.
 import { createElement, useImperativeHandle, type Ref } from 'react';
-import { captureOf } from './fakePhone';
 
-export const takePicture = jest.fn(async () => ({
-  uri: await captureOf('a body'),
-}));
+/** Resolves to the capture's file. */
+export const takePicture = jest.fn(async () => ({ uri: 'file:///capture' }));
 
 export const Camera = {
-  getCameraPermissionsAsync: jest.fn(),
+  getCameraPermissionsAsync: jest.fn(async () => ({
+    granted: true,
+    canAskAgain: true,
+  })),
   requestCameraPermissionsAsync: jest.fn(),
 };
 

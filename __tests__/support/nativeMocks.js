@@ -8,3 +8,20 @@ jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
 );
+
+// Native views and modules that a whole app needs. Each loads only when a test reaches it.
+jest.mock('expo-camera', () => require('./fakeCamera'));
+jest.mock('expo-local-authentication', () => require('./fakeLock'));
+jest.mock('expo-notifications', () => require('./fakeNotifications'));
+jest.mock('expo-splash-screen', () => ({ hide: jest.fn() }));
+jest.mock('@callstack/liquid-glass', () => ({
+  isLiquidGlassSupported: require('react-native').Platform.OS === 'ios',
+  LiquidGlassView: require('react-native').View,
+}));
+
+// Jest's React Native calls itself 1000.0.0, for which React Navigation takes a deprecated path.
+const { Platform, ReactNativeVersion } = require('react-native');
+Object.assign(Platform.constants.reactNativeVersion, {
+  major: ReactNativeVersion.major,
+  minor: ReactNativeVersion.minor,
+});

@@ -1,8 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { radii, spacing } from '../../constants/theme';
 import { surfaces } from '../../styles/surfaces';
 import { Glass } from '../Glass';
+import { ScrollArea } from '../ScrollArea';
 
 interface CameraLayoutProps {
   children: ReactNode;
@@ -16,13 +17,9 @@ export function CameraLayout({
 }: CameraLayoutProps): ReactElement {
   return (
     <>
-      <ScrollView
-        tabIndex={0}
-        alwaysBounceVertical={false}
-        contentContainerStyle={styles.content}
-      >
+      <ScrollArea style={styles.area} contentContainerStyle={styles.content}>
         {children}
-      </ScrollView>
+      </ScrollArea>
       <Glass style={styles.panel}>
         <View style={surfaces.column}>{controls}</View>
       </Glass>
@@ -31,6 +28,7 @@ export function CameraLayout({
 }
 
 const styles = StyleSheet.create({
+  area: { flex: 1 },
   content: {
     flexGrow: 1,
     justifyContent: 'center',

@@ -1,10 +1,12 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import { palette, radii } from '../../constants/theme';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { surfaces } from '../../styles/surfaces';
 
 /** Large enough to read from across a room. */
 export function Countdown({ seconds }: { seconds: number }): ReactElement {
+  const live = useAnnouncement(String(seconds));
   return (
     <View
       style={[StyleSheet.absoluteFill, surfaces.centred, surfaces.untouchable]}
@@ -12,7 +14,7 @@ export function Countdown({ seconds }: { seconds: number }): ReactElement {
       <View style={[styles.disc, surfaces.centred]}>
         <Text
           role="timer"
-          aria-live="assertive"
+          {...live}
           allowFontScaling={false}
           style={styles.numeral}
         >

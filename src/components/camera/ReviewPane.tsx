@@ -1,5 +1,6 @@
 import { useEffect, useState, type ReactElement } from 'react';
 import { useServices } from '../../contexts/ServicesContext';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { usePhotosLocked } from '../../hooks/usePhotoLock';
 import type { CaptureFlow, CaptureStep } from '../../store/photos/captureFlow';
 import { Banner, type BannerProps } from '../Banner';
@@ -52,6 +53,9 @@ export function ReviewPane({
 }: ReviewPaneProps): ReactElement {
   const blocked = step.name === 'blocked';
   const saving = step.name === 'saving' || step.name === 'saved';
+  useAnnouncement(
+    'faceCheck' in step ? noticeCopy[step.faceCheck].title : null,
+  );
   return (
     <CameraLayout
       controls={

@@ -44,6 +44,7 @@ export function ShutterControls({
           label={`Self-timer: ${timer ? `${timer} seconds` : 'off'}`}
           color={timer ? palette.accent : palette.text}
           disabled={underWay}
+          repeatable
           onPress={() =>
             void profile.update({ timerSeconds: NEXT_TIMER[timer] })
           }
