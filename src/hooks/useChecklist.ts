@@ -1,27 +1,41 @@
 import { useMemo } from 'react';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { refusalCopy } from '../constants/refusalCopy';
+import { undoCopy } from '../constants/undoCopy';
+import { formatAmount } from '../constants/wording';
 import { useServices } from '../contexts/ServicesContext';
 import { useUser } from '../contexts/UserContext';
 import type { DateKey } from '../rules/calendar';
 import type { Refusal } from '../rules/checklist';
+import { latestDay } from '../rules/days';
+import type { Attempt } from '../rules/model';
 import { TASKS, type ToggleKey } from '../rules/modes';
 import type { Services } from '../services/services';
+import { latestAttempt } from '../store/challenge/challengeState';
 import type { ChallengeStore } from '../store/challenge/challengeStore';
+import type { Profile } from '../store/profile';
 
-/** A second tap this soon is a bounce, which would silently undo the first. */
-const BOUNCE_MS = 300;
+type Unit = NonNullable<Profile['bottle']>['unit'];
 
 export interface Notice {
   message: string;
-  /** The day whose last toggle the snackbar offers to undo. */
+  /** The day whose last action the snackbar offers to undo. */
   undoDate?: DateKey;
 }
 
 export interface Checklist {
   notices: StoreApi<{ notice: Notice | null }>;
-  toggle(date: DateKey, task: ToggleKey, wasDone: boolean): void;
-  undo(date: DateKey): void;
+  toggle(date: DateKey, task: ToggleKey): void;
+  /** A negative amount takes water away. */
+  addWater(date: DateKey, ml: number, unit: Unit): void;
+  undo(date: DateKey, unit: Unit): void;
+}
+
+/** The task that the latest action ticked, if it ticked one. */
+function justTicked(attempt: Attempt | undefined): ToggleKey | undefined {
+  const last = attempt?.undo[attempt.undo.length - 1];
+  if (!attempt || !last || last.previousDone) return undefined;
+  return latestDay(attempt).done.includes(last.task) ? last.task : undefined;
 }
 
 function createChecklist(
@@ -31,21 +45,11 @@ function createChecklist(
   const notices: Checklist['notices'] = createStore<{ notice: Notice | null }>(
     () => ({ notice: null }),
   );
-  let lastTap = { target: '', at: 0 };
+  const latest = (): Attempt | undefined =>
+    latestAttempt(challenge.state.getState());
 
-  function isBounce(target: string): boolean {
-    const at = performance.now();
-    if (lastTap.target === target && at - lastTap.at < BOUNCE_MS) return true;
-    lastTap = { target, at };
-    return false;
-  }
-
-  function report(
-    refusal: Refusal | null,
-    ticked: boolean,
-    notice: Notice | null,
-  ): void {
-    playHaptic(refusal ? 'refusal' : ticked ? 'tick' : 'untick');
+  function report(refusal: Refusal | null, adds: boolean, notice: Notice): void {
+    playHaptic(refusal ? 'refusal' : adds ? 'tick' : 'untick');
     notices.setState({
       notice: refusal ? { message: refusalCopy[refusal] } : notice,
     });
@@ -53,15 +57,28 @@ function createChecklist(
 
   return {
     notices,
-    toggle(date, task, wasDone) {
-      if (isBounce(task)) return;
-      report(challenge.toggle(date, task), !wasDone, {
-        message: `${TASKS[task].label} ${wasDone ? 'unticked' : 'done'}`,
+    toggle(date, task) {
+      const refusal = challenge.toggle(date, task);
+      const ticked = !!justTicked(latest());
+      report(refusal, ticked, {
+        message: `${TASKS[task].label} ${ticked ? 'done' : 'unticked'}`,
         undoDate: date,
       });
     },
-    undo(date) {
-      if (!isBounce('undo')) report(challenge.undo(date), false, null);
+    addWater(date, ml, unit) {
+      const refusal = challenge.addWater(date, ml);
+      const change = `${formatAmount(Math.abs(ml), unit)} ${ml > 0 ? 'added' : 'cleared'}`;
+      report(refusal, ml > 0, {
+        message: justTicked(latest()) ? `${change} · Water done` : change,
+        undoDate: date,
+      });
+    },
+    undo(date, unit) {
+      const attempt = latest();
+      const step = attempt && undoCopy(attempt, unit);
+      report(challenge.undo(date), false, {
+        message: step ? `Undone: ${step.result}` : 'Nothing to undo',
+      });
     },
   };
 }

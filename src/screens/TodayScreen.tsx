@@ -1,17 +1,23 @@
-import { useEffect, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
+import { NoteSheet } from '../components/today/DayNote';
 import { NoOpenDayPage } from '../components/today/NoOpenDayPage';
 import { OpenDayPage } from '../components/today/OpenDayPage';
-import { Snackbar } from '../components/today/Snackbar';
 import { loadAnimatedParts } from '../components/useAnimatedParts';
 import { useChecklist } from '../hooks/useChecklist';
 import { useOpenDay } from '../hooks/useOpenDay';
+import type { DateKey } from '../rules/calendar';
 
 const SETTLE_MS = 1500;
 
 export function TodayScreen(): ReactElement {
-  const date = useOpenDay(day => day.date);
-  const mode = useOpenDay((_, attempt) => attempt.mode);
+  const open = useOpenDay(({ date }, { mode, rules }) => ({
+    date,
+    mode,
+    rules,
+  }));
   const checklist = useChecklist();
+  // Held here, so that the sheet outlasts a day or a run that closes while the user types.
+  const [noteDate, setNoteDate] = useState<DateKey>();
 
   useEffect(() => {
     const timer = setTimeout(loadAnimatedParts, SETTLE_MS);
@@ -20,12 +26,18 @@ export function TodayScreen(): ReactElement {
 
   return (
     <>
-      {date && mode ? (
-        <OpenDayPage mode={mode} date={date} checklist={checklist} />
+      {open ? (
+        <OpenDayPage
+          {...open}
+          checklist={checklist}
+          onOpenNote={() => setNoteDate(open.date)}
+        />
       ) : (
-        <NoOpenDayPage />
+        <NoOpenDayPage checklist={checklist} />
       )}
-      <Snackbar checklist={checklist} />
+      {noteDate && (
+        <NoteSheet date={noteDate} onClose={() => setNoteDate(undefined)} />
+      )}
     </>
   );
 }

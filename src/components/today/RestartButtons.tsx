@@ -6,7 +6,9 @@ import type { Mode } from '../../rules/modes';
 import { CapsuleButton } from '../CapsuleButton';
 
 /** The ways on from an ended attempt. Either one answers a waiting missed-day sheet. */
-export function RestartButtons({ mode }: { mode: Mode }): ReactElement {
+export function RestartButtons({ mode, quiet }: { mode: Mode;
+ /** Starting is not what the user should do next. */
+ quiet?: boolean }): ReactElement {
   const { challenge } = useUser();
   const { startAgain } = useStartAttempt();
   const navigation = useNavigation();
@@ -17,14 +19,15 @@ export function RestartButtons({ mode }: { mode: Mode }): ReactElement {
   return (
     <>
       <CapsuleButton
+        look={quiet ? 'quiet' : 'primary'}
         label="Start again"
         onPress={answering(() => startAgain(mode))}
       />
-      <CapsuleButton
+      {!quiet && <CapsuleButton
         look="secondary"
         label="Choose another mode"
         onPress={answering(() => navigation.navigate('ChooseMode'))}
-      />
+      />}
     </>
   );
 }

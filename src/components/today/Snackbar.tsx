@@ -1,36 +1,47 @@
 import { useEffect, type ReactElement } from 'react';
-import { AccessibilityInfo, StyleSheet, Text, View } from 'react-native';
+import { StyleSheet, Text, useWindowDimensions, View } from 'react-native';
+import { useStore } from 'zustand';
 import { palette, radii, sizes, spacing } from '../../constants/theme';
-import { useAfterPaint } from '../../hooks/useAfterPaint';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useBottle } from '../../hooks/useBottle';
 import type { Checklist } from '../../hooks/useChecklist';
-import { usePageInsets } from '../../hooks/usePageInsets';
+import { useOpenDay } from '../../hooks/useOpenDay';
+import { isLive } from '../../rules/standing';
 import { surfaces } from '../../styles/surfaces';
 import { text } from '../../styles/text';
 import { Glass } from '../Glass';
 import { Touchable } from '../Touchable';
 import { Entrance } from './Entrance';
+import { outlookCopy } from './statusCopy';
 
 const SHOWN_MS = 8000;
-const FROM_BELOW = { offsetY: 16, scale: 1 };
+const FROM_SMALL = { offsetY: 0, scale: 0.94 };
 
-/** What a page leaves free beneath its last row, so that the snackbar covers none. */
-export const SNACKBAR_ROOM = sizes.touch + 4;
+function Outlook(): ReactElement {
+  const line = useOpenDay((_, attempt, { moment }) =>
+    isLive(attempt) ? outlookCopy(attempt, moment.zone) : undefined,
+  );
+  return <Text style={[styles.outlook, text.centred]}>{line}</Text>;
+}
 
-/** Offers Undo for eight seconds after each tap, and says why a tap was refused. */
+/**
+ * Offers Undo for eight seconds after each tap, and says why a tap was refused.
+ * It keeps its room in the page's footer at all times, so that it never appears
+ * where a control was. In between, that room shows the finish date.
+ */
 export function Snackbar({
   checklist,
 }: {
   checklist: Checklist;
 }): ReactElement {
-  const { notice } = useAfterPaint(checklist.notices);
-  const { bottom } = usePageInsets();
+  const notice = useStore(checklist.notices, state => state.notice);
+  const { unit } = useBottle();
+  const { fontScale } = useWindowDimensions();
   const undoDate = notice?.undoDate;
+  useAnnouncement(notice?.message);
 
   useEffect(() => {
     if (!notice) return undefined;
-    // A tick is announced by its own row; a refusal has no other voice on iOS.
-    if (!notice.undoDate)
-      AccessibilityInfo.announceForAccessibility(notice.message);
     const timer = setTimeout(
       () => checklist.notices.setState({ notice: null }),
       SHOWN_MS,
@@ -39,37 +50,46 @@ export function Snackbar({
   }, [notice, checklist]);
 
   return (
-    <View role="status" style={[surfaces.dock, { bottom: bottom - 6 }]}>
-      {notice && (
-        <Entrance from={FROM_BELOW} style={styles.width}>
-          <Glass style={[surfaces.row, styles.bar]}>
-            <Text style={[styles.message, surfaces.rest]}>
-              {notice.message}
-            </Text>
-            {undoDate && (
-              <Touchable
-                onPress={() => checklist.undo(undoDate)}
-                style={[styles.undo, surfaces.centred]}
-              >
-                <Text style={[text.row, styles.undoLabel]}>Undo</Text>
-              </Touchable>
-            )}
-          </Glass>
-        </Entrance>
-      )}
+    <View
+      style={[
+        surfaces.centred,
+        { minHeight: (sizes.touch + 2) * Math.max(1, fontScale) },
+      ]}
+    >
+      {!notice && <Outlook />}
+      <View role="status" style={styles.width}>
+        {notice && (
+          <Entrance from={FROM_SMALL}>
+            <Glass style={[surfaces.row, styles.bar]}>
+              <Text style={[styles.message, surfaces.rest]}>
+                {notice.message}
+              </Text>
+              {undoDate && (
+                <Touchable
+                  onPress={() => checklist.undo(undoDate, unit)}
+                  style={[styles.undo, surfaces.centred]}
+                >
+                  <Text style={[text.row, styles.undoLabel]}>Undo</Text>
+                </Touchable>
+              )}
+            </Glass>
+          </Entrance>
+        )}
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
+  outlook: { fontSize: 13, color: palette.secondary },
   width: { width: '100%', maxWidth: sizes.floatingBar },
   bar: {
-    minHeight: sizes.touch,
+    minHeight: sizes.touch + 2,
     paddingLeft: 20,
     paddingRight: 4,
     borderRadius: radii.listCard,
   },
-  message: { fontSize: 15, color: palette.text, paddingVertical: 6 },
+  message: { fontSize: 15, color: palette.text, paddingVertical: 2 },
   undo: { minHeight: sizes.touch, paddingHorizontal: spacing.gutter },
   undoLabel: { color: palette.accent },
 });

@@ -1,107 +1,99 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState, type ReactElement } from 'react';
-import { Modal, Pressable, StyleSheet } from 'react-native';
-import { radii, sizes, spacing } from '../../constants/theme';
+import type { ReactElement } from 'react';
+import { modeCopy } from '../../constants/modeCopy';
+import { undoCopy } from '../../constants/undoCopy';
+import { bottleMl, formatAmount } from '../../constants/wording';
+import { useUser } from '../../contexts/UserContext';
+import { useBottle } from '../../hooks/useBottle';
 import type { Checklist } from '../../hooks/useChecklist';
-import { useOpenDay } from '../../hooks/useOpenDay';
-import { usePageInsets } from '../../hooks/usePageInsets';
-import type { DateKey } from '../../rules/calendar';
-import { TASKS, type Mode } from '../../rules/modes';
-import { counted } from '../../constants/wording';
-import { Glass } from '../Glass';
-import { GlassDisc } from '../GlassDisc';
+import { useProfile } from '../../hooks/useProfile';
+import { latestDay } from '../../rules/days';
+import type { Attempt } from '../../rules/model';
+import { waterTaskOf } from '../../rules/modes';
 import { ControlIcon } from '../Icon';
 import { ListRow } from '../ListRow';
+import { Menu } from '../Menu';
+
+/** What can open over the checklist. */
+export type Panel = 'menu' | 'targets' | 'bottle' | 'season';
 
 interface TodayMenuProps {
-  mode: Mode;
-  date: DateKey;
+  attempt: Attempt;
   checklist: Checklist;
+  /** Puts another panel in the menu's place, or none. */
+  onOpen(panel: Panel | null): void;
 }
 
-function OpenMenu({
-  mode,
-  date,
+export function TodayMenu({
+  attempt,
   checklist,
-  onClose,
-}: TodayMenuProps & { onClose(): void }): ReactElement {
-  const undo = useOpenDay((_, attempt) => attempt.undo) ?? [];
-  const last = undo[undo.length - 1];
+  onOpen,
+}: TodayMenuProps): ReactElement {
   const navigation = useNavigation();
-  const { top } = usePageInsets();
+  const { profile } = useUser();
+  const bottle = useBottle();
+  const waitingMode = useProfile(({ waitingStart }) => waitingStart?.mode);
+  const step = undoCopy(attempt, bottle.unit);
   const closingFirst = (act: () => void) => (): void => {
-    onClose();
+    onOpen(null);
     act();
   };
 
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      aria-label="Menu"
-      onRequestClose={onClose}
-    >
-      <Pressable
-        role="button"
-        aria-label="Close menu"
-        style={StyleSheet.absoluteFill}
-        onPress={onClose}
+    <Menu onClose={() => onOpen(null)}>
+      <ListRow
+        title="Undo"
+        detail={step?.action ?? 'Nothing to undo today'}
+        disabled={!step}
+        leading={<ControlIcon name="corner-up-left" />}
+        onPress={closingFirst(() =>
+          checklist.undo(latestDay(attempt).date, bottle.unit),
+        )}
       />
-      <Glass
-        style={[styles.menu, { marginTop: top + sizes.disc + spacing.gutter }]}
-      >
+      <ListRow
+        title="Your targets"
+        leading={<ControlIcon name="target" />}
+        onPress={() => onOpen('targets')}
+      />
+      {waterTaskOf(attempt.rules) && (
         <ListRow
-          title="Undo"
-          detail={
-            last
-              ? `${last.previousDone ? 'Tick' : 'Untick'} ${TASKS[last.task].label} · ${counted(undo.length, 'step')} back`
-              : 'Nothing to undo today'
-          }
-          disabled={!last}
-          leading={<ControlIcon name="corner-up-left" />}
-          onPress={closingFirst(() => checklist.undo(date))}
+          title="Bottle size"
+          trailing={formatAmount(bottleMl(bottle), bottle.unit)}
+          leading={<ControlIcon name="droplet" />}
+          onPress={() => onOpen('bottle')}
         />
+      )}
+      {attempt.mode === 'winter' && (
         <ListRow
-          title="Read the rules"
-          leading={<ControlIcon name="list" />}
-          onPress={closingFirst(() =>
-            navigation.navigate('ModeDetail', { mode, rulesOnly: true }),
+          title="Your season"
+          leading={<ControlIcon name="calendar" />}
+          onPress={() => onOpen('season')}
+        />
+      )}
+      <ListRow
+        title="Read the rules"
+        leading={<ControlIcon name="list" />}
+        onPress={closingFirst(() =>
+          navigation.navigate('ModeDetail', {
+            mode: attempt.mode,
+            rulesOnly: true,
+          }),
+        )}
+      />
+      <ListRow
+        title="Start a new challenge"
+        leading={<ControlIcon name="refresh-cw" />}
+        onPress={closingFirst(() => navigation.navigate('ChooseMode'))}
+      />
+      {waitingMode && (
+        <ListRow
+          title={`Don’t start ${modeCopy[waitingMode].name}`}
+          leading={<ControlIcon name="x" />}
+          onPress={closingFirst(
+            () => void profile.update({ waitingStart: undefined }),
           )}
         />
-        <ListRow
-          title="Start a new challenge"
-          leading={<ControlIcon name="refresh-cw" />}
-          onPress={closingFirst(() => navigation.navigate('ChooseMode'))}
-        />
-      </Glass>
-    </Modal>
-  );
-}
-
-export function TodayMenu(props: TodayMenuProps): ReactElement {
-  // Tied to its date: a rollover closes it, and makes way for the missed-day sheet.
-  const [openOn, setOpenOn] = useState<DateKey | null>(null);
-  return (
-    <>
-      <GlassDisc
-        icon="more-horizontal"
-        label="Menu"
-        onPress={() => setOpenOn(props.date)}
-      />
-      {openOn === props.date && (
-        <OpenMenu {...props} onClose={() => setOpenOn(null)} />
       )}
-    </>
+    </Menu>
   );
 }
-
-const styles = StyleSheet.create({
-  menu: {
-    alignSelf: 'flex-end',
-    width: sizes.menu,
-    marginRight: spacing.gutter,
-    paddingHorizontal: 20,
-    paddingVertical: 8,
-    borderRadius: radii.menu,
-  },
-});

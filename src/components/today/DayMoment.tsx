@@ -1,0 +1,74 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, Text, View } from 'react-native';
+import { hues, modeHues, radii, spacing } from '../../constants/theme';
+import { useDayMoment } from '../../hooks/useDayMoment';
+import { latestDay } from '../../rules/days';
+import { standingOf } from '../../rules/standing';
+import { surfaces } from '../../styles/surfaces';
+import { text } from '../../styles/text';
+import { Figure } from '../Figure';
+import { Glass } from '../Glass';
+import { ControlIcon, SubjectIcon } from '../Icon';
+import { Ring } from '../Ring';
+import { Entrance } from './Entrance';
+import { milestoneCopy } from './statusCopy';
+
+const FROM_SMALL = { offsetY: 0, scale: 0.6 };
+
+/** Marks a completed day or a milestone. Taps pass through it, and the run's card says the same to a screen reader. */
+export function DayMoment(): ReactElement | null {
+  const attempt = useDayMoment();
+  if (!attempt) return null;
+
+  const milestone = milestoneCopy(attempt);
+  const hue = milestone ? modeHues[attempt.mode] : hues.lime;
+  const filled = milestone
+    ? standingOf(attempt).daysAchieved / attempt.rules.lengthDays
+    : 1;
+  return (
+    <View
+      aria-hidden
+      testID="day-moment"
+      style={[StyleSheet.absoluteFill, surfaces.centred, surfaces.untouchable]}
+    >
+      <Entrance from={FROM_SMALL}>
+        <Glass style={[styles.card, surfaces.centred]}>
+          <Ring size={140} stroke={30} filled={filled} hue={hue}>
+            {milestone ? (
+              <SubjectIcon name={milestone.icon} size={44} color={hue.vivid} />
+            ) : (
+              <ControlIcon name="check" size={48} color={hue.vivid} />
+            )}
+          </Ring>
+          {milestone ? (
+            <View>
+              <Text style={[text.title, text.centred]}>{milestone.title}</Text>
+              <Text style={[text.explanationBright, text.centred]}>
+                {milestone.line}
+              </Text>
+            </View>
+          ) : (
+            <Figure
+              centred
+              prefix="Day"
+              value={latestDay(attempt).dayNumber}
+              unit="done"
+              color={hue.vivid}
+              size={34}
+            />
+          )}
+        </Glass>
+      </Entrance>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    minWidth: 240,
+    maxWidth: 288,
+    padding: 32,
+    gap: spacing.gutter,
+    borderRadius: radii.sheet,
+  },
+});
