@@ -1,8 +1,9 @@
 import type { Page } from '@playwright/test';
+import { catchUp } from '../../src/rules/catchUp';
+import { toggleTask, writeNote } from '../../src/rules/checklist';
 import type { Attempt } from '../../src/rules/model';
-import { attemptKey } from '../../src/store/storage/keys';
-import { attemptOf, expect, type Phone } from './phone';
-import { finishedRuns, prepareWithPhotos } from './withPhotos';
+import { attemptOf, expect, ZONE, type Phone } from './phone';
+import { prepareWithPhotos } from './withPhotos';
 
 export type Scene = (phone: Phone, page: Page) => Promise<void>;
 
@@ -38,163 +39,81 @@ const medium = () => run('medium', 'ccccccccctcp');
 const winter = () => run('winter', `ccccccccc${'-'.repeat(20)}ccp-p`);
 const dayForty = () => run('hard', `${'c'.repeat(40)}t`);
 const lastDay = () => run('soft', `${'c'.repeat(74)}p`);
-const NEW_MODE = ['Menu', 'Start a new challenge'];
+const SOFT_TASKS = [/^Workout/, /^Water/, /^Read/];
+const ADD_WATER = /^Add \d/;
+
+/** Day 38 of Hard, with own targets, a note, and only the reading left. */
+function dayThirtyEight(): Attempt[] {
+  return run('hard', 'c'.repeat(38)).map(attempt => ({
+    ...writeNote(
+      toggleTask(attempt, 'read_10_pages', 0),
+      'Legs heavy, but the run in the rain was the best part of the day.',
+    ),
+    targets: { read_10_pages: 'The Odyssey', diet: 'No sugar' },
+  }));
+}
 
 export const coreScreens: Record<string, Scene> = {
+  'today-morning': scene(
+    () => run('hard', `${'c'.repeat(17)}-`),
+    '01-28T08:00',
+    '6 tasks left',
+  ),
   today: scene(
     hard,
     '01-28T14:00',
-    'Read done',
+    'First workout done',
+    ADD_WATER,
+    ADD_WATER,
+    ADD_WATER,
     /^First workout/,
-    /^Water/,
-    /^Read/,
   ),
+  'today-one-left': scene(dayThirtyEight, '02-17T22:40', '1 left: Read'),
   'today-menu': scene(hard, '01-28T14:00', 'Read the rules', /^Diet/, 'Menu'),
+  'today-bottle': scene(
+    hard,
+    '01-28T14:00',
+    'Ounces',
+    ADD_WATER,
+    'Menu',
+    /^Bottle size/,
+  ),
+  'today-note': scene(dayThirtyEight, '02-17T22:40', '/500', /^Note:/),
   'today-after-midnight': scene(hard, '01-29T01:10', 'Still logging'),
   'today-medium': scene(medium, '01-22T22:30', 'Grace used'),
-  'today-winter-paused': scene(winter, '02-13T08:00', 'Paused ·'),
+  'today-winter-paused': scene(winter, '02-13T08:00', 'Welcome back'),
   'today-complete': scene(
-    lastDay,
+    () => run('soft', 'c'.repeat(75)),
     '03-26T14:00',
     'Challenge complete',
-    /^Workout/,
-    /^Water/,
-    /^Read/,
-    'Done',
   ),
-  'today-day-complete': scene(
-    () => run('soft', 'ccp'),
-    '01-13T14:00',
-    'Day 3 complete',
-    /^Workout/,
-    /^Water/,
-    /^Read/,
+  'today-last-day': scene(lastDay, '03-26T14:00', 'Your last day'),
+  'today-week-finished': scene(
+    () => run('soft', 'ccccccp'),
+    '01-17T14:00',
+    'Day 7 complete',
+    ...SOFT_TASKS,
   ),
   'today-wrong-clock': scene(hard, '01-20T14:00', 'clock is or was wrong'),
   'today-ended': scene(dayForty, '02-21T08:00', 'Reset on Day 41', 'Close'),
+  'today-finished': scene(
+    () => run('soft', 'c'.repeat(75)),
+    '03-28T14:00',
+    'You finished Soft',
+  ),
+  'today-waiting': scene(
+    dayForty,
+    '02-21T22:00',
+    'Hard is ready',
+    'Start again',
+    'Wait for a full day',
+  ),
   'today-no-attempt': scene(
     () => [],
     '01-11T08:00',
     'No challenge yet',
     'Back',
   ),
-  'sheet-reset': scene(dayForty, '02-21T08:00', '40 days done'),
-  'sheet-grace': scene(
-    () => run('medium', 'cct'),
-    '01-14T08:00',
-    'A graced day still counts',
-  ),
-  'sheet-paused': scene(
-    () => run('winter', 'cccct'),
-    '01-22T08:00',
-    'Winter is paused',
-  ),
-  finish: scene(
-    lastDay,
-    '03-26T14:00',
-    'You finished',
-    /^Workout/,
-    /^Water/,
-    /^Read/,
-  ),
-  'choose-mode': scene(hard, '01-28T14:00', 'Choose a mode', ...NEW_MODE),
-  'mode-hard': scene(hard, '01-28T14:00', 'Hard mode', ...NEW_MODE, /^Hard/),
-  'mode-winter-late': scene(
-    hard,
-    '01-28T22:00',
-    'Start anyway',
-    ...NEW_MODE,
-    /^Winter/,
-  ),
-  'mode-hour': scene(
-    hard,
-    '01-28T14:00',
-    'Medium mode',
-    ...NEW_MODE,
-    /^Medium/,
-    /^Daily reminder/,
-  ),
-  'mode-confirm': scene(
-    hard,
-    '01-28T14:00',
-    'End your Hard run?',
-    ...NEW_MODE,
-    /^Soft/,
-    'Start',
-  ),
-  'history-0': scene(
-    () => [],
-    '01-11T08:00',
-    'Your photos will be here',
-    'Back',
-    'History',
-  ),
-  'history-1': scene(
-    () => run('soft', 'p'),
-    '01-11T20:00',
-    'Week 1',
-    'History',
-  ),
-  'history-75': scene(
-    () => finishedRuns(1),
-    '03-16T20:00',
-    'Week 11',
-    'History',
-  ),
-  'history-750': scene(
-    () => finishedRuns(10),
-    '03-16T20:00',
-    /2026/,
-    'History',
-    /^Hard · Active/,
-  ),
-  'history-medium': scene(medium, '01-22T20:00', 'Week 2', 'History'),
-  'history-winter': scene(winter, '02-13T08:00', 'Week 5', 'History'),
-  'history-delete': scene(
-    hard,
-    '01-28T14:00',
-    'your live run',
-    'History',
-    'Delete attempt',
-  ),
-  day: scene(hard, '01-28T14:00', 'Day 17 · Complete', 'History', /^Day 17/),
-  'day-without-photo': scene(
-    medium,
-    '01-22T20:00',
-    'No photo this day',
-    'History',
-    /^Day 10/,
-  ),
-  'day-delete': scene(
-    hard,
-    '01-28T14:00',
-    'Retake instead',
-    'History',
-    /^Day 18/,
-    'Delete photo',
-  ),
-  async recovered(phone, page) {
-    await prepareWithPhotos(phone, [
-      ...hard(),
-      attemptOf({
-        mode: 'soft',
-        startDate: '2027-01-29',
-        days: '-',
-        sequence: 2,
-      }),
-    ]);
-    await page.evaluate(
-      key => localStorage.setItem(key, '?'),
-      attemptKey(phone.userKey, 1),
-    );
-    await phone.launch('2027-01-29T14:00:00-05:00');
-    await phone.openTab('History');
-    await expect(page.getByText('An attempt can’t be opened')).toBeVisible();
-    await phone.button(/^Recovered/).click();
-    await expect(
-      page.getByRole('img', { name: 'Recovered photo' }),
-    ).toBeVisible();
-  },
   async 'today-unsaved'(phone, page) {
     await scene(hard, '01-28T14:00', 'Active')(phone, page);
     await page.evaluate(() => {
@@ -205,21 +124,25 @@ export const coreScreens: Record<string, Scene> = {
     await phone.tick('Diet');
     await expect(page.getByRole('alert')).toBeVisible();
   },
-  compare: scene(lastDay, '03-26T14:00', 'Side by side', 'History', 'Compare'),
-  'compare-divider': scene(
-    lastDay,
-    '03-26T14:00',
-    'Divider',
-    'History',
-    'Compare',
-    'Divider',
+  'sheet-reset': scene(dayForty, '02-21T08:00', '40 days done'),
+  'sheet-grace': scene(
+    () => run('medium', 'cct'),
+    '01-14T08:00',
+    'A graced day still counts',
   ),
-  'compare-weeks': scene(
-    lastDay,
-    '03-26T14:00',
-    'Week by week',
-    'History',
-    'Compare',
-    'Week by week',
+  'sheet-paused': scene(
+    () => run('winter', 'cccct'),
+    '01-22T08:00',
+    'Your run is paused',
   ),
+  async 'sheet-reopen'(phone, page) {
+    await phone.prepare(
+      run('hard', 'ct').map(attempt =>
+        catchUp(attempt, { now: Date.parse('2027-01-14T12:00Z'), zone: ZONE }),
+      ),
+    );
+    await page.route('**/health', route => route.abort());
+    await phone.launch('2027-01-12T20:00:00-05:00');
+    await expect(phone.sheet).toContainText('Go online to reopen this day');
+  },
 };
