@@ -49,9 +49,7 @@ test('check 4: medium graces a miss, and resets on the second that week', async 
   await phone.waitUntil(at(14, '03:00'));
   await expect(phone.sheet).toContainText('Grace used');
   await phone.button('Resume').click();
-  await expect(
-    phone.button('Wednesday 13 January: Graced'),
-  ).toBeVisible();
+  await expect(phone.button('Wednesday 13 January: Graced')).toBeVisible();
   await expect(page.getByText('Day 4 of 75')).toBeVisible();
   await expect(page.getByText('Streak2')).toBeVisible();
   await expect(page.getByText('Grace returns Mon 18 Jan')).toBeVisible();
@@ -152,12 +150,14 @@ test.describe('on a hard Day 2', () => {
   test('the row, the ring, the status and Undo change in the tap’s own frame', async ({
     phone,
   }) => {
-    const shown = await phone.task('Diet').evaluate(async (row: HTMLElement) => {
-      row.click();
-      // No frame can be drawn before a microtask.
-      await Promise.resolve();
-      return { checked: row.ariaChecked, page: document.body.innerHTML };
-    });
+    const shown = await phone
+      .task('Diet')
+      .evaluate(async (row: HTMLElement) => {
+        row.click();
+        // No frame can be drawn before a microtask.
+        await Promise.resolve();
+        return { checked: row.ariaChecked, page: document.body.innerHTML };
+      });
     expect(shown.checked).toBe('true');
     for (const part of ['January: 1 of 6 done', '5 tasks left', '>Undo<'])
       expect(shown.page).toContain(part);

@@ -29,7 +29,10 @@ const check = <Args>(property: fc.IProperty<Args>) =>
 
 const servings = fc
   .oneof(
-    fc.record({ unit: fc.constant('oz'), size: fc.integer({ min: 4, max: 64 }) }),
+    fc.record({
+      unit: fc.constant('oz'),
+      size: fc.integer({ min: 4, max: 64 }),
+    }),
     fc.record({
       unit: fc.constant('ml'),
       size: fc.integer({ min: 100, max: 2000 }),
@@ -113,7 +116,11 @@ describe('water', () => {
   });
 
   test('a ticked day totals at least its target, and unticking keeps the amount', () => {
-    const ticked = toggleTask(addWater(run('soft', '-'), 500, 0), 'water_3000ml', 0);
+    const ticked = toggleTask(
+      addWater(run('soft', '-'), 500, 0),
+      'water_3000ml',
+      0,
+    );
     const unticked = toggleTask(ticked, 'water_3000ml', 0);
     expect(waterOf(ticked.rules, latestDay(ticked))).toBe(3000);
     expect(waterOf(unticked.rules, latestDay(unticked))).toBe(500);

@@ -48,7 +48,11 @@ function createChecklist(
   const latest = (): Attempt | undefined =>
     latestAttempt(challenge.state.getState());
 
-  function report(refusal: Refusal | null, adds: boolean, notice: Notice): void {
+  function report(
+    refusal: Refusal | null,
+    adds: boolean,
+    notice: Notice,
+  ): void {
     playHaptic(refusal ? 'refusal' : adds ? 'tick' : 'untick');
     notices.setState({
       notice: refusal ? { message: refusalCopy[refusal] } : notice,

@@ -30,7 +30,9 @@ export function useDayMoment(): Attempt | undefined {
       : undefined;
   });
   // A day that was already complete at launch has had its moment.
-  const marked = useRef<typeof occasion>(occasion === 'done' ? occasion : undefined);
+  const marked = useRef<typeof occasion>(
+    occasion === 'done' ? occasion : undefined,
+  );
   const [shown, setShown] = useState<Attempt>();
 
   useEffect(() => {

@@ -34,13 +34,49 @@ const moment = (at: string, zone = 'UTC') => ({
 describe('the status', () => {
   test.each([
     ['hard', 'c-', '12T09:00', '6 tasks left', 'Closes at 03:00'],
-    ['soft', 'cp', '12T09:00', '3 left: Workout, Water, Read', 'Closes at 03:00'],
-    ['hard', 'c-', '12T19:00', '6 tasks left · 8 h', 'A miss tonight resets you to Day 1.'],
-    ['medium', 'c-', '12T22:00', '5 tasks left · 5 h', 'A miss tonight uses this week’s grace.'],
-    ['medium', 'c-t', '14T01:15', '1 left: Photo · 1 h 45 min', 'A miss tonight resets you to Day 1.'],
-    ['winter', 'c--', '13T09:00', '4 tasks left', 'Welcome back. You have until 03:00'],
+    [
+      'soft',
+      'cp',
+      '12T09:00',
+      '3 left: Workout, Water, Read',
+      'Closes at 03:00',
+    ],
+    [
+      'hard',
+      'c-',
+      '12T19:00',
+      '6 tasks left · 8 h',
+      'A miss tonight resets you to Day 1.',
+    ],
+    [
+      'medium',
+      'c-',
+      '12T22:00',
+      '5 tasks left · 5 h',
+      'A miss tonight uses this week’s grace.',
+    ],
+    [
+      'medium',
+      'c-t',
+      '14T01:15',
+      '1 left: Photo · 1 h 45 min',
+      'A miss tonight resets you to Day 1.',
+    ],
+    [
+      'winter',
+      'c--',
+      '13T09:00',
+      '4 tasks left',
+      'Welcome back. You have until 03:00',
+    ],
     ['soft', 'cc', '12T23:00', 'Day 2 complete', 'Next is Day 3, at 03:00'],
-    ['soft', 'ccccccc', '17T23:00', 'Day 7 complete', 'Week 1 finished · Next is Day 8'],
+    [
+      'soft',
+      'ccccccc',
+      '17T23:00',
+      'Day 7 complete',
+      'Week 1 finished · Next is Day 8',
+    ],
   ] as const)('%s %s at %s reads "%s"', (mode, days, at, title, detail) => {
     expect(statusCopy(run(mode, days), moment(at), false)).toMatchObject({
       title,
@@ -74,7 +110,9 @@ describe('the status', () => {
     );
     const lastWeek = `${'c'.repeat(71)}-cc`;
     expect(outlookCopy(run('medium', lastWeek), 'UTC')).toBe('Finishes 26 Mar');
-    expect(standingCopy(run('medium', `${lastWeek}c`))).toBe('Medium · Finished');
+    expect(standingCopy(run('medium', `${lastWeek}c`))).toBe(
+      'Medium · Finished',
+    );
   });
 });
 
@@ -86,7 +124,9 @@ test('Undo is worded for the one step that it takes', () => {
   });
   const drank = addWater(addWater(read, 250, 0), 500, 0);
   expect(undoCopy(drank, 'ml')?.action).toBe('Take back 500 ml');
-  expect(undoCopy(addWater(drank, -750, 0), 'ml')?.action).toBe('Put back 750 ml');
+  expect(undoCopy(addWater(drank, -750, 0), 'ml')?.action).toBe(
+    'Put back 750 ml',
+  );
   expect(undoCopy(run('soft', 'c-'), 'ml')).toBeUndefined();
 });
 
@@ -112,8 +152,13 @@ describe('the missed-day sheet', () => {
 
   test('words a reset from the attempt’s own rules', () => {
     const soft = run('soft', 'c-');
-    const strict = { ...soft, rules: { ...soft.rules, onMiss: 'reset' } } as const;
-    expect(missed(strict, '13T09:00').words).toContain('Soft resets on any miss');
+    const strict = {
+      ...soft,
+      rules: { ...soft.rules, onMiss: 'reset' },
+    } as const;
+    expect(missed(strict, '13T09:00').words).toContain(
+      'Soft resets on any miss',
+    );
     const lenient = { ...strict, rules: { ...strict.rules, gracesPerWeek: 2 } };
     expect(missed(lenient, '15T09:00').words).toContain(
       'Soft resets on more than 2 misses in one week',
@@ -121,12 +166,23 @@ describe('the missed-day sheet', () => {
   });
 
   test('welcomes a paused run back, with a long absence in one line', () => {
-    const { attempt, report, title, words } = missed(run('winter', 'ct'), '20T09:00');
+    const { attempt, report, title, words } = missed(
+      run('winter', 'ct'),
+      '20T09:00',
+    );
     expect(title).toBe('Welcome back');
-    expect(words).toContain('Day 2 waited for you, and the finish moved 8 days');
+    expect(words).toContain(
+      'Day 2 waited for you, and the finish moved 8 days',
+    );
     expect(missedDates(attempt.rules, report.days)).toEqual([
-      { title: 'Tuesday 12 January · Day 2', detail: 'Left open: Progress photo' },
-      { title: '13 Jan – 19 Jan 2027 · 7 days', detail: 'Left open: every task' },
+      {
+        title: 'Tuesday 12 January · Day 2',
+        detail: 'Left open: Progress photo',
+      },
+      {
+        title: '13 Jan – 19 Jan 2027 · 7 days',
+        detail: 'Left open: every task',
+      },
     ]);
   });
 

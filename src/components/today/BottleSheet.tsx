@@ -30,7 +30,8 @@ function BottlePicker(): ReactElement {
   /** Keeps the bottle as near to its size as the other unit's steps allow. */
   function chooseUnit(other: Unit): void {
     const scale = SIZES[other];
-    const steps = bottleMl(bottle) / bottleMl({ unit: other, size: scale.step });
+    const steps =
+      bottleMl(bottle) / bottleMl({ unit: other, size: scale.step });
     const near = Math.round(steps) * scale.step;
     choose(Math.min(scale.most, Math.max(scale.least, near)), other);
   }

@@ -12,5 +12,7 @@ export function ClockWarning(): ReactElement | null {
       clockCopy(latestAttempt(state), state.moment, state.clockSkewMs),
     ),
   );
-  return copy ? <Banner hue={hues.orange} icon="clock-alert" {...copy} /> : null;
+  return copy ? (
+    <Banner hue={hues.orange} icon="clock-alert" {...copy} />
+  ) : null;
 }

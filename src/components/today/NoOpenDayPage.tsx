@@ -10,7 +10,7 @@ import type { Checklist } from '../../hooks/useChecklist';
 import { useProfile } from '../../hooks/useProfile';
 import { useStartAttempt } from '../../hooks/useStartAttempt';
 import type { DateKey } from '../../rules/calendar';
-import { comparablePhotos } from '../../rules/comparison';
+import { canCompare } from '../../rules/comparison';
 import type { Attempt } from '../../rules/model';
 import type { Mode } from '../../rules/modes';
 import { standingOf } from '../../rules/standing';
@@ -44,7 +44,7 @@ function Recap({ attempt }: { attempt: Attempt }): ReactElement {
     <>
       <Explainer {...outcomeCopy(attempt)} />
       <RunFigures attempt={attempt} />
-      {(finished || comparablePhotos(attempt)) && (
+      {(finished || canCompare([attempt])) && (
         <GroupedRows>
           <ListRow
             title={finished ? 'See your finish' : 'Compare photos'}
@@ -129,7 +129,7 @@ export function NoOpenDayPage({
   if (attempt && reopen) {
     return page(
       <Explainer {...reopen} />,
-      <RestartButtons key={attempt.id} mode={attempt.mode} quiet />,
+      <RestartButtons mode={attempt.mode} quiet />,
     );
   }
   if (waiting && !unreadable) {
@@ -140,13 +140,13 @@ export function NoOpenDayPage({
         title={`${modeCopy[waiting.mode].name} is ready`}
         lines={[waitingLine(waiting.date, today)]}
       />,
-      <WaitingButtons key={attempt?.id} mode={waiting.mode} />,
+      <WaitingButtons mode={waiting.mode} />,
     );
   }
   if (attempt) {
     return page(
       <Recap attempt={attempt} />,
-      <RestartButtons key={attempt.id} mode={attempt.mode} />,
+      <RestartButtons mode={attempt.mode} />,
     );
   }
   if (unreadable) {

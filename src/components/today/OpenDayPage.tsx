@@ -151,7 +151,12 @@ export function OpenDayPage({
         <View style={styles.checklist}>
           {togglesOf(rules).map(task =>
             task === water ? (
-              <WaterRow key={task} {...row} task={water} checklist={checklist} />
+              <WaterRow
+                key={task}
+                {...row}
+                task={water}
+                checklist={checklist}
+              />
             ) : (
               <TaskRow key={task} {...row} task={task} checklist={checklist} />
             ),

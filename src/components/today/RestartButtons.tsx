@@ -5,29 +5,37 @@ import { useStartAttempt } from '../../hooks/useStartAttempt';
 import type { Mode } from '../../rules/modes';
 import { CapsuleButton } from '../CapsuleButton';
 
+interface RestartButtonsProps {
+  mode: Mode;
+  /** Plays starting down, for a run that may yet come back. */
+  quiet?: boolean;
+}
+
 /** The ways on from an ended attempt. Either one answers a waiting missed-day sheet. */
-export function RestartButtons({ mode, quiet }: { mode: Mode;
- /** Starting is not what the user should do next. */
- quiet?: boolean }): ReactElement {
+export function RestartButtons({
+  mode,
+  quiet,
+}: RestartButtonsProps): ReactElement {
   const { challenge } = useUser();
   const { startAgain } = useStartAttempt();
   const navigation = useNavigation();
-  const answering = (act: () => void) => (): void => {
-    challenge.answerMisses();
-    act();
-  };
   return (
     <>
       <CapsuleButton
         look={quiet ? 'quiet' : 'primary'}
         label="Start again"
-        onPress={answering(() => startAgain(mode))}
+        onPress={() => startAgain(mode)}
       />
-      {!quiet && <CapsuleButton
-        look="secondary"
-        label="Choose another mode"
-        onPress={answering(() => navigation.navigate('ChooseMode'))}
-      />}
+      {!quiet && (
+        <CapsuleButton
+          look="secondary"
+          label="Choose another mode"
+          onPress={() => {
+            challenge.answerMisses();
+            navigation.navigate('ChooseMode');
+          }}
+        />
+      )}
     </>
   );
 }

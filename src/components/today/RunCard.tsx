@@ -81,7 +81,11 @@ function StatusLink(): ReactElement | null {
   );
   if (!done) return null;
   const { attemptId, finished, weekIndex } = done;
-  const link = (label: string, name: string, open: () => void): ReactElement => (
+  const link = (
+    label: string,
+    name: string,
+    open: () => void,
+  ): ReactElement => (
     <Touchable
       aria-label={name}
       onPress={open}
@@ -138,7 +142,11 @@ export function RunCard({
       {onOpenSeason ? (
         <Touchable onPress={onOpenSeason} style={style}>
           <RunProgress />
-          <ControlIcon name="chevron-right" size={20} color={palette.secondary} />
+          <ControlIcon
+            name="chevron-right"
+            size={20}
+            color={palette.secondary}
+          />
         </Touchable>
       ) : (
         <View style={style}>

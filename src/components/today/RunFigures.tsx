@@ -20,7 +20,11 @@ export function RunFigures({
   const { streak, daysGraced } = standingOf(attempt);
   const photos = finish ? 0 : photosHere(attempt);
   if (!finish && streak + daysGraced + photos === 0) return null;
-  const days = (label: string, count: number, color: string): ReactElement | null =>
+  const days = (
+    label: string,
+    count: number,
+    color: string,
+  ): ReactElement | null =>
     count > 0 ? (
       <Figure
         centred
@@ -35,7 +39,12 @@ export function RunFigures({
       {days('Done', streak, palette.accent)}
       {days('Graced', daysGraced, hues.yellow.text)}
       {photos > 0 && (
-        <Figure centred label="Photos" value={photos} color={hues.purple.text} />
+        <Figure
+          centred
+          label="Photos"
+          value={photos}
+          color={hues.purple.text}
+        />
       )}
       {finish && (
         <Figure

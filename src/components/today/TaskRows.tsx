@@ -121,12 +121,15 @@ export function PhotoRow({ date, roomy }: RowProps): ReactElement {
   const navigation = useNavigation();
 
   function detail(): string {
-    if (notice?.retake) return notice.text;
+    if (denied && !hasPhoto) {
+      return openSettings
+        ? 'Camera is off · open Settings'
+        : 'Camera is blocked · see how to allow it';
+    }
     if (elsewhere) return 'Taken on another phone';
-    if (hasPhoto) return `${unsaved ? 'Taken' : 'Saved'} · tap to retake`;
-    if (denied && openSettings) return 'Camera is off · open Settings';
-    if (denied) return 'Camera is blocked · see how to allow it';
-    return notice ? `${notice.text} · neck down` : TASKS.photo.target;
+    if (hasPhoto && unsaved) return 'Taken · tap to retake';
+    if (notice) return notice.text;
+    return hasPhoto ? 'Saved · tap to retake' : TASKS.photo.target;
   }
 
   const look = { task: 'photo', done: hasPhoto && !notice?.retake } as const;

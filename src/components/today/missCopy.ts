@@ -45,7 +45,9 @@ function resetHeadline(attempt: Attempt): ExplainerProps {
   const lines = [
     `${modeCopy[attempt.mode].name} resets on ${resetRule(attempt.rules)}, so this attempt was reset on Day ${latestDay(attempt).dayNumber}.`,
     [
-      streak > 0 ? 'That work is still yours.' : 'Starting is the hardest part.',
+      streak > 0
+        ? 'That work is still yours.'
+        : 'Starting is the hardest part.',
       photos === 1 && 'Your photo is kept in History.',
       photos > 1 && 'Your photos are kept in History.',
     ]
@@ -128,7 +130,9 @@ export function lostBaselineNote(
   attempt: Attempt,
   { outcome, days }: MissReport,
 ): string | undefined {
-  return outcome === 'grace' && days[0]?.dayNumber === 1 && !baselineDay(attempt)
+  return outcome === 'grace' &&
+    days[0]?.dayNumber === 1 &&
+    !baselineDay(attempt)
     ? 'Day 1 has no photo to compare with, so this attempt gets no scores.'
     : undefined;
 }
