@@ -141,4 +141,9 @@ test('after resets, Progress names the task that ended each attempt', async ({
   await expect(
     page.getByText(/Nothing loggedHard · 13 JanDay 3$/),
   ).toBeVisible();
+
+  await page.getByRole('radio', { name: 'Hard · 15 Jan' }).click();
+  await expect(
+    page.getByText('Read ended this attempt on Day 4'),
+  ).toBeVisible();
 });

@@ -122,7 +122,7 @@ export const scoreScreens: Record<string, Scene> = {
     '01-12T20:00',
     'Day 1 closed without a photo',
   ),
-  'progress-no-body': progress(noBody, '01-11T20:00', 'Retake it today'),
+  'progress-no-body': progress(noBody, '01-11T20:00', 'Retake today'),
   'progress-baseline-deleted': progress(
     baselineDeleted,
     '01-22T20:00',
@@ -142,7 +142,7 @@ export const scoreScreens: Record<string, Scene> = {
   'progress-after-resets': progress(
     afterResets,
     '01-19T20:00',
-    'What ended each attempt',
+    'Read ended your last attempt',
   ),
   'progress-gap': progress(withGap, '02-09T20:00', 'Skipped: no photo'),
   'progress-dim-last-day': progress(
@@ -164,7 +164,7 @@ export const scoreScreens: Record<string, Scene> = {
   'score-detail': progress(
     withGap,
     '02-09T20:00',
-    'the one from Day 19 was used',
+    'Day 19 stands in',
     /^Day 20,/,
   ),
   'score-detail-no-change': progress(

@@ -105,6 +105,8 @@ function sendAgain(
  * It schedules first, as a score queued by release 1.0.0 may name another baseline.
  */
 export function applyFaceChecks(stored: Attempt): Attempt {
+  if (stored.scores.every(score => score.state === 'done' || !score.compared))
+    return stored;
   const attempt = scheduleScores(stored);
   return mapScores(attempt, score => {
     if (score.state === 'queued' && !sendablePair(attempt, score))

@@ -5,7 +5,6 @@ import { Explainer } from '../components/Explainer';
 import { Page } from '../components/Page';
 import { AttemptChips } from '../components/progress/AttemptChips';
 import { AttemptProgress } from '../components/progress/AttemptProgress';
-import { Endings } from '../components/progress/Endings';
 import { ScoreWaitingBanner } from '../components/progress/ScoreWaitingBanner';
 import { hues } from '../constants/theme';
 import { useChallengeInView } from '../hooks/useChallengeInView';
@@ -36,6 +35,7 @@ export function ProgressScreen({
         <AttemptProgress
           key={shown.id}
           attempt={shown}
+          attempts={attempts}
           zone={moment.zone}
           onOpen={dayNumber =>
             navigation.navigate('ScoreDetail', {
@@ -43,9 +43,7 @@ export function ProgressScreen({
               dayNumber,
             })
           }
-        >
-          <Endings attempts={attempts} />
-        </AttemptProgress>
+        />
       ) : (
         <View style={surfaces.middle}>
           <Explainer

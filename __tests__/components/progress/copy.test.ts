@@ -3,7 +3,7 @@ import { scoreLinesOnDelete } from '../../../src/components/progress/deletionCop
 import {
   failureText,
   scoreSentence,
-  tipFor,
+  adviceFor,
 } from '../../../src/components/progress/scoreCopy';
 import type { Attempt, Figures } from '../../../src/rules/model';
 import { removePhoto } from '../../../src/rules/photos';
@@ -40,7 +40,7 @@ test.each<[string, Figures]>([
 });
 
 test('arms that hide the body get the tip to hold them out', () => {
-  expect(tipFor({ ...DIM, reason: 'arms_hide_body' })).toMatch(/arms out/);
+  expect(adviceFor({ ...DIM, reason: 'arms_hide_body' })).toMatch(/arms out/);
 });
 
 test('a score is promised while a face check is still to come, and not once a face is found', () => {

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import { palette, spacing } from '../../constants/theme';
 import type { Attempt } from '../../rules/model';
@@ -10,6 +10,7 @@ import { ControlIcon } from '../Icon';
 import { SectionTitle } from '../SectionTitle';
 import { Touchable } from '../Touchable';
 import { ChecklistRecord } from './ChecklistRecord';
+import { Endings } from './Endings';
 import { OutlookBanner } from './OutlookBanner';
 import { ScoreChart } from './ScoreChart';
 import { spokenScore } from './scoreCopy';
@@ -18,18 +19,18 @@ import { ScoreRow } from './ScoreRow';
 
 interface AttemptProgressProps {
   attempt: Attempt;
+  /** All the user's attempts, newest first. */
+  attempts: readonly Attempt[];
   zone: string;
   onOpen(dayNumber: number): void;
-  /** Goes under the checklist's record. */
-  children: ReactNode;
 }
 
 /** The last reliable score leads. Until there is one, the checklist does. */
 export function AttemptProgress({
   attempt,
+  attempts,
   zone,
   onOpen,
-  children,
 }: AttemptProgressProps): ReactElement {
   const leading = lastReliableScore(attempt);
   const latest = attempt.scores.at(-1);
@@ -67,8 +68,12 @@ export function AttemptProgress({
       )}
       <OutlookBanner attempt={attempt} zone={zone} />
       {leading && <SectionTitle>Checklist</SectionTitle>}
-      <ChecklistRecord attempt={attempt} hero={!leading} />
-      {children}
+      <ChecklistRecord
+        attempt={attempt}
+        previous={attempt === attempts[0] ? attempts[1] : undefined}
+        hero={!leading}
+      />
+      <Endings attempts={attempts} />
       {others.length > 0 && (
         <>
           <SectionTitle>Earlier scores</SectionTitle>

@@ -2,14 +2,20 @@ import type { ReactElement } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import { hues, spacing, taskHues } from '../../constants/theme';
 import type { Attempt } from '../../rules/model';
-import { TASKS } from '../../rules/modes';
-import { mostMissed, tallyDays, type TaskRate } from '../../rules/taskRates';
+import { TASKS, type TaskKey } from '../../rules/modes';
+import {
+  endedBy,
+  mostMissed,
+  tallyDays,
+  type DayTally,
+  type TaskRate,
+} from '../../rules/taskRates';
 import { surfaces } from '../../styles/surfaces';
 import { text } from '../../styles/text';
 import { SubjectIcon } from '../Icon';
 import { taskIcons } from '../subjectIcons';
-import { checklistSentence } from './checklistCopy';
-import { Headline } from './Headline';
+import { checklistSentence, endingSentence } from './checklistCopy';
+import { Headline, type HeadlineProps } from './Headline';
 import { Meter } from './Meter';
 import { WeekBars } from './WeekBars';
 
@@ -37,29 +43,52 @@ function TaskRateRow({ task, done, missed }: TaskRate): ReactElement {
   );
 }
 
+function lookOf(
+  task: TaskKey | undefined,
+  isClean = false,
+): Pick<HeadlineProps, 'icon' | 'hue'> {
+  if (task) return { icon: taskIcons[task], hue: taskHues[task] };
+  return isClean
+    ? { icon: 'check-bold', hue: hues.lime }
+    : { icon: 'calendar-blank', hue: hues.grey };
+}
+
+/** Until an attempt has a day of its own to show, the lesson of the one before it leads. */
+function headlineOf(
+  attempt: Attempt,
+  previous: Attempt | undefined,
+  tally: DayTally,
+): HeadlineProps {
+  const isNew = tally.complete + tally.partial + tally.empty === 0;
+  const lesson = isNew && previous && endedBy(previous);
+  if (lesson)
+    return {
+      ...lookOf(lesson.tasks[0]),
+      sentence: endingSentence(lesson, 'your last'),
+    };
+  const ending = endedBy(attempt);
+  return {
+    ...lookOf(mostMissed(tally)[0]?.task, !isNew && tally.empty === 0),
+    sentence: checklistSentence(tally),
+    lines: [ending && endingSentence(ending, 'this')],
+  };
+}
+
 /** The task that keeps beating the user, a bar for each week, and a rate for each task. */
 export function ChecklistRecord({
   attempt,
+  previous,
   hero,
 }: {
   attempt: Attempt;
+  previous?: Attempt;
   hero: boolean;
 }): ReactElement {
   const tally = tallyDays(attempt);
-  const [worst] = mostMissed(tally);
-  const isClean = tally.complete > 0 && tally.empty === 0;
   return (
     <>
       <View style={hero && styles.hero}>
-        <Headline
-          hero={hero}
-          sentence={checklistSentence(tally)}
-          {...(worst
-            ? { icon: taskIcons[worst.task], hue: taskHues[worst.task] }
-            : isClean
-              ? { icon: 'check-bold', hue: hues.lime }
-              : { icon: 'calendar-blank', hue: hues.grey })}
-        />
+        <Headline hero={hero} {...headlineOf(attempt, previous, tally)} />
       </View>
       <WeekBars attempt={attempt} tally={tally} />
       <View style={[surfaces.card, styles.rates]}>

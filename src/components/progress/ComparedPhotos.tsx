@@ -51,8 +51,7 @@ export function ComparedPhotos({
       </View>
       {dayNumber !== score.dayNumber && (
         <Text style={text.explanation}>
-          There is no Day {score.dayNumber} photo, so the one from Day{' '}
-          {dayNumber} was used.
+          There is no Day {score.dayNumber} photo, so Day {dayNumber} stands in.
         </Text>
       )}
     </>

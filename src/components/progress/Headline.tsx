@@ -6,7 +6,7 @@ import { text } from '../../styles/text';
 import type { SubjectIconName } from '../Icon';
 import { IconDisc } from '../IconDisc';
 
-interface HeadlineProps {
+export interface HeadlineProps {
   icon: SubjectIconName;
   hue: Hue;
   sentence: string;

@@ -3,7 +3,11 @@ import type { ReactElement } from 'react';
 import { hues } from '../../constants/theme';
 import { formatDate } from '../../constants/wording';
 import type { Attempt } from '../../rules/model';
-import { scoreOutlook, type ScoreOutlook } from '../../rules/scoreOutlook';
+import {
+  dateToRetake,
+  scoreOutlook,
+  type ScoreOutlook,
+} from '../../rules/scoreOutlook';
 import { SCORE_EVERY_DAYS } from '../../rules/scoreSchedule';
 import { Banner } from '../Banner';
 
@@ -27,6 +31,10 @@ export function OutlookBanner({
 }): ReactElement | null {
   const navigation = useNavigation();
   const outlook = scoreOutlook(attempt, zone);
+  const latest = attempt.scores.at(-1);
+  // One score at a time: the next can wait until the latest is settled.
+  const isLatestUnsettled =
+    latest && (latest.state === 'queued' || dateToRetake(attempt, latest));
   const camera = (label: string, date: string) => ({
     label,
     onPress: () => navigation.navigate('Camera', { date }),
@@ -48,13 +56,13 @@ export function OutlookBanner({
         <Banner
           hue={hues.orange}
           icon="camera-retake"
-          title="Retake it today to get scores"
+          title="Retake today to get scores"
           detail={OBSTACLES[outlook.because]}
           action={camera('Retake', outlook.date)}
         />
       );
     case 'score':
-      return (
+      return isLatestUnsettled ? null : (
         <Banner
           hue={hues.grey}
           icon="calendar-clock"

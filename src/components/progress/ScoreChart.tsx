@@ -70,9 +70,11 @@ export function ScoreChart({ scores, onOpen }: ScoreChartProps): ReactElement {
             </View>
           ))}
           {layout && (
-            <DrawIn width={width}>
-              <ChartMarks layout={layout} width={width} />
-            </DrawIn>
+            <View style={StyleSheet.absoluteFill}>
+              <DrawIn width={width}>
+                <ChartMarks layout={layout} width={width} />
+              </DrawIn>
+            </View>
           )}
           {layout?.dayLabels.map(({ dayNumber, x }) => (
             <Text

@@ -15,7 +15,7 @@ import { ScoreWaitingBanner } from './ScoreWaitingBanner';
 function whyRetake(attempt: Attempt, news: PhotoNews): string | undefined {
   if (news === 'face_found') return 'A face was found in today’s photo.';
   if (news === 'no_body')
-    return 'No body could be measured in your Day 1 photo, and every score needs it.';
+    return 'No body could be measured in your Day 1 photo. Fit the guide, with your arms out.';
   const score = attempt.scores.at(-1);
   if (!score || score.state === 'queued') return undefined;
   return isDone(score)

@@ -15,10 +15,9 @@ import { ComparedPhotos } from './ComparedPhotos';
 import { Meter } from './Meter';
 import {
   capitalised,
-  confidenceCause,
+  adviceFor,
   rangeText,
   spokenRange,
-  tipFor,
   WHAT_IT_MEASURES,
 } from './scoreCopy';
 import { ScoreHeadline } from './ScoreHeadline';
@@ -75,12 +74,12 @@ export function ScoreReport({
   const shouldersFirst = BODY_AREAS.flatMap(area =>
     figures.areas.filter(row => row.area === area),
   );
-  const advice = [confidenceCause(figures), `Tip: ${tipFor(figures)}`];
+  const advice = adviceFor(figures);
   return (
     <>
       <ComparedPhotos attempt={attempt} score={score} />
       <ScoreHeadline score={score} />
-      <Text style={text.explanation}>{advice.filter(Boolean).join(' ')}</Text>
+      {advice && <Text style={text.explanationBright}>{advice}</Text>}
       <ScoreActions attempt={attempt} score={score} />
       <SectionTitle>By area</SectionTitle>
       <GroupedRows>

@@ -29,6 +29,8 @@ interface ScoreProps {
   score: Score;
 }
 
+const titleOf = ({ dayNumber }: Score): string => `Day ${dayNumber} score`;
+
 function DoneRow({
   score,
   onPress,
@@ -40,7 +42,7 @@ function DoneRow({
   const color = figures.low > 0 ? hues.purple.text : palette.secondaryBright;
   return (
     <ListRow
-      title={`Day ${score.dayNumber}`}
+      title={titleOf(score)}
       detail={scoreSentence(figures)}
       aria-label={spokenScore(score.dayNumber, figures)}
       onPress={onPress}
@@ -66,7 +68,7 @@ function queuedDetail(
   { remoteId, failedTries }: QueuedScore,
   cutOff: boolean,
 ): string {
-  if (cutOff) return 'It goes ahead once the server can be reached.';
+  if (cutOff) return 'It goes ahead by itself.';
   if (failedTries) return 'The server is having trouble. Trying again shortly.';
   return remoteId ? 'Comparing with Day 1…' : 'Sending the two photos…';
 }
@@ -75,7 +77,7 @@ function QueuedRow({ score }: { score: QueuedScore }): ReactElement {
   const cutOff = useSync(state => state.waitingForConnection);
   return (
     <ListRow
-      title={`Day ${score.dayNumber}`}
+      title={titleOf(score)}
       detail={queuedDetail(score, cutOff)}
       trailing={cutOff ? 'Waiting' : 'Scoring'}
     />
@@ -126,7 +128,7 @@ export function UnfinishedScoreRow({
   return (
     <>
       <ListRow
-        title={`Day ${score.dayNumber}`}
+        title={titleOf(score)}
         detail={failureText(attempt, score)}
         trailing={
           score.failure === 'no_photo' ? (

@@ -1,21 +1,29 @@
 import { counted, listed } from '../../constants/wording';
 import { TASKS, type TaskKey } from '../../rules/modes';
-import { mostMissed, type DayTally } from '../../rules/taskRates';
+import { mostMissed, type DayTally, type Ending } from '../../rules/taskRates';
 
 export const taskNames = (tasks: readonly TaskKey[]): string =>
   listed(tasks.map(task => TASKS[task].label));
 
 const MOST_TASKS_NAMED = 2;
 
+const fewTaskNames = (tasks: readonly TaskKey[]): string =>
+  tasks.length > MOST_TASKS_NAMED ? `${tasks.length} tasks` : taskNames(tasks);
+
+export function endingSentence(
+  { day, tasks }: Ending,
+  attempt: 'this' | 'your last',
+): string {
+  const cause = fewTaskNames(tasks) || 'A day with nothing logged';
+  return `${cause} ended ${attempt} attempt on Day ${day.dayNumber}`;
+}
+
 /** What keeps beating the user, as in "Rise early: missed 4 times". */
 export function checklistSentence(tally: DayTally): string {
   const worst = mostMissed(tally);
   if (worst[0]) {
     const { missed } = worst[0];
-    const names =
-      worst.length > MOST_TASKS_NAMED
-        ? `${worst.length} tasks`
-        : taskNames(worst.map(rate => rate.task));
+    const names = fewTaskNames(worst.map(rate => rate.task));
     const times = ['once', 'twice'][missed - 1] ?? `${missed} times`;
     return `${names}: missed ${times}${worst.length > 1 ? ' each' : ''}`;
   }

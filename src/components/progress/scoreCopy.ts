@@ -12,7 +12,7 @@ import { faceFoundIn, trustedFigures } from '../../rules/scoreOutlook';
 type Range = Pick<Figures, 'low' | 'high'>;
 
 export const WHAT_IT_MEASURES =
-  'A score is how much your outline has changed since your own Day 1 photo, in either direction, from 0 to 100.';
+  'The score is how much your outline has changed since your own Day 1 photo, in either direction.';
 
 export const rangeText = ({ low, high }: Range): string =>
   `${Math.round(low)}–${Math.round(high)}`;
@@ -30,8 +30,10 @@ export const confidenceNames: Record<Confidence, string> = {
   high: 'High confidence',
 };
 
-const REASONS: Record<ConfidenceReason, { cause?: string; tip: string }> = {
-  well_matched: { tip: 'Keep to the same spot, pose and clothes as on Day 1.' },
+const HINDRANCES: Record<
+  Exclude<ConfidenceReason, 'well_matched'>,
+  { cause: string; tip: string }
+> = {
   pose_differs: {
     cause: 'the pose differs',
     tip: 'Face the camera, and hold your arms and feet as you did on Day 1.',
@@ -58,19 +60,20 @@ const REASONS: Record<ConfidenceReason, { cause?: string; tip: string }> = {
   },
 };
 
-export const tipFor = ({ reason = 'well_matched' }: Figures): string =>
-  REASONS[reason].tip;
-
-/** What the confidence rests on. A low one has said so in its sentence already. */
-export function confidenceCause({
-  confidence,
+function hindranceOf({
   reason,
-}: Figures): string | undefined {
-  if (!reason || confidence === 'low') return undefined;
-  const { cause } = REASONS[reason];
-  return cause
-    ? `${capitalised(cause)}, so it is less exact.`
-    : 'Your pose, framing and light match Day 1.';
+}: Figures): { cause: string; tip: string } | undefined {
+  return reason && reason !== 'well_matched' ? HINDRANCES[reason] : undefined;
+}
+
+/** What limited the confidence, and what to do about it. A low one names its cause in its sentence. */
+export function adviceFor(figures: Figures): string | undefined {
+  const hindrance = hindranceOf(figures);
+  if (!hindrance) return undefined;
+  const { cause, tip } = hindrance;
+  return figures.confidence === 'low'
+    ? tip
+    : `${capitalised(cause)}, so this is less exact. ${tip}`;
 }
 
 function areasThatAre(change: AreaChange, { areas }: Figures): BodyArea[] {
@@ -82,7 +85,7 @@ function areasThatAre(change: AreaChange, { areas }: Figures): BodyArea[] {
 /** Whether and where the body has changed, as in "Waist and hips narrower than Day 1". */
 export function scoreSentence(figures: Figures): string {
   if (figures.confidence === 'low') {
-    const cause = figures.reason && REASONS[figures.reason].cause;
+    const cause = hindranceOf(figures)?.cause;
     return `Could not be compared: ${cause ?? 'the photos differ too much'}`;
   }
   const changes = (['narrower', 'wider'] as const).flatMap(change => {
