@@ -51,7 +51,6 @@ test('the saved photo is the previewed frame alone: upright, shrunk, bare, with 
   await expect(
     page.getByRole('heading', { name: 'Day 2 photo' }),
   ).toBeVisible();
-  await page.getByRole('switch', { name: 'Day 1 guide' }).click();
   await expect(page.getByAltText('Your Day 1 photo, as a guide')).toBeVisible();
   const preview = (await page.locator('video').boundingBox())!;
   expect(preview.width / preview.height).toBeCloseTo(0.75, 2);
@@ -100,6 +99,8 @@ test('a retake replaces the photo, and closing without saving keeps it', async (
     .getByAltText('The photo you just took')
     .getAttribute('src');
   await phone.button('Close camera').click();
+  await expect(phone.sheet).toContainText('keeps its earlier photo');
+  await phone.button('Discard').click();
   expect(await photoOfDayTwo(phone)).toEqual(first);
   const readable = (uri: string | null) =>
     fetch(uri!).then(
@@ -127,7 +128,7 @@ test('the timer, the camera and the guide are remembered, and the timer counts d
   await openCamera(phone);
   await expect(phone.button('Self-timer: 3 seconds')).toBeVisible();
   await expect(phone.button('Switch to the front camera')).toBeVisible();
-  await expect(page.getByRole('switch', { name: 'Day 1 guide' })).toBeChecked();
+  await expect(page.getByRole('switch', { name: 'Day 1 guide' })).not.toBeChecked();
 
   await expect(phone.button('Take photo')).toBeEnabled();
   await pauseClock(page);
@@ -159,6 +160,75 @@ test('a photo taken before 03:00 and saved after it completes its own day', asyn
     [2, true],
     [3, false],
   ]);
+});
+
+test('the browser’s Back and a reload both ask before a photo is lost', async ({
+  phone,
+  page,
+}) => {
+  await phone.waitUntil('2027-01-13T02:58:00-05:00');
+  await openCamera(phone);
+  await phone.button('Take photo').click();
+  await expect(phone.button('Save')).toBeEnabled();
+  await phone.waitUntil('2027-01-13T03:02:00-05:00');
+
+  const asked = page.waitForEvent('dialog');
+  await page.evaluate(() => void setTimeout(() => location.reload()));
+  await (await asked).dismiss();
+
+  await page.goBack();
+  await expect(phone.sheet).toContainText('your run resets');
+  await page.goBack();
+  await expect(phone.sheet).toBeHidden();
+  await phone.button('Close camera').click();
+  await phone.button('Save photo').click();
+  await expect.poll(() => photoOfDayTwo(phone)).toBeDefined();
+  await expect(phone.button('Close camera')).toBeHidden();
+});
+
+test('a double tap on the shutter leaves the countdown running', async ({
+  phone,
+  page,
+}) => {
+  await openCamera(phone);
+  await phone.button('Self-timer: off').click();
+  await phone.button('Take photo').dblclick({ delay: 40 });
+  await expect(page.getByAltText('The photo you just took')).toBeVisible();
+});
+
+test('a black frame is too dark, and a dim one is not', async ({
+  phone,
+  page,
+}) => {
+  const figure = await sampleFigure();
+  await showToCamera(page, await sharp(figure).linear(0.02, 2).toBuffer());
+  await openCamera(phone);
+  await phone.button('Take photo').click();
+  await expect(page.getByRole('heading', { name: 'Too dark' })).toBeVisible();
+  await expect(phone.button('Save')).toBeDisabled();
+
+  await showToCamera(page, await sharp(figure).linear(0.25, 0).toBuffer());
+  await phone.button('Retake').click();
+  await phone.shootAndSave();
+  expect(await photoOfDayTwo(phone)).toBeDefined();
+});
+
+test('a detector that comes back checks the photo by itself', async ({
+  phone,
+  page,
+}) => {
+  await page.route('**/models/*', route => route.fulfill({ status: 502 }));
+  await phone.takePhoto();
+  await phone.waitUntil('2027-01-12T19:10:00-05:00');
+  expect((await photoOfDayTwo(phone))?.faceCheck).toBe('unchecked');
+
+  await page.unrouteAll();
+  await expect
+    .poll(async () => {
+      await page.clock.fastForward(10_000);
+      return (await photoOfDayTwo(phone))?.faceCheck;
+    })
+    .toBe('clear');
 });
 
 test('offline, a photo is saved unchecked, and checked on reconnecting', async ({

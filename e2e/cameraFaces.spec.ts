@@ -1,5 +1,6 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
+import { VARIATIONS } from '../bench/faceVariations';
 import { showToCamera } from './support/cameraFeed';
 import { attemptOf, expect, test, type Phone } from './support/phone';
 import { storedPhotos } from './support/storedPhotos';
@@ -9,11 +10,11 @@ const RETAKE = 'Face visible — retake from the neck down';
 
 test.skip(
   !folder,
-  'SAMPLE_PHOTOS names no folder of real photos (see docs/privacy.md).',
+  'SAMPLE_PHOTOS names no folder of real photos (see docs/face-check.md).',
 );
 test.slow();
 
-function picturesIn(kind: 'with-face' | 'neck-down'): [string, Buffer][] {
+function picturesIn(kind: 'with-face' | 'neck-down' | 'retakes'): [string, Buffer][] {
   const names = readdirSync(join(folder, kind)).filter(name =>
     /\.jpe?g$/i.test(name),
   );
@@ -51,11 +52,30 @@ test('check 8: a frame with a face blocks saving, with the retake message', asyn
   expect((await storedPhotos(page)).size).toBe(0);
 });
 
+test('a turned face, and half a face at the edge, are blocked too', async ({
+  phone,
+  page,
+}) => {
+  const { variations } = VARIATIONS.find(({ hasFace }) => hasFace)!;
+  const [name, jpeg] = picturesIn('with-face')[0]!;
+  for (const title of [
+    'turned right',
+    'upside down',
+    'turned left',
+    'half, at the left edge',
+    'half, at the right edge',
+  ]) {
+    await shoot(phone, (await variations[title]!(jpeg, name))!);
+    await expect(page.getByText(RETAKE), title).toBeVisible();
+    await phone.button('Close camera').click();
+  }
+});
+
 test('check 8: a frame from the neck down is saved', async ({
   phone,
   page,
 }) => {
-  for (const [name, jpeg] of picturesIn('neck-down')) {
+  for (const [name, jpeg] of [...picturesIn('neck-down'), ...picturesIn('retakes')]) {
     const before = await firstPhoto(phone);
     await shoot(phone, jpeg);
     await expect(page.getByText('No face found'), name).toBeVisible();

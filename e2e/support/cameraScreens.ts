@@ -1,4 +1,5 @@
 import type { Page } from '@playwright/test';
+import sharp from 'sharp';
 import { sampleFigure } from '../../samples/sampleFigure';
 import { failCamera, showToCamera } from './cameraFeed';
 import type { Scene } from './coreScreens';
@@ -32,7 +33,7 @@ const failing = (shows: string, reason: string) =>
   camera(shows, { before: page => failCamera(page, reason) });
 
 export const cameraScreens: Record<string, Scene> = {
-  'camera-framing': camera('Same spot and clothes', {
+  'camera-framing': camera('From the neck down', {
     after: phone => expect(phone.button('Take photo')).toBeEnabled(),
   }),
   'camera-countdown': camera('10 s', {
@@ -44,6 +45,18 @@ export const cameraScreens: Record<string, Scene> = {
     },
   }),
   'camera-review': camera('No face found', { after: shoot }),
+  'camera-discard': camera('Discard this photo?', {
+    async after(phone) {
+      await shoot(phone);
+      await expect(phone.button('Save')).toBeEnabled();
+      await phone.button('Close camera').click();
+    },
+  }),
+  'camera-too-dark': camera('Too dark', {
+    before: async page =>
+      showToCamera(page, await sharp(await sampleFigure()).linear(0, 0).toBuffer()),
+    after: shoot,
+  }),
   'camera-unchecked': camera('Face check unavailable', {
     before: page => page.route('**/models/**', route => route.abort()),
     after: shoot,
@@ -62,11 +75,10 @@ export const cameraScreens: Record<string, Scene> = {
       await phone.waitUntil(DAY_ENDED);
     },
   }),
-  'camera-day-closed': camera('No photo was saved', {
+  'camera-day-closed': camera('This day has ended', {
     async after(phone) {
       await expect(phone.button('Take photo')).toBeEnabled();
       await phone.waitUntil(DAY_ENDED);
-      await shoot(phone);
     },
   }),
   'camera-denied': failing('Camera access is off', 'NotAllowedError'),
