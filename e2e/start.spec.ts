@@ -79,11 +79,10 @@ test('a target set during a run is kept by Escape, and comes back on a restart',
     attemptOf({ mode: 'hard', startDate: '2027-03-04', days: 'p' }),
   ]);
   await phone.button('Menu').click();
-  await phone.button('Read the rules').click();
-  await phone.button(/^Edit target: Read/).click();
+  await phone.button('Your targets').click();
   await page.getByRole('textbox', { name: 'Read' }).fill('Dune');
   await page.keyboard.press('Escape');
-  await expect(phone.button('Edit target: Read, Dune')).toBeVisible();
+  await expect(phone.task('Read')).toContainText('Dune');
 
   await phone.reopen(march('05', '08:00'));
   await phone.sheet.getByRole('button', { name: 'Start again' }).click();
@@ -201,6 +200,21 @@ test('a Winter run lies over its season, with the finish that its pauses moved',
   await expect(
     page.getByText('moved the finish from 2 Jan to 7 Jan 2028').last(),
   ).toBeVisible();
+});
+
+test('Start again after a Winter that had no wake time asks for one', async ({
+  phone,
+}) => {
+  await phone.open(NOON, [
+    attemptOf({
+      mode: 'winter',
+      startDate: '2026-11-01',
+      days: 'c'.repeat(90),
+    }),
+  ]);
+  await phone.button('Start again').click();
+  await expect(phone.button(/^Your wake time/)).toContainText('Up by 06:00');
+  expect(await phone.storedAttempt(2)).toBeUndefined();
 });
 
 for (const { locale, water, closes, dates, wake } of [

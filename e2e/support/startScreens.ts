@@ -23,6 +23,30 @@ export const startScreens: Record<string, Scene> = {
     await answerQuestions(phone, LEAST_READY);
     await expect(page.getByText('We recommend Soft')).toBeVisible();
   },
+  'mode-hard': scene(hard, '10-04T14:00', 'Hard mode', ...NEW_MODE, /^Hard/),
+  'mode-late-hour': scene(
+    hard,
+    '10-04T22:00',
+    'Start anyway',
+    ...NEW_MODE,
+    /^Medium/,
+    /^Daily reminder/,
+  ),
+  'mode-confirm': scene(
+    hard,
+    '10-04T14:00',
+    'End your Hard run?',
+    ...NEW_MODE,
+    /^Soft/,
+    'Start',
+  ),
+  season: scene(
+    pausedWinter,
+    '11-13T14:00',
+    'Moved 5 days',
+    'Menu',
+    'Your season',
+  ),
   'mode-winter': scene(
     hard,
     '10-04T14:00',

@@ -61,7 +61,10 @@ export function useStartAttempt(): Starter {
     },
     startAgain(mode) {
       challenge.answerMisses();
-      startOrAsk(mode);
+      const { early_wake, no_scrolling } = suggestedPlan(user, mode).targets;
+      if (mode === 'winter' && !(early_wake && no_scrolling))
+        navigation.navigate('ModeDetail', { mode });
+      else startOrAsk(mode);
     },
     startWaiting() {
       const { waitingStart } = profile.state.getState();
