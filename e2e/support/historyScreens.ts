@@ -100,7 +100,7 @@ export const historyScreens: Record<string, Scene> = {
     'History',
   ),
   history: inHistory('Week 3'),
-  'history-reset': inHistory('Read missed on Day 10', /^Soft/, /^Hard/),
+  'history-reset': inHistory('Missed on Day 10: Read', /^Soft/, /^Hard/),
   'history-750': scene(
     () => finishedRuns(10),
     '03-16T20:00',
@@ -148,7 +148,7 @@ export const historyScreens: Record<string, Scene> = {
   week: inHistory('1 day up on Week 1', /^Review Week 3/, 'Previous week'),
   day: inHistory('Day 14 · Complete', /^Day 14,/),
   'day-missed': inHistory(
-    'Water missed',
+    'Missed: Water',
     /^Review Week 3/,
     'Previous week',
     /^Day 8, 20 Jan/,

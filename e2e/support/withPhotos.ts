@@ -20,7 +20,7 @@ export async function prepareWithPhotos(
   );
   const photos = attempts
     .flatMap(daysWithPhotos)
-    .filter(day => !missingDates.includes(day.date))
+    .filter(day => !day.photo.elsewhere && !missingDates.includes(day.date))
     .map(day => ({
       file: day.photo.file,
       jpeg: figures[Math.floor(((day.dayNumber - 1) / 90) * STAGES)]!,

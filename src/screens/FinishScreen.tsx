@@ -3,20 +3,16 @@ import type { ReactElement } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import { CapsuleButton } from '../components/CapsuleButton';
 import { GroupedRows } from '../components/GroupedRows';
+import { DayWreath } from '../components/history/DayWreath';
 import { attemptDates } from '../components/history/historyCopy';
 import { TotalTiles } from '../components/history/TotalTiles';
-import {
-  ControlIcon,
-  SubjectIcon,
-  type SubjectIconName,
-} from '../components/Icon';
+import { ControlIcon, type SubjectIconName } from '../components/Icon';
 import { IconDisc } from '../components/IconDisc';
 import { ListRow } from '../components/ListRow';
 import { Page } from '../components/Page';
 import { rangeText, scoreSentence } from '../components/progress/scoreCopy';
-import { Ring } from '../components/Ring';
 import { modeCopy } from '../constants/modeCopy';
-import { hues, modeHues, palette, spacing, type Hue } from '../constants/theme';
+import { hues, palette, spacing, type Hue } from '../constants/theme';
 import { counted } from '../constants/wording';
 import { useAttempt } from '../hooks/useAttempt';
 import { useChallenge } from '../hooks/useChallenge';
@@ -40,9 +36,7 @@ function Trophy({ attempt }: { attempt: Attempt }): ReactElement {
   ];
   return (
     <View style={styles.trophy}>
-      <Ring size={132} stroke={22} filled={1} hue={modeHues[mode]}>
-        <SubjectIcon name="trophy" size={48} color={modeHues[mode].vivid} />
-      </Ring>
+      <DayWreath attempt={attempt} />
       <Text role="heading" aria-level={1} style={[text.title, text.centred]}>
         {mode === 'winter'
           ? 'You saw winter through'
@@ -112,7 +106,11 @@ export function FinishScreen({
           {isLatest && (
             <View style={styles.button}>
               <CapsuleButton
-                label={`Next: ${modeCopy[next].name}`}
+                label={
+                  next === attempt.mode
+                    ? 'Go again'
+                    : `Next: ${modeCopy[next].name}`
+                }
                 onPress={() =>
                   navigation.navigate('ModeDetail', { mode: next })
                 }

@@ -7,14 +7,19 @@ import { useBottle } from '../../hooks/useBottle';
 import { dayStatus, isEmpty } from '../../rules/days';
 import { missedTasks } from '../../rules/historyWeeks';
 import type { Attempt, DayLog } from '../../rules/model';
-import { TASKS, waterTaskOf, type TaskKey } from '../../rules/modes';
+import {
+  TASKS,
+  WATER_TARGETS_ML,
+  waterTaskOf,
+  type TaskKey,
+} from '../../rules/modes';
 import { waterOf } from '../../rules/checklist';
 import { surfaces } from '../../styles/surfaces';
 import { text } from '../../styles/text';
 import { dayStatusLook } from '../dayStatusLook';
 import { ControlIcon, SubjectIcon } from '../Icon';
 import { taskIcons } from '../subjectIcons';
-import { whereaboutsCopy } from './historyCopy';
+import { taskNames, whereaboutsCopy } from './historyCopy';
 
 /** A day as it was logged, read-only. What was missed comes first, and is then the only thing in colour. */
 export function DayDetails({
@@ -27,34 +32,35 @@ export function DayDetails({
   const { rules } = attempt;
   const { unit } = useBottle();
   const missed = missedTasks(rules, day);
+  const rest = rules.tasks.filter(task => !missed.includes(task));
   const { hue } = dayStatusLook[dayStatus(rules, day)];
   const water = waterOf(rules, day);
-  const amountOf = (task: TaskKey): string | undefined =>
-    task === waterTaskOf(rules) && water > 0
-      ? formatAmount(water, unit)
-      : undefined;
+  const waterTask = waterTaskOf(rules);
 
-  function lead(task?: TaskKey): ReactElement {
-    const title = task ? `${TASKS[task].label} missed` : 'Nothing logged';
-    const detail =
-      task &&
-      [amountOf(task), targetOf(attempt, task, unit)]
-        .filter(Boolean)
-        .join(' of ');
+  /** How near the day came, or else what its one missed task asked for. */
+  function shortfall(task: TaskKey): string | false {
+    if (waterTask && missed.includes(waterTask) && water > 0)
+      return `${formatAmount(water, unit)} of ${formatAmount(WATER_TARGETS_ML[waterTask], unit)}`;
+    return missed.length === 1 && targetOf(attempt, task, unit);
+  }
+
+  function lead(first: TaskKey): ReactElement {
+    // A day with nothing logged blames no task.
+    const blamed = !isEmpty(day);
+    const detail = shortfall(first);
     return (
       <View
-        key={title}
         accessible
-        role="listitem"
-        aria-label={detail ? `${title}: ${detail}` : title}
         style={[surfaces.row, styles.lead, { backgroundColor: hue.tint }]}
       >
         <SubjectIcon
-          name={task ? taskIcons[task] : 'calendar-remove'}
+          name={blamed ? taskIcons[first] : 'calendar-remove'}
           color={hue.vivid}
         />
         <View style={surfaces.rest}>
-          <Text style={text.row}>{title}</Text>
+          <Text style={text.row}>
+            {blamed ? `Missed: ${taskNames(missed)}` : 'Nothing logged'}
+          </Text>
           {detail && (
             <Text style={[styles.label, { color: hue.text }]}>{detail}</Text>
           )}
@@ -67,7 +73,9 @@ export function DayDetails({
     const done = day.done.includes(task);
     const lit = done && missed.length === 0;
     const color = lit ? taskHues[task].text : palette.secondaryBright;
-    const words = [TASKS[task].label, amountOf(task)].filter(Boolean).join(' ');
+    const amount =
+      task === waterTask && water > 0 ? ` ${formatAmount(water, unit)}` : '';
+    const words = task === 'photo' ? 'Photo' : TASKS[task].label + amount;
     return (
       <View
         key={task}
@@ -87,10 +95,12 @@ export function DayDetails({
 
   return (
     <View style={styles.details}>
-      <View role="list" style={styles.tasks}>
-        {missed.length > 0 && isEmpty(day) ? lead() : missed.map(lead)}
-        {rules.tasks.filter(task => !missed.includes(task)).map(chip)}
-      </View>
+      {missed[0] && lead(missed[0])}
+      {rest.length > 0 && (
+        <View role="list" style={styles.tasks}>
+          {rest.map(chip)}
+        </View>
+      )}
       {day.note && (
         <Text selectable style={[text.explanation, styles.note]}>
           {day.note}
@@ -114,7 +124,6 @@ const styles = StyleSheet.create({
     gap: 6,
   },
   lead: {
-    width: '100%',
     paddingHorizontal: spacing.gutter,
     paddingVertical: 8,
     borderRadius: radii.tile,

@@ -92,7 +92,12 @@ export function DayTile({
 }
 
 const styles = StyleSheet.create({
-  middle: { fontSize: 12, textAlign: 'center', color: palette.secondaryBright },
+  middle: {
+    paddingHorizontal: 8,
+    fontSize: 12,
+    textAlign: 'center',
+    color: palette.secondaryBright,
+  },
   badge: {
     position: 'absolute',
     top: 4,

@@ -1,5 +1,6 @@
+import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement } from 'react';
-import { FlatList, StyleSheet, Text, View } from 'react-native';
+import { StyleSheet, Text, View } from 'react-native';
 import { modeCopy } from '../../constants/modeCopy';
 import { modeHues, palette, radii, sizes } from '../../constants/theme';
 import { counted, formatDate } from '../../constants/wording';
@@ -18,7 +19,7 @@ import { attemptDates, attemptTitle } from './historyCopy';
 import { PhotoTile } from './PhotoTile';
 
 const TILE_WIDTH = 54;
-const STRIDE = TILE_WIDTH + 6;
+const GAP = 6;
 
 export type Side = 0 | 1;
 const SIDES = [0, 1] as const;
@@ -28,38 +29,35 @@ interface StripProps {
   onPick(photo: PickedPhoto): void;
 }
 
-/** An attempt's thumbnails, opening at the one that is picked. Their fixed width lets the list jump straight to it. */
+/** An attempt's thumbnails, opening at the one that is picked. */
 function Strip({ picked: { attempt, day }, onPick }: StripProps): ReactElement {
   const days = photosHere(attempt);
   const index = days.findIndex(({ date }) => date === day.date);
   return (
-    <FlatList
-      horizontal
+    <View
       role="radiogroup"
       aria-label="Photo to compare"
-      showsHorizontalScrollIndicator={false}
-      data={days}
-      extraData={day.date}
-      keyExtractor={({ date }) => date}
-      windowSize={3}
-      initialScrollIndex={Math.max(0, Math.min(index - 2, days.length - 5))}
-      getItemLayout={(_, place) => ({
-        index: place,
-        length: STRIDE,
-        offset: STRIDE * place,
-      })}
-      renderItem={({ item }) => (
-        <PhotoTile
-          role="radio"
-          aria-label={`Day ${item.dayNumber}, ${formatDate(item.date, 'dayMonth')}`}
-          aria-checked={item.date === day.date}
-          file={item.photo.file}
-          caption={String(item.dayNumber)}
-          onPress={() => onPick({ attempt, day: item })}
-          style={[styles.tile, item.date === day.date && styles.chosen]}
-        />
-      )}
-    />
+      style={[surfaces.rest, styles.strip]}
+    >
+      <FlashList
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        data={days}
+        keyExtractor={({ date }) => date}
+        initialScrollIndex={Math.max(0, index - 2)}
+        renderItem={({ item }) => (
+          <PhotoTile
+            role="radio"
+            aria-label={`Day ${item.dayNumber}, ${formatDate(item.date, 'dayMonth')}`}
+            aria-checked={item.date === day.date}
+            file={item.photo.file}
+            caption={String(item.dayNumber)}
+            onPress={() => onPick({ attempt, day: item })}
+            style={[styles.tile, item.date === day.date && styles.chosen]}
+          />
+        )}
+      />
+    </View>
   );
 }
 
@@ -178,7 +176,7 @@ export function PhotoPicker({
 }
 
 const styles = StyleSheet.create({
-  line: { flexDirection: 'row', gap: STRIDE - TILE_WIDTH },
+  line: { flexDirection: 'row', gap: GAP },
   side: {
     justifyContent: 'center',
     minHeight: sizes.button,
@@ -190,5 +188,6 @@ const styles = StyleSheet.create({
   },
   chosen: { borderWidth: 2, borderColor: palette.accent },
   attempt: { width: TILE_WIDTH, borderRadius: radii.chip },
-  tile: { width: TILE_WIDTH, marginRight: STRIDE - TILE_WIDTH },
+  strip: { height: (TILE_WIDTH * 4) / 3 },
+  tile: { width: TILE_WIDTH, marginRight: GAP },
 });

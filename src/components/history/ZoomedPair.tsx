@@ -21,6 +21,8 @@ import { useZoom, type Zoom } from './useZoom';
 
 /** Half a screen is too narrow for a whole photo, so each starts with its margins out of view. */
 const BESIDE_SCALE = 1.4;
+/** A photo's height, in widths. */
+const PHOTO_HEIGHT = 4 / 3;
 
 interface PairProps {
   left: DayWithPhoto;
@@ -116,13 +118,13 @@ export function PhotosDivided({ left, right }: PairProps): ReactElement {
   }));
 
   return (
-    <GestureHandlerRootView style={styles.stage}>
+    <GestureHandlerRootView style={styles.centred}>
       <GestureDetector
         gesture={Gesture.Race(Gesture.Simultaneous(drag, pinch), tap)}
       >
         <View
           collapsable={false}
-          style={styles.stage}
+          style={[styles.stage, { maxHeight: width * PHOTO_HEIGHT }]}
           onLayout={onLayout}
           {...adjustable({
             label: `Divider between Day ${left.dayNumber} and Day ${right.dayNumber}`,
@@ -144,9 +146,7 @@ export function PhotosDivided({ left, right }: PairProps): ReactElement {
               <Zoomed day={left} style={style} />
             </Animated.View>
           </Animated.View>
-          <Animated.View
-            style={[styles.divider, surfaces.centred, dividerStyle]}
-          >
+          <Animated.View style={[styles.divider, dividerStyle]}>
             <View style={[styles.handle, surfaces.centred]}>
               <ControlIcon name="code" color={palette.onAccent} />
             </View>
@@ -159,6 +159,7 @@ export function PhotosDivided({ left, right }: PairProps): ReactElement {
 
 const styles = StyleSheet.create({
   stage: { flex: 1, overflow: 'hidden' },
+  centred: { flex: 1, justifyContent: 'center' },
   halves: { flex: 1, flexDirection: 'row', gap: 2 },
   window: {
     overflow: 'hidden',
@@ -171,10 +172,14 @@ const styles = StyleSheet.create({
     bottom: 0,
     left: -1,
     width: 2,
+    alignItems: 'center',
+    justifyContent: 'flex-end',
     pointerEvents: 'none',
     backgroundColor: palette.accent,
   },
+  // It sits low, clear of the waist and hips that people compare.
   handle: {
+    marginBottom: 40,
     width: sizes.touch,
     height: sizes.touch,
     borderRadius: radii.capsule,

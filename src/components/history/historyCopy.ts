@@ -61,7 +61,7 @@ export function resetCause(
   return tasks.length === 0
     ? { words: `Nothing logged on Day ${day.dayNumber}` }
     : {
-        words: `${taskNames(tasks)} missed on Day ${day.dayNumber}`,
+        words: `Missed on Day ${day.dayNumber}: ${taskNames(tasks)}`,
         task: tasks[0],
       };
 }
