@@ -2,6 +2,10 @@ import * as z from 'zod/mini';
 import { userSchema } from './account';
 import { normalizeEmail } from './email';
 
+/** What browsers accept in an e-mail field, plus letters of any script before the @. */
+const ADDRESS =
+  /^[\p{L}\p{M}\p{N}.!#$%&'*+/=?^_`{|}~-]+@[a-z\d]([a-z\d-]{0,61}[a-z\d])?(\.[a-z\d]([a-z\d-]{0,61}[a-z\d])?)*$/u;
+
 export const emailSchema = z.pipe(
   z
     .string()
@@ -10,7 +14,7 @@ export const emailSchema = z.pipe(
       z.maxLength(254, 'That e-mail address is too long.'),
     ),
   z.email({
-    pattern: z.regexes.html5Email,
+    pattern: ADDRESS,
     error: 'Enter an e-mail address, like name@example.com.',
   }),
 );

@@ -33,7 +33,7 @@ test('a bad address and a wrong code are shown inline, and a pasted code is acce
   await askForCode(phone, '  Challenger@Example.COM ');
   await expect(page.getByText('its code is always 000000')).toBeVisible();
   await enterCode(phone, '123456');
-  await expect(page.getByRole('alert')).toContainText('wrong or has expired');
+  await expect(page.getByRole('alert')).toContainText('Check it and try again');
   await phone.button('Resend code').click();
   await expect(page.getByText('A new code')).toBeVisible();
   expect(server.requests('POST /auth/code').map(({ body }) => body)).toEqual([
@@ -43,6 +43,52 @@ test('a bad address and a wrong code are shown inline, and a pasted code is acce
 
   await enterCode(phone, ' 000 000 ');
   await expect(heading(phone, 'Choose a plan')).toBeVisible();
+});
+
+test('after Back, the earlier code can be entered without asking again', async ({
+  phone,
+  server,
+}) => {
+  await phone.launch(NOON);
+  await askForCode(phone, EMAIL);
+  await phone.button('Back').click();
+  await phone.button('I have a code').click();
+  await enterCode(phone, '000000');
+  await expect(heading(phone, 'Choose a plan')).toBeVisible();
+  expect(server.requests('POST /auth/code')).toHaveLength(1);
+});
+
+test('a phone that is refused more codes can enter the last one', async ({
+  phone,
+  page,
+}) => {
+  const error = { code: 'rate_limited', message: 'Too many codes.' };
+  await page.route('**/auth/code', route =>
+    route.fulfill({ status: 429, json: { error } }),
+  );
+  await phone.launch(NOON);
+  await askForCode(phone, EMAIL);
+  await expect(page.getByRole('alert')).toHaveText(error.message);
+  await phone.button('I have a code').click();
+  await enterCode(phone, '000000');
+  await expect(heading(phone, 'Choose a plan')).toBeVisible();
+});
+
+test('an address is cleaned, and shown as its owner writes it', async ({
+  phone,
+  page,
+  server,
+}) => {
+  await phone.launch(NOON);
+  await askForCode(phone, 'ann..b@example.com');
+  await expect(page.getByRole('alert')).toContainText('a dot out of place');
+  await askForCode(phone, '\u202aO’Neil@Müller.de\u200b');
+  await expect(page.getByText("o'neil@müller.de")).toBeVisible();
+  await enterCode(phone, '000000');
+  await expect(heading(phone, 'Choose a plan')).toBeVisible();
+  expect(server.accounts()).toMatchObject([
+    { email: "o'neil@xn--mller-kva.de" },
+  ]);
 });
 
 test('Welcome stays, and says so, when the server is out of reach or too slow', async ({

@@ -22,7 +22,13 @@ test('deleting the account leaves no file or row, even in the middle of a score'
   await signIn(server, me.session.user.email);
   await me.askForCode(me.session.user.email);
   await me.ok('DELETE /attempts/earlier');
+  await me.ok('PUT /attempts/attempt', {
+    baseRevision: null,
+    revision: 'one',
+    record: {},
+  });
   const pair = await me.uploadPair();
+  await me.checkBaseline(pair);
   await me.score(pair);
   await me.score(await me.uploadPair({ fault: 'no_person' }));
   expect((await leftovers(server)).length).toBeGreaterThan(10);
@@ -88,7 +94,7 @@ test('the same photo sent eight times at once is one file', async () => {
 test('a start removes the files that a crash left, and expired rows', async () => {
   const me = await signIn(server);
   await me.upload();
-  await me.ok('DELETE /attempts/earlier');
+  await me.ok(`DELETE /photos/${await me.upload()}`);
   const kept = server.photoFiles();
   const [deleted, uploading] = [randomUUID(), randomUUID()];
   for (const id of [deleted, uploading])

@@ -57,6 +57,57 @@ test.each<[string, PhotoScript, PhotoScript]>([
   },
 );
 
+test('a Day 1 that was checked is not analysed again for its scores', async () => {
+  const pair = await me.uploadPair({ label: 'checked' });
+  await me.checkBaseline(pair);
+  await me.score(pair);
+  await eventually(() => timesAnalysed('checked'));
+  expect(timesAnalysed('checked')).toBe(1);
+});
+
+test.each([
+  ['no_person', 'no_person_in_baseline'],
+  ['unreadable', 'unreadable_photo'],
+] as const)(
+  'a Day 1 with the fault %s stays unusable',
+  async (fault, reason) => {
+    const pair = await me.uploadPair({ fault });
+    const unusable = { state: 'unusable', reason };
+    expect(await me.checkBaseline(pair)).toEqual(unusable);
+    expect(await me.ok('POST /baselines', pair)).toEqual(unusable);
+  },
+);
+
+test('a Day 1 is checked again after a fault of the scorer', async () => {
+  const pair = await me.uploadPair({ crashUntil: flag('repaired') });
+  expect(await me.checkBaseline(pair)).toEqual({
+    state: 'unusable',
+    reason: 'scorer_error',
+  });
+  raise('repaired');
+  expect(await me.checkBaseline(pair)).toEqual({ state: 'usable' });
+});
+
+test("one account's backlog does not hold up another's score", async () => {
+  const pair = await me.uploadPair({ waitFor: flag('begin') });
+  await me.askForScore(pair);
+  const comparedKey = await me.upload({ label: 'backlog' });
+  const backlog = await me.askForScore({ ...pair, comparedKey });
+  const other = await signIn(server);
+  await other.askForScore(await other.uploadPair({}, { label: 'newcomer' }));
+  raise('begin');
+  await me.finished(backlog.id);
+  await eventually(() => timesAnalysed('backlog'));
+  expect(server.output).toMatch(/analysing newcomer[^]*analysing backlog/);
+});
+
+test('a queue that cannot be read is logged', async () => {
+  await server.sql('alter table pgboss.job rename column priority to gone');
+  await eventually(() => server.output.includes('Fetching a score job'));
+  await server.sql('alter table pgboss.job rename column gone to priority');
+  expect(server.output).toContain('"priority" does not exist');
+});
+
 test('a thread that keeps dying fails the score, and asking again queues it anew', async () => {
   const pair = await me.uploadPair({}, { crashUntil: flag('mended') });
   const failed = await me.score(pair);

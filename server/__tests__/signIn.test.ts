@@ -1,3 +1,6 @@
+import fc from 'fast-check';
+import * as z from 'zod/mini';
+import { emailSchema } from '../../contract/auth';
 import { ApiClient, bearer, newEmail, signIn } from './support/apiClient';
 import { standInTokens } from '../standIn';
 import { everyRow } from './support/leftovers';
@@ -38,6 +41,34 @@ describe('codes', () => {
     await server.sql('select 1');
     expect(server.output).toContain('No mailbox');
     expect(server.output).not.toContain(email);
+  });
+
+  test('that cannot be sent leave the earlier one good, and spend no allowance', async () => {
+    const email = newEmail();
+    const code = await guest.askForCode(email);
+    server.mailbox!.isDown = true;
+    const failed = [];
+    for (let tries = 0; tries < 6; tries++)
+      failed.push(await guest.call('POST /auth/code', { email }));
+    server.mailbox!.isDown = false;
+    expect(statuses(failed)).toEqual(Array(6).fill(503));
+    expect((await verify(email, code)).status).toBe(200);
+    for (let sent = 1; sent < 5; sent++) await guest.askForCode(email);
+    expect((await guest.call('POST /auth/code', { email })).status).toBe(429);
+  });
+
+  test('need replacing only after the fifth typo, and say so only then', async () => {
+    const email = newEmail();
+    await guest.askForCode(email);
+    for (let tries = 1; tries <= 5; tries++) {
+      expect(await verify(email, '000000')).toMatchObject(
+        refusal(
+          400,
+          'wrong_code',
+          tries < 5 ? 'Check it' : 'Ask for a new one',
+        ),
+      );
+    }
   });
 
   test('work once, even when sent five times at once', async () => {
@@ -98,6 +129,57 @@ describe('codes', () => {
     expect(Number(reply.headers.get('retry-after'))).toBeGreaterThan(0);
     expect(server.codesFor(email)).toHaveLength(5);
     expect((await verify(email, server.codesFor(email)[4]!)).status).toBe(200);
+  });
+});
+
+describe('addresses', () => {
+  /** The mailbox reports domains in their readable form, so the code is read directly. */
+  async function signInAs(email: string): Promise<unknown> {
+    await guest.ok('POST /auth/code', { email });
+    const [, code] = /code is (\d{6})/.exec(
+      server.mailbox!.messages.at(-1)!.source,
+    )!;
+    return (await guest.ok('POST /auth/verify', { email, code })).user;
+  }
+
+  test.each([
+    ['ann@xn--mller-kva.de', 'Ann@MÜLLER.de'],
+    ['josé@example.com', 'jose\u0301@example.com'],
+    ["o'neil@example.com", 'o’neil@example.com'],
+    ['pasted@example.com', '\u202a\u200b pas\u00adted@example.com\u200e\u202c'],
+  ])('%s is also reached as %j', async (email, typed) => {
+    const user = await signInAs(email);
+    expect(user).toMatchObject({ email });
+    expect(await signInAs(typed)).toEqual(user);
+  });
+
+  test.each([
+    ['ann..b@example.com', 'dot'],
+    ['.ann@example.com', 'dot'],
+    ['ann.@example.com', 'dot'],
+    ['ann@gmail', '.com'],
+  ])('%s is refused as a typo', async (email, hint) => {
+    expect(await guest.call('POST /auth/code', { email })).toMatchObject(
+      refusal(400, 'invalid_address', hint),
+    );
+  });
+
+  test('an account that 1.0.0 made for such an address still opens', async () => {
+    const email = 'bob@intranet';
+    const [stored] = await server.sql(
+      `insert into users (email, reminder_hour, timezone) values ('${email}', 19, 'UTC') returning id`,
+    );
+    expect(await signInAs(email)).toMatchObject({ id: stored!.id });
+  });
+
+  test('every address that 1.0.0 accepted keeps its spelling', () => {
+    fc.assert(
+      fc.property(fc.stringMatching(z.regexes.html5Email), address => {
+        fc.pre(address.length <= 254);
+        expect(emailSchema.parse(address)).toBe(address.toLowerCase());
+      }),
+      { seed: 1, numRuns: 500 },
+    );
   });
 });
 

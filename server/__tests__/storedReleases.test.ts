@@ -45,6 +45,16 @@ test.each(readdirSync(RELEASES))(
     expect((await signIn(server, user.email)).session.user).toEqual(user);
     expect(await me.askForScore(stored.pair)).toEqual(stored.doneScore);
     expect((await me.finished(stored.queuedScoreId)).state).toBe('done');
+    expect(await me.checkBaseline(stored.pair)).toEqual({ state: 'usable' });
+    expect((await me.download(stored.pair.baselineKey)).status).toBe(200);
+    expect(await me.ok('GET /attempts')).toEqual({
+      attempts: stored.attempts ?? [],
+    });
+    if (stored.saved) {
+      expect(await me.ok(`GET /attempts/${stored.pair.attemptId}`)).toEqual(
+        stored.saved,
+      );
+    }
     await me.ok('DELETE /account');
     expect(await leftovers(server)).toEqual([]);
   },

@@ -1,11 +1,12 @@
 import { Accounts } from './accounts/accounts';
 import { mailedCodes, printedCodes } from './accounts/codeDelivery';
 import { CodeLimits } from './accounts/codeLimits';
+import type { Eraser } from './accounts/eraser';
 import { keyedHashWith, storedSecret } from './accounts/secret';
 import { Sessions } from './accounts/sessions';
 import { SignInCodes } from './accounts/signInCodes';
 import type { Backend } from './backend';
-import type { Queries } from './db/database';
+import type { Database } from './db/database';
 import type { LooseFiles } from './photos/looseFiles';
 import { Photos } from './photos/photos';
 import { Records } from './records/records';
@@ -14,10 +15,12 @@ import type { Settings } from './settings';
 
 export async function createBackend(
   settings: Settings,
-  queries: Queries,
+  database: Database,
   files: LooseFiles,
   scores: Scores,
+  eraser: Eraser,
 ): Promise<Backend> {
+  const { queries } = database;
   const hash = keyedHashWith(
     settings.SIGNING_SECRET ?? (await storedSecret(settings.DATA_DIR)),
   );
@@ -36,7 +39,7 @@ export async function createBackend(
     photos: settings.QUOTA_PHOTOS,
   });
   const records = new Records(queries, photos);
-  const accounts = new Accounts(queries, codes, sessions, photos);
+  const accounts = new Accounts(queries, codes, sessions, photos, eraser);
   return {
     health: () => ({
       time: new Date().toISOString(),
@@ -49,12 +52,18 @@ export async function createBackend(
     authenticate: token => sessions.authenticate(token),
     changeAccount: (user, changes) => accounts.change(user, changes),
     deleteAccount: user => accounts.delete(user),
-    savePhoto: (user, upload) => photos.save(user.id, upload),
+    async savePhoto(user, upload) {
+      database.checkRoomForUpload();
+      await photos.save(user.id, upload);
+    },
     readPhoto: (user, remoteKey) => photos.read(user.id, remoteKey),
     deletePhoto: (user, remoteKey) => photos.deleteOne(user.id, remoteKey),
     listAttempts: user => records.list(user.id),
     readRecord: (user, id) => records.read(user.id, id),
-    saveRecord: (user, id, request) => records.save(user.id, id, request),
+    async saveRecord(user, id, request) {
+      database.checkRoomForUpload();
+      await records.save(user.id, id, request);
+    },
     deleteAttempt: (user, id, baseRevision) =>
       records.delete(user.id, id, baseRevision),
     checkBaseline: (user, request) => scores.checkBaseline(user.id, request),

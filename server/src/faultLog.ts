@@ -12,3 +12,12 @@ export function logFault(context: string, error: unknown): void {
   const withoutAddresses = text.replace(/\S+@[\w.-]+(?![\w./-])/g, '[address]');
   console.error(`${new Date().toISOString()} ${context}: ${withoutAddresses}`);
 }
+
+/** Returns a function that logs the advice the first time it is called. */
+export function warnOnce(advice: string): () => void {
+  let warned = false;
+  return () => {
+    if (!warned) console.error(advice);
+    warned = true;
+  };
+}

@@ -1,4 +1,5 @@
 import { lt } from 'drizzle-orm';
+import type { Eraser } from './accounts/eraser';
 import { NOW, type Database } from './db/database';
 import { rateLimits, sessions, signInCodes, tombstones } from './db/schema';
 import { logFault } from './faultLog';
@@ -10,6 +11,7 @@ const INTERVAL_MS = 10 * 60_000;
 export function startHousekeeping(
   database: Database,
   files: LooseFiles,
+  eraser: Eraser,
 ): () => Promise<void> {
   const { queries } = database;
   async function tidy(): Promise<void> {
@@ -18,6 +20,7 @@ export function startHousekeeping(
     }
     await queries.delete(rateLimits).where(lt(rateLimits.expire, Date.now()));
     await database.maintain();
+    await eraser.run();
     await files.sweep();
   }
   let latest = Promise.resolve();

@@ -1,6 +1,7 @@
 const REFUSALS = {
   invalid_request: [400, 'The request is not valid.'],
-  wrong_code: [400, 'That code is wrong or has expired. Ask for a new one.'],
+  invalid_address: [400, 'That address is not valid.'],
+  wrong_code: [400, 'That code is not right. Check it and try again.'],
   unreadable_image: [400, 'The photo is damaged and cannot be read.'],
   unauthorized: [401, 'Sign in again.'],
   not_found: [404, 'There is no such endpoint.'],
@@ -21,6 +22,7 @@ const REFUSALS = {
   rate_limited: [429, 'Too many requests. Try again later.'],
   server_error: [500, 'Something went wrong on the server. Try again.'],
   mail_unavailable: [503, 'The code could not be e-mailed. Try again.'],
+  disk_full: [507, 'The server has no room left. Try again later.'],
 } as const;
 
 export type RefusalCode = keyof typeof REFUSALS;

@@ -1,5 +1,6 @@
 import { mkdir } from 'node:fs/promises';
 import { join } from 'node:path';
+import { Eraser } from './accounts/eraser';
 import { BUILT } from './builtPaths';
 import { createBackend } from './createBackend';
 import { openEmbedded } from './db/embedded';
@@ -32,11 +33,12 @@ export async function startServer(settings: Settings): Promise<RunningServer> {
   await database.migrate(BUILT.migrations, () => queue.start());
 
   const store = await (settings.s3
-    ? openS3Store(settings.s3)
+    ? openS3Store(settings.s3, SCORE_TIMEOUT_SECONDS)
     : openDiskStore(join(DATA_DIR, 'photos')));
   const files = new LooseFiles(queries, store);
   if (!DATABASE_URL) await files.abandonUploads();
-  const stopHousekeeping = startHousekeeping(database, files);
+  const eraser = new Eraser(database);
+  const stopHousekeeping = startHousekeeping(database, files, eraser);
 
   const thread = new ScoreThread(BUILT.scoreThread, SCORE_TIMEOUT_SECONDS);
   const worker = new ScoreWorker(queries, store, queue, thread);
@@ -51,7 +53,7 @@ export async function startServer(settings: Settings): Promise<RunningServer> {
 
   const scores = new Scores(queries, queue, () => worker.wake());
   const http = createHttpServer(
-    await createBackend(settings, queries, files, scores),
+    await createBackend(settings, database, files, scores, eraser),
     {
       webRoot: BUILT.web,
       corsOrigins: settings.CORS_ORIGINS,

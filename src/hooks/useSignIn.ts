@@ -4,6 +4,7 @@ import { codeSchema, emailSchema } from '../../contract/auth';
 import type { Health } from '../../contract/health';
 import { useServices } from '../contexts/ServicesContext';
 import { useSession } from '../contexts/SessionContext';
+import { ApiError } from '../services/api/api';
 import { useRequest } from './useRequest';
 
 export interface SignInFlow {
@@ -11,12 +12,16 @@ export interface SignInFlow {
   setEmail(typed: string): void;
   code: string;
   setCode(typed: string): void;
-  /** Null until a code has been asked for. */
-  sent: { to: string; again: boolean } | null;
+  /** Null while the address is being typed. */
+  sent: { to: string; which: 'first' | 'new' | 'earlier' } | null;
+  /** True once a code has gone out, or the server has said that too many have. */
+  mayHaveCode: boolean;
   delivery: Health['codeDelivery'];
   busy: 'send' | 'verify' | null;
   error: string | null;
   sendCode(): void;
+  /** Goes on to the code without asking for another. */
+  enterEarlierCode(): void;
   verify(): void;
   changeAddress(): void;
 }
@@ -28,6 +33,7 @@ export function useSignIn(): SignInFlow {
   const [email, setEmail] = useState('');
   const [code, setCode] = useState('');
   const [sent, setSent] = useState<SignInFlow['sent']>(null);
+  const [mayHaveCode, setMayHaveCode] = useState(false);
   const [delivery, setDelivery] = useState<SignInFlow['delivery']>();
 
   function checked(
@@ -45,6 +51,7 @@ export function useSignIn(): SignInFlow {
     code,
     setCode,
     sent,
+    mayHaveCode,
     delivery,
     busy,
     error,
@@ -52,15 +59,26 @@ export function useSignIn(): SignInFlow {
       const to = checked(emailSchema, email);
       if (!to) return;
       void run('send', async () => {
-        // Only the hint on where to look depends on this.
+        // This only tells the next step where the code went, so it may fail.
         server.health().then(
           health => setDelivery(health.codeDelivery),
           () => {},
         );
-        await server.requestCode(to);
+        try {
+          await server.requestCode(to);
+        } catch (failure) {
+          if (failure instanceof ApiError && failure.status === 429)
+            setMayHaveCode(true);
+          throw failure;
+        }
+        setMayHaveCode(true);
         setCode('');
-        setSent({ to, again: sent !== null });
+        setSent({ to, which: sent ? 'new' : 'first' });
       });
+    },
+    enterEarlierCode() {
+      const to = checked(emailSchema, email);
+      if (to) setSent({ to, which: 'earlier' });
     },
     verify() {
       const digits = checked(codeSchema, code);

@@ -6,6 +6,8 @@ import { SMTPServer } from 'smtp-server';
 export interface Mailbox {
   url: string;
   messages: { to: string[]; source: string }[];
+  /** While true, every connection is turned away. */
+  isDown: boolean;
   close(): Promise<void>;
 }
 
@@ -16,6 +18,8 @@ export async function startMailbox(): Promise<Mailbox> {
     authOptional: true,
     disabledCommands: ['STARTTLS'],
     disableReverseLookup: true,
+    onConnect: (_session, done) =>
+      done(mailbox.isDown ? new Error('Down for repairs') : undefined),
     onRcptTo({ address }, _session, done) {
       const refused = address.startsWith('bounce');
       done(refused ? new Error(`No mailbox <${address}> here`) : undefined);
@@ -28,9 +32,11 @@ export async function startMailbox(): Promise<Mailbox> {
   });
   const listener = smtp.listen(0, '127.0.0.1');
   await once(listener, 'listening');
-  return {
+  const mailbox: Mailbox = {
+    isDown: false,
     url: `smtp://127.0.0.1:${(listener.address() as AddressInfo).port}`,
     messages,
     close: () => new Promise(closed => smtp.close(() => closed())),
   };
+  return mailbox;
 }

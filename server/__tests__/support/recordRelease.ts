@@ -4,6 +4,7 @@ import { execFileSync } from 'node:child_process';
 import { cpSync, mkdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import type { User } from '../../../contract/account';
+import type { AttemptList, RecordReply } from '../../../contract/records';
 import type { ScoreReply, ScoreRequest } from '../../../contract/scores';
 import { version } from '../../../package.json';
 import { signIn } from './apiClient';
@@ -18,6 +19,9 @@ export interface StoredRelease {
   pair: ScoreRequest;
   doneScore: ScoreReply;
   queuedScoreId: string;
+  /** These two are absent from 1.0.0, which kept no records. */
+  attempts?: AttemptList['attempts'];
+  saved?: RecordReply;
 }
 
 async function embeddedPostgresVersion(): Promise<string> {
@@ -40,8 +44,16 @@ async function record(folder: string): Promise<void> {
   const user = await me.ok('PATCH /account', {
     reminderHour: 7,
     timezone: 'Asia/Tokyo',
+    settings: { sample: true },
   });
+  const saved = {
+    revision: 'first',
+    record: { version: 2, value: { note: 'Day 1 \u0000 😀' } },
+  };
+  await me.ok('PUT /attempts/attempt', { baseRevision: null, ...saved });
+  await me.ok('DELETE /attempts/deleted');
   const pair = await me.uploadPair();
+  await me.checkBaseline(pair);
   const doneScore = await me.score(pair);
   await server.processes.find(({ url }) => !url)!.end('SIGTERM');
   const comparedKey = await me.upload({}, { dayNumber: '10' });
@@ -62,6 +74,11 @@ async function record(folder: string): Promise<void> {
     pair,
     doneScore,
     queuedScoreId: queued.id,
+    attempts: [
+      { id: 'attempt', revision: saved.revision },
+      { id: 'deleted', revision: null, deleted: true },
+    ],
+    saved,
   };
   mkdirSync(folder, { recursive: true });
   writeFileSync(join(folder, 'database.sql'), `${statements.join('\n')}\n`);

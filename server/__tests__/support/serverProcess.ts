@@ -43,9 +43,13 @@ export class ServerProcess {
     });
   }
 
-  /** Resolves to the exit code. */
-  async end(signal: NodeJS.Signals): Promise<unknown> {
-    this.child.kill(signal);
+  async exitCode(): Promise<unknown> {
     return (await this.closed)[0];
+  }
+
+  /** Resolves to the exit code. */
+  end(signal: NodeJS.Signals): Promise<unknown> {
+    this.child.kill(signal);
+    return this.exitCode();
   }
 }

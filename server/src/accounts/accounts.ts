@@ -6,6 +6,7 @@ import type { Queries } from '../db/database';
 import { users } from '../db/schema';
 import type { Photos } from '../photos/photos';
 import { Refusal } from '../refusals';
+import type { Eraser } from './eraser';
 import type { Sessions } from './sessions';
 import type { SignInCodes } from './signInCodes';
 import { toUser } from './userRows';
@@ -16,12 +17,14 @@ export class Accounts {
     private readonly codes: SignInCodes,
     private readonly sessions: Sessions,
     private readonly photos: Photos,
+    private readonly eraser: Eraser,
   ) {}
 
   async signIn(email: string, code: string): Promise<VerifyReply> {
-    // Refused outside the transaction, as a wrong try must be committed.
+    // A refusal is thrown after the transaction, so that the wrong try is counted.
     const reply = await this.queries.transaction(async tx => {
-      if (!(await this.codes.redeem(tx, email, code))) return undefined;
+      const refusal = await this.codes.redeem(tx, email, code);
+      if (refusal) return refusal;
       const [row] = await tx
         .insert(users)
         .values({ email, ...NEW_ACCOUNT_DEFAULTS })
@@ -30,7 +33,7 @@ export class Accounts {
       const user = toUser(row);
       return { ...(await this.sessions.open(tx, user.id)), user };
     });
-    if (!reply) throw new Refusal('wrong_code');
+    if (reply instanceof Refusal) throw reply;
     return reply;
   }
 
@@ -50,6 +53,8 @@ export class Accounts {
     // Again with the account, for an upload that landed in between.
     await this.photos.deleteAll(user.id, async tx => {
       await tx.delete(users).where(eq(users.id, user.id));
+      await this.eraser.schedule(tx);
     });
+    await this.eraser.run();
   }
 }

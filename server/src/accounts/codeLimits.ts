@@ -3,35 +3,28 @@ import ipaddr from 'ipaddr.js';
 import { RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
 import { runSql, type Queries } from '../db/database';
 import { rateLimits } from '../db/schema';
+import { warnOnce } from '../faultLog';
 import { Refusal } from '../refusals';
 import type { KeyedHash } from './secret';
 
 const HOUR = 3600;
 
-/** One IPv6 client holds a whole /64. */
+/** Some proxies add the client's port, and one IPv6 client holds a whole /64. */
 function networkOf(clientAddress: string): string {
-  if (!ipaddr.isValid(clientAddress)) return clientAddress;
-  return ipaddr.process(clientAddress).toByteArray().slice(0, 8).join('.');
-}
-
-async function spend(limiter: RateLimiterPostgres, key: string): Promise<void> {
-  try {
-    await limiter.consume(key);
-  } catch (error) {
-    if (!(error instanceof RateLimiterRes)) throw error;
-    const seconds = Math.ceil(error.msBeforeNext / 1000);
-    throw new Refusal(
-      'rate_limited',
-      `Too many codes were requested. Try again in ${Math.ceil(seconds / 60)} min.`,
-      seconds,
-    );
-  }
+  const address = clientAddress
+    .replace(/^\[(.*)\](:\d+)?$/, '$1')
+    .replace(/^([\d.]+):\d+$/, '$1');
+  if (!ipaddr.isValid(address)) return 'unknown';
+  return ipaddr.process(address).toByteArray().slice(0, 8).join('.');
 }
 
 /** Counts in the database, so that the limits hold across processes. */
 export class CodeLimits {
   private readonly perClient: RateLimiterPostgres;
   private readonly perAddress: RateLimiterPostgres[];
+  private readonly explainClientLimit = warnOnce(
+    'One client has used up CODES_PER_CLIENT_PER_HOUR. If it is a proxy in front of all users, name it in TRUSTED_PROXIES and have it send X-Forwarded-For.',
+  );
 
   constructor(
     queries: Queries,
@@ -59,10 +52,25 @@ export class CodeLimits {
     ];
   }
 
-  async spend(email: string, clientAddress: string): Promise<void> {
-    await spend(this.perClient, this.hash('client', networkOf(clientAddress)));
-    for (const limiter of this.perAddress) {
-      await spend(limiter, this.hash('address', email));
+  /** Runs `send` if the limits allow it. Only a code that went out is counted. */
+  async spendOn(
+    email: string,
+    clientAddress: string,
+    send: () => Promise<void>,
+  ): Promise<void> {
+    const client = this.hash('client', networkOf(clientAddress));
+    const address = this.hash('address', email);
+    const refunds: (() => Promise<unknown>)[] = [];
+    try {
+      for (const limiter of [this.perClient, ...this.perAddress]) {
+        const key = limiter === this.perClient ? client : address;
+        refunds.push(() => limiter.reward(key));
+        await this.spend(limiter, key);
+      }
+      await send();
+    } catch (error) {
+      for (const refund of refunds) await refund();
+      throw error;
     }
   }
 
@@ -70,5 +78,23 @@ export class CodeLimits {
     const key = this.hash('address', email);
     const keys = this.perAddress.map(limiter => limiter.getKey(key));
     await tx.delete(rateLimits).where(inArray(rateLimits.key, keys));
+  }
+
+  private async spend(
+    limiter: RateLimiterPostgres,
+    key: string,
+  ): Promise<void> {
+    try {
+      await limiter.consume(key);
+    } catch (error) {
+      if (!(error instanceof RateLimiterRes)) throw error;
+      if (limiter === this.perClient) this.explainClientLimit();
+      const seconds = Math.ceil(error.msBeforeNext / 1000);
+      throw new Refusal(
+        'rate_limited',
+        `Too many codes were requested. Try again in ${Math.ceil(seconds / 60)} min.`,
+        seconds,
+      );
+    }
   }
 }

@@ -16,6 +16,10 @@ export interface Database {
   migrate(migrationsFolder: string, setUp: () => Promise<void>): Promise<void>;
   /** The upkeep that this database does not do by itself. */
   maintain(): Promise<void>;
+  /** Removes deleted rows from the database's files, if those are ours. */
+  eraseDeletedRows(): Promise<void>;
+  /** Refuses when the database's disk is nearly full, if that disk is ours. */
+  checkRoomForUpload(): void;
   close(): Promise<void>;
 }
 

@@ -27,6 +27,8 @@ export function openPostgres(connectionString: string): Database {
       }
     },
     maintain: async () => {},
+    eraseDeletedRows: async () => {},
+    checkRoomForUpload: () => {},
     close: () => pool.end(),
   };
 }

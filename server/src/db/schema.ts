@@ -130,6 +130,9 @@ export const tombstones = pgTable(
   table => [primaryKey({ columns: [table.userId, table.name] })],
 );
 
+/** One row for each deleted account whose bytes the database's files may still hold. */
+export const pendingErasures = pgTable('pending_erasures', { id: randomId() });
+
 /** Files that may exist with no photo row: being uploaded, or owed a delete. */
 export const looseFiles = pgTable('loose_files', {
   id: uuid('id').primaryKey(),

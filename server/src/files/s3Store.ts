@@ -1,7 +1,10 @@
 import type { S3Settings } from '../settings';
 import type { FileStore } from './fileStore';
 
-export async function openS3Store(settings: S3Settings): Promise<FileStore> {
+export async function openS3Store(
+  settings: S3Settings,
+  readTimeoutSeconds: number,
+): Promise<FileStore> {
   // Imported here, as the SDK is slow to load and most servers never need it.
   const { S3 } = await import('@aws-sdk/client-s3');
   const { bucket: Bucket, endpoint, region, credentials } = settings;
@@ -21,7 +24,9 @@ export async function openS3Store(settings: S3Settings): Promise<FileStore> {
       await s3.putObject({ ...locate(name), Body });
     },
     async read(name) {
-      const { Body } = await s3.getObject(locate(name));
+      // `requestTimeout` ends once the headers arrive; this also covers the body.
+      const abortSignal = AbortSignal.timeout(readTimeoutSeconds * 1000);
+      const { Body } = await s3.getObject(locate(name), { abortSignal });
       return Body!.transformToByteArray();
     },
     async remove(name) {

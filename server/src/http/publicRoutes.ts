@@ -5,14 +5,22 @@ import {
   verifyRequestSchema,
 } from '../../../contract/auth';
 import type { Backend } from '../backend';
+import { warnOnce } from '../faultLog';
 import { parseInput } from './parseInput';
 
 export function addPublicRoutes(app: FastifyInstance, backend: Backend): void {
+  const warnOfProxy = warnOnce(
+    'A request came through a proxy that is not in TRUSTED_PROXIES, so all its users share one limit on sign-in codes. Add its address to TRUSTED_PROXIES, or "loopback" if it runs on this machine.',
+  );
+
   app.get('/health', async () => backend.health());
 
   app.post('/auth/code', async (request, reply) => {
     const { email } = parseInput(codeRequestSchema, request.body);
-    await backend.sendCode(email, request.ip);
+    const { headers, ip, socket } = request;
+    if (headers['x-forwarded-for'] && ip === socket.remoteAddress)
+      warnOfProxy();
+    await backend.sendCode(email, ip);
     reply.status(204);
   });
 

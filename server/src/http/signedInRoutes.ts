@@ -1,4 +1,8 @@
-import type { FastifyInstance, FastifyRequest } from 'fastify';
+import type {
+  FastifyInstance,
+  FastifyRequest,
+  preParsingHookHandler,
+} from 'fastify';
 import * as z from 'zod/mini';
 import { accountChangesSchema, type User } from '../../../contract/account';
 import { baselineRequestSchema } from '../../../contract/baselines';
@@ -13,9 +17,11 @@ import { Refusal } from '../refusals';
 import { imageTypeOf } from './checkImage';
 import { parseInput } from './parseInput';
 import { checkUploadHeaders, readUpload } from './readUpload';
-import { UploadSlots } from './uploadSlots';
+import { TransferSlots } from './transferSlots';
 
 const MAX_RECORD_BYTES = 5 * 2 ** 20;
+/** A record up to this size needs no slot, so a tick never waits behind photos. */
+const SMALL_RECORD_BYTES = 64 * 1024;
 
 const photoPath = z.object({ remoteKey: remoteKeySchema });
 const attemptPath = z.object({ id: attemptIdSchema });
@@ -37,7 +43,23 @@ export function addSignedInRoutes(
   app: FastifyInstance,
   backend: Backend,
 ): void {
-  const uploadSlots = new UploadSlots();
+  const uploadSlots = new TransferSlots();
+  const downloadSlots = new TransferSlots();
+  const takeDownloadSlot: preParsingHookHandler = (
+    request,
+    reply,
+    _body,
+    done,
+  ) => void downloadSlots.take(userOf(request).id, reply, done);
+  const takeSlotIfLarge: preParsingHookHandler = (
+    request,
+    reply,
+    _body,
+    done,
+  ) => {
+    if (Number(request.headers['content-length']) <= SMALL_RECORD_BYTES) done();
+    else void uploadSlots.take(userOf(request).id, reply, done);
+  };
 
   app.decorateRequest('user');
   // Before parsing, so that a stranger's body is never read.
@@ -62,22 +84,31 @@ export function addSignedInRoutes(
     reply.status(204);
   });
 
-  app.post('/photos', async request => {
-    checkUploadHeaders(request);
-    const user = userOf(request);
-    return uploadSlots.run(user.id, async () => {
+  app.post(
+    '/photos',
+    {
+      preHandler(request, reply, done) {
+        checkUploadHeaders(request);
+        void uploadSlots.take(userOf(request).id, reply, done);
+      },
+    },
+    async request => {
       const upload = await readUpload(request);
-      await backend.savePhoto(user, upload);
+      await backend.savePhoto(userOf(request), upload);
       return { remoteKey: upload.remoteKey };
-    });
-  });
+    },
+  );
 
-  app.get('/photos/:remoteKey', async (request, reply) => {
-    const { remoteKey } = parseInput(photoPath, request.params);
-    const image = await backend.readPhoto(userOf(request), remoteKey);
-    reply.type(imageTypeOf(image) ?? 'application/octet-stream');
-    return image;
-  });
+  app.get(
+    '/photos/:remoteKey',
+    { preParsing: takeDownloadSlot },
+    async (request, reply) => {
+      const { remoteKey } = parseInput(photoPath, request.params);
+      const image = await backend.readPhoto(userOf(request), remoteKey);
+      reply.type(imageTypeOf(image) ?? 'application/octet-stream');
+      return image;
+    },
+  );
 
   app.delete('/photos/:remoteKey', async (request, reply) => {
     const { remoteKey } = parseInput(photoPath, request.params);
@@ -94,7 +125,7 @@ export function addSignedInRoutes(
 
   app.put(
     '/attempts/:id',
-    { bodyLimit: MAX_RECORD_BYTES },
+    { bodyLimit: MAX_RECORD_BYTES, preParsing: takeSlotIfLarge },
     async (request, reply) => {
       const { id } = parseInput(attemptPath, request.params);
       const body = parseInput(recordRequestSchema, request.body);

@@ -1,5 +1,5 @@
 import PgBoss from 'pg-boss';
-import { runSql, type Database, type Queries } from '../db/database';
+import { runSql, type Database, type Queries, type Rows } from '../db/database';
 import { logFault } from '../faultLog';
 
 const QUEUE = 'score';
@@ -17,9 +17,10 @@ const within = (tx: Queries): PgBoss.Db => ({
 /** Jobs carry nothing but their id, and commit together with their score. */
 export class ScoreQueue {
   private readonly boss: PgBoss;
+  private isFailing = false;
 
   constructor(
-    database: Database,
+    private readonly database: Database,
     private readonly timeoutSeconds: number,
   ) {
     this.boss = new PgBoss({
@@ -66,7 +67,10 @@ export class ScoreQueue {
   }
 
   async take(): Promise<ScoreJob | undefined> {
-    const [job] = await this.boss.fetch(QUEUE, { includeMetadata: true });
+    const db: PgBoss.Db = {
+      executeSql: (text, values) => this.runFetch(text, values),
+    };
+    const [job] = await this.boss.fetch(QUEUE, { includeMetadata: true, db });
     return job;
   }
 
@@ -76,5 +80,18 @@ export class ScoreQueue {
 
   stop(): Promise<void> {
     return this.boss.stop({ graceful: false });
+  }
+
+  /** pg-boss hides the errors of a fetch, so the first of each outage is logged here. */
+  private async runFetch(text: string, values: unknown[]): Promise<Rows> {
+    try {
+      const result = await runSql(this.database.queries, text, values);
+      this.isFailing = false;
+      return result;
+    } catch (error) {
+      if (!this.isFailing) logFault('Fetching a score job', error);
+      this.isFailing = true;
+      throw error;
+    }
   }
 }

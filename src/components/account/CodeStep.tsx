@@ -1,5 +1,6 @@
 import { useEffect, type ReactElement } from 'react';
 import { BackHandler, Platform, Text } from 'react-native';
+import { displayEmail } from '../../../contract/email';
 import { hues } from '../../constants/theme';
 import type { SignInFlow } from '../../hooks/useSignIn';
 import { text } from '../../styles/text';
@@ -21,6 +22,12 @@ interface CodeStepProps {
 
 export function CodeStep({ flow, sent }: CodeStepProps): ReactElement {
   const { delivery = 'email', changeAddress } = flow;
+  const went = delivery === 'email' ? 'was sent to' : 'is ready for';
+  const lead = {
+    first: `A six-digit code ${went}`,
+    new: `A new code ${went}`,
+    earlier: 'Use the latest code for',
+  }[sent.which];
 
   // Android's Back would otherwise close the app.
   useEffect(() => {
@@ -45,9 +52,7 @@ export function CodeStep({ flow, sent }: CodeStepProps): ReactElement {
       }
     >
       <Text role="status" style={text.explanationBright}>
-        {sent.again ? 'A new code' : 'A six-digit code'}{' '}
-        {delivery === 'email' ? 'was sent to' : 'is ready for'} {sent.to}. It
-        works for 10 minutes.
+        {lead} {displayEmail(sent.to)}. It works for 10 minutes.
       </Text>
       {delivery !== 'email' && (
         <Banner

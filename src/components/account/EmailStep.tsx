@@ -16,7 +16,7 @@ import { Benefits } from './Benefits';
 import { LegalLinks } from './LegalLinks';
 import { TextField } from './TextField';
 
-const NOTICES: Record<SignedOutNotice, BannerProps> = {
+const NOTICES: Record<SignedOutNotice | 'erased', BannerProps> = {
   expired: {
     hue: hues.orange,
     icon: 'lock-clock',
@@ -29,6 +29,13 @@ const NOTICES: Record<SignedOutNotice, BannerProps> = {
     icon: 'account-remove',
     title: 'Your account is deleted',
     detail: 'Its photos and records are gone from this phone and the server.',
+  },
+  erased: {
+    hue: hues.orange,
+    icon: 'account-question',
+    title: 'This phone’s copy is erased',
+    detail:
+      'The server never confirmed the delete. Sign in to check, and delete again if your account is still there.',
   },
 };
 
@@ -56,6 +63,13 @@ export function EmailStep({ flow }: { flow: SignInFlow }): ReactElement {
             busy={flow.busy === 'send'}
             onPress={flow.sendCode}
           />
+          {flow.mayHaveCode && (
+            <CapsuleButton
+              look="quiet"
+              label="I have a code"
+              onPress={flow.enterEarlierCode}
+            />
+          )}
         </>
       }
     >
