@@ -1,7 +1,13 @@
 // Installs the package outside the checkout and uses it: tryInstall.ts tarball|git
 import assert from 'node:assert/strict';
 import { execFileSync } from 'node:child_process';
-import { mkdtempSync, readdirSync, rmSync, writeFileSync } from 'node:fs';
+import {
+  mkdtempSync,
+  readdirSync,
+  rmSync,
+  statSync,
+  writeFileSync,
+} from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { pathToFileURL } from 'node:url';
@@ -9,6 +15,7 @@ import { signIn } from '../server/__tests__/support/apiClient';
 import { blankWall } from '../server/__tests__/support/photoFiles';
 import { startRealServer } from '../server/__tests__/support/realServer';
 import { MODEL_FILES } from '../server/src/scoring/modelFiles';
+import { filesUnder } from './build/buildIfStale';
 import { ROOT } from './build/paths';
 
 function npm(cwd: string, ...args: string[]): void {
@@ -37,6 +44,16 @@ function checkOnlyOurModelsShip(modules: string): void {
     [...expected, 'NOTICE.txt'].sort(),
   );
   assert(!readdirSync(modules).includes('@vladmandic'));
+}
+
+function checkItIsLight(modules: string): void {
+  const bytes = filesUnder(modules).reduce(
+    (sum, file) => sum + statSync(file).size,
+    0,
+  );
+  const megabytes = Math.round(bytes / 1e6);
+  console.log(`The install takes ${megabytes} MB.`);
+  assert(megabytes < 250, 'That is over the limit of 250 MB.');
 }
 
 async function checkItServes(modules: string): Promise<void> {
@@ -77,6 +94,7 @@ async function tryInstall(kind = ''): Promise<void> {
     const modules = join(folder, 'node_modules');
     execFileSync(join(modules, '.bin/daykeep'), ['--version']);
     checkOnlyOurModelsShip(modules);
+    if (kind === 'tarball') checkItIsLight(modules);
     await checkItServes(modules);
     console.log(`Installed from ${kind}, daykeep serves the app and scores.`);
   } finally {
