@@ -80,7 +80,7 @@ test('a target set during a run is kept by Escape, and comes back on a restart',
   ]);
   await phone.button('Menu').click();
   await phone.button('Your targets').click();
-  await page.getByRole('textbox', { name: 'Read' }).fill('Dune');
+  await phone.sheet.getByRole('textbox', { name: 'Read' }).fill('Dune');
   await page.keyboard.press('Escape');
   await expect(phone.task('Read')).toContainText('Dune');
 
@@ -163,7 +163,8 @@ test('Start again asks first while the miss that ended the run is still to come'
   await expect(phone.sheet).toBeVisible();
   await page.route('**/health', route => route.abort());
   await phone.reopen(NOON);
-  await phone.button('Start again').last().click();
+  await phone.button('Close').click();
+  await phone.button('Start again').click();
   await phone.button('Start').click();
   await expect(phone.sheet).toContainText(
     'Thursday 4 March was closed too early',

@@ -1,4 +1,5 @@
 import { entitlementKey } from '../src/store/account/accountKeys';
+import { asideKey } from '../src/store/storage/records';
 import {
   answerQuestions,
   dayFour,
@@ -141,7 +142,7 @@ test('Restore brings back an entitlement that the app has lost', async ({
   await expect(phone.task('Water')).toBeChecked();
 });
 
-test('a damaged entitlement is reported, restored for this launch, and never overwritten', async ({
+test('a damaged entitlement is reported, kept aside, and mended by Restore', async ({
   phone,
   page,
 }) => {
@@ -154,5 +155,8 @@ test('a damaged entitlement is reported, restored for this launch, and never ove
   ).toBeVisible();
   await phone.button('Restore purchase').click();
   await expect(phone.task('Water')).toBeChecked();
-  expect(await storedText(phone, key)).toBe('{"vers');
+  const aside = await storedText(phone, asideKey(key));
+  expect(JSON.parse(aside ?? '{}').value).toEqual({ text: '{"vers' });
+  await phone.reopen(NOON);
+  await expect(phone.task('Water')).toBeChecked();
 });
