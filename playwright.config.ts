@@ -10,6 +10,7 @@ export default defineConfig({
   expect: { timeout: 15_000 },
   reporter: 'list',
   use: {
+    actionTimeout: 30_000,
     viewport: { width: 390, height: 844 },
     timezoneId: 'America/New_York',
     locale: 'en-GB',

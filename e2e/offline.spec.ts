@@ -4,9 +4,20 @@ import type { Page } from '@playwright/test';
 import { sampleFigure } from '../samples/sampleFigure';
 import { filesUnder } from '../scripts/build/buildIfStale';
 import { writeServiceWorker } from '../scripts/build/serviceWorker';
-import { startRealServer, type RealServer } from '../server/__tests__/support/realServer';
-import { answerQuestions, askForCode, dayFour, enterCode, LEAST_READY, NOON } from './support/accountSteps';
+import {
+  startRealServer,
+  type RealServer,
+} from '../server/__tests__/support/realServer';
+import {
+  answerQuestions,
+  askForCode,
+  dayFour,
+  enterCode,
+  LEAST_READY,
+  NOON,
+} from './support/accountSteps';
 import { showToCamera } from './support/cameraFeed';
+import { MIDDAY_ZONE } from './support/chromium';
 import { expect, Phone, startServer, test, WEB_ROOT } from './support/phone';
 import { EMAIL } from './support/signIn';
 
@@ -30,59 +41,71 @@ const cachedPaths = (page: Page) =>
   });
 
 async function signInAndSubscribe(phone: Phone, real: RealServer) {
-  await phone.page.clock.install({ time: NOON });
   await phone.page.goto(real.url);
   const code = await real.codeSentBy(EMAIL, () => askForCode(phone, EMAIL));
   await enterCode(phone, code);
   await phone.button('Start 7-day free trial').click();
 }
 
-test('with the server stopped, the app reloads and completes a day, which later reaches the account', async ({
-  phone,
-  page,
-  browser,
-}) => {
-  test.slow();
-  const real = await startRealServer({ embedded: true });
-  try {
-    const { port } = new URL(real.url);
-    await signInAndSubscribe(phone, real);
-    await answerQuestions(phone, LEAST_READY);
-    await phone.button(/^Soft/).click();
-    await phone.button('Start').click();
-    await phone.button('Close camera').click();
-    await isInstalled(page);
+test.describe('on the real clock', () => {
+  test.use({ timezoneId: MIDDAY_ZONE });
 
-    await real.stop();
-    // Otherwise the browser's ordinary cache could stand in for a file that the worker lacks.
-    const devTools = await page.context().newCDPSession(page);
-    await devTools.send('Network.clearBrowserCache');
-    await page.reload();
-    await phone.tick('Workout', 'Water', 'Read');
-    await showToCamera(page, await sampleFigure(0.5));
-    await phone.button(/^Progress photo/).click();
-    await phone.button('Take photo').click();
-    await expect(page.getByText('No face found')).toBeVisible();
-    await phone.button('Save').click();
-    await expect(page.getByText('Day 1 complete').first()).toBeVisible();
-    const fonts = await page.evaluate(() =>
-      [...document.fonts].map(font => font.status),
-    );
-    expect(fonts).toEqual(['loaded', 'loaded']);
+  test('with the server stopped, the app reloads and completes a day, which later reaches the account', async ({
+    phone,
+    page,
+    browser,
+  }) => {
+    test.slow();
+    const real = await startRealServer({ embedded: true });
+    try {
+      const { port } = new URL(real.url);
+      await signInAndSubscribe(phone, real);
+      await answerQuestions(phone, LEAST_READY);
+      await phone.button(/^Soft/).click();
+      await phone.button('Start').click();
+      await phone.button('Close camera').click();
+      await isInstalled(page);
 
-    await real.start({ PORT: port });
-    await page.clock.fastForward('01:00');
-    const other = await browser.newContext();
-    const newPhone = new Phone(await other.newPage(), phone.server);
-    await signInAndSubscribe(newPhone, real);
-    await expect(newPhone.page.getByText('Day 1 complete')).toBeVisible();
-    await other.close();
+      await real.stop();
+      // Otherwise the browser's ordinary cache could stand in for a file that the worker lacks.
+      const devTools = await page.context().newCDPSession(page);
+      await devTools.send('Network.clearBrowserCache');
+      await page.reload();
+      await phone.tick('Workout', 'Water', 'Read');
+      await showToCamera(page, await sampleFigure(0.5));
+      await phone.button(/^Progress photo/).click();
+      await phone.button('Take photo').click();
+      await expect(page.getByText('No face found')).toBeVisible();
+      await phone.button('Save').click();
+      await expect(page.getByText('Day 1 complete').first()).toBeVisible();
+      const fonts = await page.evaluate(() =>
+        [...document.fonts].map(font => font.status),
+      );
+      expect(fonts).toEqual(['loaded', 'loaded']);
 
-    const built = filesUnder(WEB_ROOT).map(file => file.slice(WEB_ROOT.length));
-    expect(built).toEqual(expect.arrayContaining(await cachedPaths(page)));
-  } finally {
-    await real.close();
-  }
+      await real.start({ PORT: port });
+      // With nothing to tap, the app tries again by itself.
+      await page.waitForResponse(
+        reply =>
+          reply.request().method() === 'PUT' &&
+          reply.url().includes('/attempts/') &&
+          reply.ok(),
+        { timeout: 90_000 },
+      );
+      const other = await browser.newContext();
+      const newPhone = new Phone(await other.newPage(), phone.server);
+      await signInAndSubscribe(newPhone, real);
+      await expect(newPhone.page.getByText('Day 1 complete')).toBeVisible();
+      await other.close();
+
+      const built = filesUnder(WEB_ROOT).map(file =>
+        file.slice(WEB_ROOT.length),
+      );
+      expect(built).toEqual(expect.arrayContaining(await cachedPaths(page)));
+    } finally {
+      await real.close();
+    }
+  });
 });
 
 test('Chromium can install the app', async ({ page, server }) => {

@@ -18,3 +18,8 @@ export function chromiumOptions(cameraFrame?: string): {
     ],
   };
 }
+
+const hoursEast = 12 - new Date().getUTCHours();
+
+/** Where it is now about noon, so that no day closes during a run on the real clock. */
+export const MIDDAY_ZONE = `Etc/GMT${hoursEast > 0 ? '-' : '+'}${Math.abs(hoursEast)}`;
