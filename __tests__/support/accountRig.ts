@@ -158,12 +158,16 @@ export class AccountRig {
       return ok(this.issueTokens(refreshToken.split(' ')[2]!));
     if (!call.includes('/auth/') && !this.accepted.has(accessToken))
       return refusal(401);
+    if (call === 'POST /photos') return ok({ remoteKey: 'key' });
+    if (call === 'POST /baselines') return ok({ state: 'usable' });
+    if (call === 'GET /attempts') return ok({ attempts: [] });
+    if (call.startsWith('GET /attempts/')) return refusal(404);
     return /^(GET|PATCH) \/account/.test(call)
       ? ok(user)
       : { status: 204, body: '' };
   }
 
-  private openServices(): Services {
+  protected openServices(): Services {
     const clock = () => ({ now: Date.parse(this.at), zone: this.zone });
     const reportError = (error: unknown) => void this.reports.push(error);
     const tokens = createTokenVault(this.keychain);

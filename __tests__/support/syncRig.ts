@@ -1,9 +1,7 @@
+import { randomUUID } from 'node:crypto';
 import { createStore } from 'zustand/vanilla';
 import type { User } from '../../contract/account';
-import { remoteKeyFor } from '../../contract/remoteKey';
-import { scoreReplySchema, type ScoreReply } from '../../contract/scores';
 import { sampleAttempt } from '../../samples/sampleAttempt';
-import { Refusal } from '../../server/src/refusals';
 import {
   MemoryBackend,
   STAND_IN_CODE,
@@ -22,22 +20,31 @@ import {
   type ApiFailure,
 } from '../../src/services/api/api';
 import { createMemoryPhotoFiles } from '../../src/services/local/memoryPhotoFiles';
+import { createMemoryStorage } from '../../src/services/local/memoryStorage';
+import type { ServerApi } from '../../src/services/api/serverApi';
 import type { Billing } from '../../src/store/account/billing';
 import type { ChallengeStore } from '../../src/store/challenge/challengeStore';
+import { openAccountLink } from '../../src/store/account/accountLink';
+import { openProfile } from '../../src/store/profile';
 import { attemptKey } from '../../src/store/storage/keys';
 import { encodeRecord } from '../../src/store/storage/records';
 import { startSync } from '../../src/store/sync/startSync';
 import { createSyncStatus } from '../../src/store/sync/syncStatus';
+import { backendApi } from './backendApi';
 import { ChallengeRig, evening, latestOf, PHOTO, USER } from './challengeRig';
 
 /** The calls that the rig records. Those that keep the account's records are not its concern. */
-type CallName =
-  | 'uploadPhoto'
-  | 'checkBaseline'
-  | 'requestScore'
-  | 'getScore'
-  | 'deletePhoto'
-  | 'deleteAttempt';
+const RECORDED = [
+  'uploadPhoto',
+  'checkBaseline',
+  'requestScore',
+  'getScore',
+  'deletePhoto',
+  'deleteAttempt',
+] as const;
+type CallName = (typeof RECORDED)[number];
+const isRecorded = (name: string): name is CallName =>
+  RECORDED.includes(name as CallName);
 /** Stands between a call and the server: `reach` does the server's work. */
 type Interceptor = (
   reach: () => Promise<unknown>,
@@ -80,12 +87,6 @@ export const takenElsewhere = (
       uploadState,
     }),
   );
-
-function checked(reply: ScoreReply): ScoreReply {
-  const { data } = scoreReplySchema.safeParse(reply);
-  if (!data) throw new ApiError('invalid_reply', 'Unreadable');
-  return data;
-}
 
 /** The real queue and store on fake timers, with the stand-in's backend for a server. */
 export class SyncRig {
@@ -177,8 +178,14 @@ export class SyncRig {
       await this.backend.verifyCode('a@example.com', STAND_IN_CODE)
     ).user;
     this.challenge = await this.phone.open();
+    const persistence = {
+      storage: createMemoryStorage(this.phone.records),
+      writer: this.phone.writer,
+    };
     this.stopSync = startSync(
       {
+        link: await openAccountLink(persistence, USER),
+        profile: await openProfile(persistence, USER),
         sync: (this.sync = createSyncStatus()),
         api: this.api(),
         billing: { state: this.entitlement } as unknown as Billing,
@@ -196,6 +203,13 @@ export class SyncRig {
       },
       {
         reportError: this.reportError,
+        clock: () => ({
+          now: Date.parse(this.phone.at),
+          zone: this.phone.zone,
+        }),
+        newId: randomUUID,
+        server: { health: async () => ({ time: this.phone.at }) } as ServerApi,
+        onBackground: () => () => {},
         network: {
           watch: listener => {
             this.onNetwork = listener;
@@ -238,60 +252,12 @@ export class SyncRig {
     return this.challenge.deletePhoto(this.attempt.id, date);
   }
 
-  private call<Reply>(
-    name: CallName,
-    subject: string,
-    work: () => Promise<Reply>,
-  ): Promise<Reply> {
-    this.calls.push(name);
-    const reach = () =>
-      work().catch((error: unknown) => {
-        if (!(error instanceof Refusal)) throw error;
-        throw new ApiError(
-          error.status === 404 ? 'not_found' : 'refused',
-          error.message,
-          error.status,
-        );
-      });
-    return (this.intercept[name]?.(reach, subject) ??
-      reach()) as Promise<Reply>;
-  }
-
   private api(): AccountApi {
-    const { backend, user } = this;
-    return {
-      updateAccount: failWith('refused'),
-      deleteAccount: failWith('refused'),
-      uploadPhoto: ({ attemptId, dayNumber, uri, ...upload }) => {
-        const takenAt = new Date(upload.takenAt);
-        const remoteKey = remoteKeyFor(attemptId, takenAt);
-        return this.call('uploadPhoto', `Day ${dayNumber}`, () =>
-          backend.savePhoto(user, {
-            attemptId,
-            dayNumber,
-            takenAt,
-            remoteKey,
-            image: Buffer.from(uri),
-          }),
-        );
-      },
-      checkBaseline: request =>
-        this.call('checkBaseline', request.baselineKey, () =>
-          backend.checkBaseline(user, request),
-        ),
-      requestScore: request =>
-        this.call('requestScore', `Day ${request.dayNumber}`, () =>
-          backend.requestScore(user, request).then(checked),
-        ),
-      getScore: id =>
-        this.call('getScore', id, () =>
-          backend.readScore(user, id).then(checked),
-        ),
-      deletePhoto: key =>
-        this.call('deletePhoto', key, () => backend.deletePhoto(user, key)),
-      deleteAttempt: id =>
-        this.call('deleteAttempt', id, () => backend.deleteAttempt(user, id)),
-    };
+    return backendApi(this.backend, this.user, (name, subject, reach) => {
+      if (!isRecorded(name)) return reach();
+      this.calls.push(name);
+      return this.intercept[name]?.(reach, subject) ?? reach();
+    });
   }
 }
 

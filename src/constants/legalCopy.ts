@@ -23,13 +23,15 @@ export const legalCopy: Record<'terms' | 'privacy', LegalPage> = {
     title: 'Privacy',
     sections: {
       'On this phone':
-        'Your attempts, checklists, answers and photos are stored on this phone. The check for a face runs here too. Photos stay out of the gallery and out of backups.',
-      'On the server':
-        'Your account holds your e-mail address, an identifier, your reminder hour and your time zone. A photo is sent only when a score needs it, and stays there with that score until you delete it. It is never compared with anyone else’s, and never retouched.',
+        'Your attempts, notes, settings and photos are stored on this phone. The check for a face runs here too. Photos stay out of the gallery, and nothing goes into the phone’s backups.',
+      'In your account':
+        'Our server holds your e-mail address, an identifier, your time zone, your settings and answers, and every attempt: its days, ticks, amounts, notes, targets and scores. Signing in gives them back, to you alone.',
+      'Your photos':
+        'A photo is sent only to be scored: Day 1 at once, and then every fifth day. The server keeps it, with the outline measured from it, until you delete it, and gives it back when you sign in on a new phone. No other photo leaves the phone that took it. None is ever compared with anyone else’s, or retouched.',
       Diagnostics:
-        'Where crash reports are switched on, Sentry receives errors, failed calls, a count of sessions and the kind of device. It receives no photo, e-mail address or sign-in token. There is no advertising and no other tracking.',
+        'Where crash reports are switched on, Sentry receives errors, failed calls, a count of sessions and the kind of device. It receives no photo, note, e-mail address or sign-in token. On phones the face check uses Google’s ML Kit, which sends Google usage figures and an installation identifier, and never an image. There is no advertising and no other tracking.',
       Deleting:
-        'Deleting a photo or an attempt also removes the server’s copy, once you are online. Delete account, in Settings, erases everything of yours from the server and from this phone.',
+        'Deleting a photo or an attempt removes it from your account and your other phones, once they are online. Only a marker stays, so that it never comes back. Delete account, in Settings, erases everything of yours from the server and from this phone. Another phone keeps its copy until you sign in there and erase it.',
     },
   },
 };

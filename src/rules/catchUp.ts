@@ -1,44 +1,53 @@
 import { clockTrouble } from './clockTrouble';
-import { dayStatus, newDay, openDay } from './days';
-import { closingOf, promisedDeadline } from './deadline';
+import { dayStatus, latestDay, newDay, openDay } from './days';
+import { closingOf, promisedDeadline, type Closing } from './deadline';
 import { costOfMiss } from './missCost';
-import type { Attempt, DayLog } from './model';
+import type { Attempt, DayLog, Run } from './model';
 import { scheduleScores } from './scoreSchedule';
 import type { Moment } from './wallClock';
 import { withdrawFalseRollover } from './withdrawal';
 
+/** The run's open day with its verdict, and then the day that opens, unless the run is over. */
+export function rollOver(
+  run: Run,
+  { closesAt, nextDate }: Closing,
+  nextDeadline: number,
+): DayLog[] {
+  const day = latestDay(run);
+  const closed: DayLog = { ...day, closedAt: closesAt };
+  const cost =
+    dayStatus(run.rules, day) === 'complete' ? null : costOfMiss(run);
+  if (cost) closed.unanswered = true;
+  if (cost === 'grace') closed.graced = true;
+
+  const dayNumber = day.dayNumber + (cost === 'pause' ? 0 : 1);
+  return cost === 'reset' || dayNumber > run.rules.lengthDays
+    ? [closed]
+    : [closed, newDay(nextDate, dayNumber, nextDeadline)];
+}
+
 function closeDueDays(attempt: Attempt, moment: Moment): Attempt {
-  let day = openDay(attempt);
-  if (!day || closingOf(day, moment.zone).closesAt > moment.now) return attempt;
+  const first = openDay(attempt);
+  if (!first || closingOf(first, moment.zone).closesAt > moment.now)
+    return attempt;
   if (clockTrouble(attempt, moment) === 'far_ahead') return attempt;
 
-  const days = [...attempt.days];
-  while (day) {
+  const result = { ...attempt, days: [...attempt.days], undo: [] };
+  for (let day = openDay(result); day; day = openDay(result)) {
     const closing = closingOf(day, moment.zone);
     if (closing.closesAt > moment.now) break;
-
-    const closed: DayLog = { ...day, closedAt: closing.closesAt };
-    const complete = dayStatus(attempt.rules, day) === 'complete';
-    const cost = complete ? null : costOfMiss({ ...attempt, days });
-    if (cost) closed.unanswered = true;
-    if (cost === 'grace') closed.graced = true;
-    days[days.length - 1] = closed;
-
-    const dayNumber: number = day.dayNumber + (cost === 'pause' ? 0 : 1);
-    if (cost === 'reset' || dayNumber > attempt.rules.lengthDays) break;
-    day = newDay(
-      closing.nextDate,
-      dayNumber,
-      promisedDeadline(closing, moment),
+    result.days.splice(
+      -1,
+      1,
+      ...rollOver(result, closing, promisedDeadline(closing, moment)),
     );
-    days.push(day);
   }
-  return { ...attempt, days, undo: [] };
+  return result;
 }
 
 /**
- * Brings the latest attempt up to `moment`, and returns the same object when
- * nothing was due. The server's time only ever withdraws a rollover.
+ * Brings an attempt up to `moment`, and returns the same object when nothing
+ * was due. The server's time only ever withdraws a rollover.
  */
 export function catchUp(
   attempt: Attempt,

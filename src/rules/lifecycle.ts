@@ -1,9 +1,9 @@
-import { dayStatus, newDay, openDay, withDay } from './days';
-import type { Attempt, DeletedAttempt, Targets } from './model';
+import { dayStatus, newDay, openDay } from './days';
+import type { Attempt, DeletedAttempt, Run, Targets } from './model';
 import { MODES, type Mode } from './modes';
 import { daysWithPhotos } from './photos';
 import { scheduleScores } from './scoreSchedule';
-import { isLive } from './standing';
+import { daysAchievedWhenLastUsed, isLive } from './standing';
 import { challengeDate, endOfDate, type Moment } from './wallClock';
 
 export function beginAttempt(
@@ -11,52 +11,66 @@ export function beginAttempt(
   moment: Moment,
 ): Attempt {
   const date = challengeDate(moment);
-  const deadline = endOfDate(date, moment.zone);
   return {
     ...identity,
     rules: MODES[identity.mode],
     targets: identity.targets ?? {},
     startDate: date,
     startedAt: moment.now,
-    days: [newDay(date, 1, deadline)],
+    days: [newDay(date, 1, endOfDate(date, moment.zone))],
+    scores: [],
     deletedPhotos: [],
+    // Only one phone begins an attempt, so this name is its own.
     phone: 'first',
     changes: { first: 1 },
     undo: [],
-    scores: [],
     filesToDelete: [],
     remoteKeysToDelete: [],
   };
 }
 
-/** Makes way for a new attempt: the open day closes as it stands, with no grace and no sheet. */
-export function retireAttempt(attempt: Attempt, now: number): Attempt {
-  const day = openDay(attempt);
-  if (!day) return attempt;
-  const closed = withDay(
-    { ...attempt, undo: [] },
-    {
-      ...day,
-      closedAt: now,
-      ...(dayStatus(attempt.rules, day) !== 'complete' && { stopped: true }),
-    },
-  );
-  return scheduleScores(
-    isLive(attempt) ? { ...closed, abandonedAt: now } : closed,
-  );
+/** Closes the open day as it stands, with no grace and no sheet. A completed run stays completed. */
+export function stopRun<Copy extends Run>(run: Copy, now: number): Copy {
+  const day = openDay(run);
+  if (!day) return run;
+  const closed = { ...day, closedAt: now };
+  if (dayStatus(run.rules, day) !== 'complete') closed.stopped = true;
+  const days = [...run.days.slice(0, -1), closed];
+  return isLive(run) ? { ...run, days, abandonedAt: now } : { ...run, days };
 }
 
-export function markDeleted(attempt: Attempt): DeletedAttempt {
-  const photos = daysWithPhotos(attempt).map(day => day.photo);
+/** Makes way for another attempt. */
+export function retireAttempt(attempt: Attempt, now: number): Attempt {
+  return openDay(attempt)
+    ? scheduleScores({ ...stopRun(attempt, now), undo: [] })
+    : attempt;
+}
+
+function markerOf(
+  attempt: Attempt,
+  photos: Pick<Run, 'days'>,
+): Omit<DeletedAttempt, 'serverDeleteOwed'> {
   return {
     id: attempt.id,
     sequence: attempt.sequence,
     filesToDelete: [
       ...attempt.filesToDelete,
-      ...photos.map(({ file }) => file),
+      ...daysWithPhotos(photos).map(day => day.photo.file),
     ],
-    serverDeleteOwed:
-      attempt.remoteKeysToDelete.length > 0 ||
-      photos.some(photo => photo.uploadBegun),
   };
+}
+
+export function markDeleted(attempt: Attempt): DeletedAttempt {
+  return {
+    ...markerOf(attempt, attempt),
+    serverDeleteOwed: true,
+    daysAchieved: daysAchievedWhenLastUsed(attempt),
+  };
+}
+
+/** The phone that deleted it never saw the photos of later dates, so they stay, under Recovered. */
+export function markDeletedElsewhere(attempt: Attempt): DeletedAttempt {
+  const lastSeen = attempt.inAccount?.lastDate;
+  const days = attempt.days.filter(day => !lastSeen || day.date <= lastSeen);
+  return { ...markerOf(attempt, { days }), serverDeleteOwed: false };
 }

@@ -1,4 +1,10 @@
-import { dayStatus, type DayStatus } from './days';
+import {
+  dayStatus,
+  isEmpty,
+  latestDay,
+  reopened,
+  type DayStatus,
+} from './days';
 import type { Run } from './model';
 import { gracesInLatestWeek } from './weeks';
 
@@ -54,4 +60,22 @@ export function standingOf(attempt: Run): Standing {
 export function isLive(attempt: Run): boolean {
   const { state } = standingOf(attempt);
   return state === 'active' || state === 'paused';
+}
+
+/** The run as it stood on the last date that holds something the user did. */
+export function asLastUsed({ abandonedAt, ...run }: Run): Run {
+  const last = Math.max(
+    0,
+    run.days.findLastIndex(day => !isEmpty(day)),
+  );
+  const days = run.days.slice(0, last + 1);
+  return {
+    ...run,
+    days: [...days.slice(0, -1), reopened(latestDay({ days }))],
+  };
+}
+
+/** Leaves out the graces that a phone gave while it lay unused. */
+export function daysAchievedWhenLastUsed(run: Run): number {
+  return standingOf(asLastUsed(run)).daysAchieved;
 }

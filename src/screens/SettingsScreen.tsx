@@ -5,8 +5,13 @@ import { LegalLinks } from '../components/account/LegalLinks';
 import { ReminderRows } from '../components/account/ReminderRows';
 import { SubscriptionRows } from '../components/account/SubscriptionRows';
 import { UnreadableNotice } from '../components/account/UnreadableNotice';
+import { GroupedRows } from '../components/GroupedRows';
+import { LockRow } from '../components/lock/LockRow';
 import { Page } from '../components/Page';
 import { SectionTitle } from '../components/SectionTitle';
+import { AccountStatusRow } from '../components/sync/AccountStatusRow';
+import { WHAT_COMES_BACK } from '../components/sync/syncCopy';
+import { BottleRow } from '../components/today/BottleSheet';
 import { useUser } from '../contexts/UserContext';
 import { text } from '../styles/text';
 
@@ -16,15 +21,18 @@ export function SettingsScreen(): ReactElement {
     <Page title="Settings">
       <UnreadableNotice subject="settings" cause={profile.unreadable} />
       <ReminderRows />
+      <GroupedRows>
+        <BottleRow />
+        <LockRow />
+      </GroupedRows>
       <SectionTitle>Subscription</SectionTitle>
       <UnreadableNotice subject="subscription" cause={billing.unreadable} />
       <SubscriptionRows />
       <SectionTitle>Account</SectionTitle>
-      <AccountRows />
-      <Text style={text.explanation}>
-        Your history lives on this phone only, and is in no backup. Removing the
-        app removes it.
-      </Text>
+      <AccountRows>
+        <AccountStatusRow />
+      </AccountRows>
+      <Text style={text.explanation}>{WHAT_COMES_BACK}</Text>
       <LegalLinks />
     </Page>
   );

@@ -1,8 +1,6 @@
 import type { Unsubscribe } from '../services/foreground';
 import type { Services } from '../services/services';
-import { keepAccountCurrent } from './account/keepAccountCurrent';
 import { keepReminders } from './account/keepReminders';
-import { keepServerTime } from './account/keepServerTime';
 import { keepTime } from './challenge/keepTime';
 import { startPhotoUpkeep } from './photos/photoUpkeep';
 import { startSync } from './sync/startSync';
@@ -18,6 +16,13 @@ function reportUnreadable(
   }
 }
 
+async function tidyRecords({ challenge }: UserData): Promise<void> {
+  await challenge.loadHistory();
+  challenge.catchUp();
+  await challenge.placeSavedPhoto();
+  await challenge.deleteOwedFiles();
+}
+
 /** The work that can wait until the first screen is up. */
 export function startBackgroundWork(
   user: UserData,
@@ -26,11 +31,14 @@ export function startBackgroundWork(
   const { challenge } = user;
   const jobs: (() => Unsubscribe | void)[] = [
     () => keepTime(challenge, services),
-    () => keepServerTime(challenge, services),
-    () => void challenge.loadHistory().then(challenge.deleteOwedFiles),
-    () => keepReminders(user, services),
-    () => keepAccountCurrent(user, services),
     () => startSync(user, services),
+    () => void tidyRecords(user),
+    // A file waits to be deleted for as long as its record cannot be written.
+    () =>
+      user.writer.status.subscribe(
+        ({ failing }) => failing || challenge.deleteOwedFiles(),
+      ),
+    () => keepReminders(user, services),
     () => startPhotoUpkeep(user, services),
     () => reportUnreadable(user, services),
   ];

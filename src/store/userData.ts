@@ -1,6 +1,12 @@
 import type { AccountApi } from '../services/api/api';
 import type { PhotoFiles } from '../services/photos/photoFiles';
 import type { Services } from '../services/services';
+import {
+  noteSignIn,
+  openAccountLink,
+  type AccountLink,
+} from './account/accountLink';
+import type { SessionRecord } from './account/sessionRecord';
 import { openBilling, type Billing } from './account/billing';
 import { createReminders, type Reminders } from './account/reminders';
 import {
@@ -20,6 +26,7 @@ export interface UserData {
   api: AccountApi;
   challenge: ChallengeStore;
   profile: StoredValue<Profile>;
+  link: StoredValue<AccountLink>;
   billing: Billing;
   reminders: Reminders;
   photoFiles: PhotoFiles;
@@ -31,16 +38,20 @@ export interface UserData {
 export async function openUserData(
   services: Services,
   writer: RecordWriter,
-  userKey: string,
+  { userKey, accountId }: SessionRecord,
   api: AccountApi,
 ): Promise<UserData> {
   const persistence = { storage: services.storage, writer };
   const photoFiles = services.photoFilesOf(userKey);
-  const [challenge, profile, billing] = await Promise.all([
+  const [challenge, profile, link, billing] = await Promise.all([
     openChallengeStore({ ...services, writer, userKey, photoFiles }),
     openProfile(persistence, userKey),
+    openAccountLink(persistence, userKey),
     openBilling(persistence, userKey, services),
   ]);
+  const { attempts, unreadable } = challenge.state.getState();
+  if (accountId)
+    noteSignIn(link, accountId, attempts.length + unreadable.length > 0);
   const reminders = createReminders(services);
   return {
     userKey,
@@ -48,6 +59,7 @@ export async function openUserData(
     api,
     challenge,
     profile,
+    link,
     billing,
     reminders,
     photoFiles,

@@ -43,6 +43,7 @@ function winterRun(): Partial<Step>[] {
 async function expectWhole(left: ChallengeRig): Promise<void> {
   const committed: Attempt[] = [...left.records.values()]
     .map(text => JSON.parse(text).value)
+    .filter(value => 'days' in value)
     .reverse();
   const store = await left.open();
   await store.loadHistory();

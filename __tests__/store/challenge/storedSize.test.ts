@@ -1,14 +1,19 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { sampleAttempt } from '../../../samples/sampleAttempt';
 import { BODY_AREAS } from '../../../contract/scoreTerms';
 import { catchUp } from '../../../src/rules/catchUp';
+import { LONGEST_NOTE } from '../../../src/rules/checklist';
 import { LONGEST_ATTEMPT_YEARS } from '../../../src/rules/clockTrouble';
 import type { Attempt } from '../../../src/rules/model';
 import { MODE_KEYS, MODES, type Mode } from '../../../src/rules/modes';
 import { amendPhoto, daysWithPhotos } from '../../../src/rules/photos';
+import { splitLongValues } from '../../../src/services/longValues';
 import { attemptKey } from '../../../src/store/storage/keys';
 import { encodeRecord } from '../../../src/store/storage/records';
 
+/** Android's own cap. The app lifts it, for notes. */
 const ANDROID_TOTAL_BYTES = 6_000_000;
+const LIFTED_TOTAL_BYTES = 64_000_000;
 const ANDROID_ROW_BYTES = 2_000_000;
 const TEN_YEARS = 3653;
 
@@ -57,7 +62,7 @@ test.each(MODE_KEYS)(
 
 test('ten years of a new attempt every day fit Android', () => {
   expect(bytesOf(run('hard', 'p-')) * TEN_YEARS).toBeLessThan(
-    ANDROID_TOTAL_BYTES / 2,
+    ANDROID_TOTAL_BYTES,
   );
 });
 
@@ -74,3 +79,33 @@ test('one attempt stays readable on Android, with a photo a day for ten years or
   expect(paused.days.length).toBeGreaterThan(9000);
   expect(bytesOf(paused)).toBeLessThan(ANDROID_ROW_BYTES);
 }, 60_000);
+
+test.each(['n', '冬', '🏋'])(
+  'ten years in one attempt, with a full note of %s every day, fit Android and read back whole',
+  async letter => {
+    const [day] = run('soft', 'p-').days;
+    const days = Array(TEN_YEARS).fill({
+      ...day,
+      note: letter.repeat(LONGEST_NOTE),
+    });
+    const text = encodeRecord({ ...run('soft', '-'), days });
+    await AsyncStorage.clear();
+    await splitLongValues(AsyncStorage).setItem('attempt', text);
+
+    const rows = async () =>
+      (await AsyncStorage.multiGet(await AsyncStorage.getAllKeys())).map(
+        ([, row]) => row!,
+      );
+    const sizes = (await rows()).map(row => Buffer.byteLength(row));
+    expect(Math.max(...sizes)).toBeLessThan(ANDROID_ROW_BYTES);
+    expect(Buffer.byteLength(text)).toBeLessThan(LIFTED_TOTAL_BYTES / 2);
+    expect(
+      (await rows()).every(row => Buffer.from(row).toString() === row),
+    ).toBe(true);
+
+    const reopened = splitLongValues(AsyncStorage);
+    expect((await reopened.getItem('attempt')) === text).toBe(true);
+    await reopened.setItem('attempt', 'deleted');
+    expect((await rows()).join('')).toBe('deleted');
+  },
+);

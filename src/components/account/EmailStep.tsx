@@ -16,7 +16,7 @@ import { Benefits } from './Benefits';
 import { LegalLinks } from './LegalLinks';
 import { TextField } from './TextField';
 
-const NOTICES: Record<SignedOutNotice | 'erased', BannerProps> = {
+const NOTICES: Record<SignedOutNotice, BannerProps> = {
   expired: {
     hue: hues.orange,
     icon: 'lock-clock',

@@ -7,11 +7,13 @@ export async function eraseUser(
   { storage, photoFilesOf }: Pick<Services, 'storage' | 'photoFilesOf'>,
   writer: RecordWriter,
   userKey: string,
+  keptKeys: readonly string[] = [],
 ): Promise<void> {
   const prefix = userPrefix(userKey);
   await writer.discard(prefix);
-  for (const key of await storage.getAllKeys()) {
-    if (key.startsWith(prefix)) await storage.removeItem(key);
-  }
   await photoFilesOf(userKey).removeAll();
+  for (const key of await storage.getAllKeys()) {
+    if (key.startsWith(prefix) && !keptKeys.includes(key))
+      await storage.removeItem(key);
+  }
 }

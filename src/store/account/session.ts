@@ -5,17 +5,17 @@ import type { Services } from '../../services/services';
 import { readRecord } from '../storage/records';
 import { createRecordWriter } from '../storage/recordWriter';
 import type { UserData } from '../userData';
-import { SESSION_KEY } from './accountKeys';
+import { entitlementKey, localSalesKey, SESSION_KEY } from './accountKeys';
 import { eraseUser } from './eraseUser';
 import {
   sessionRecordSchema,
   USER_KEY_LENGTH,
   type SessionRecord,
 } from './sessionRecord';
-import { openVisit, type Visit } from './visit';
+import { openActiveUser, type ActiveUser } from './activeUser';
 
 /** Why Welcome is showing, when the user did not simply sign out. */
-export type SignedOutNotice = 'expired' | 'deleted';
+export type SignedOutNotice = 'expired' | 'deleted' | 'erased';
 
 export type SessionState =
   | { status: 'loading' | 'loadFailed' | 'eraseFailed' | 'takenOver' }
@@ -30,6 +30,12 @@ export interface Session {
   beginBackgroundWork(): void;
   signIn(email: string, code: string): Promise<void>;
   signOut(): Promise<void>;
+  /** The user deleted the account, and the server's answer never came. Signing out then erases the phone's copy. */
+  isDeletionUnconfirmed(): boolean;
+  /** Asks the server, and erases the phone's copy if the account has gone. */
+  settleDeletion(): Promise<void>;
+  /** Erases the phone's history of an account that is gone, and keeps the subscription. */
+  eraseHistory(): Promise<void>;
   /** Rejects, with everything on the phone kept, unless the server confirms. */
   deleteAccount(): Promise<void>;
 }
@@ -41,7 +47,7 @@ export function openSession(services: Services): Session {
   const writer = createRecordWriter(storage);
   const state = createStore<SessionState>(() => ({ status: 'loading' }));
   const turns = new Mutex();
-  let visit: Visit | undefined;
+  let active: ActiveUser | undefined;
 
   const isTakenOver = (): boolean => state.getState().status === 'takenOver';
 
@@ -67,11 +73,17 @@ export function openSession(services: Services): Session {
     show({ status: 'signedOut', notice });
   }
 
-  async function erase(record: SessionRecord): Promise<void> {
+  async function erase(
+    record: SessionRecord,
+    confirmed: boolean,
+  ): Promise<void> {
     try {
-      await writer.write(SESSION_KEY, { ...record, deletion: 'confirmed' });
+      await writer.write(SESSION_KEY, {
+        ...record,
+        deletion: confirmed ? 'confirmed' : 'unconfirmed',
+      });
       await eraseUser(services, writer, record.userKey);
-      await finishSignOut('deleted');
+      await finishSignOut(confirmed ? 'deleted' : 'erased');
     } catch (error) {
       reportError(error);
       await clearTraces();
@@ -80,32 +92,35 @@ export function openSession(services: Services): Session {
   }
 
   function end(
-    ending: Visit | undefined,
+    ending: ActiveUser | undefined,
     notice?: SignedOutNotice,
   ): Promise<void> {
     return inTurn(async () => {
-      if (!ending || ending !== visit) return;
-      visit = undefined;
+      if (!ending || ending !== active) return;
+      active = undefined;
       ending.close();
       show({ status: 'loading' });
       await ending.revokeTokens();
-      await (notice === 'deleted'
-        ? erase(ending.record())
+      await (notice === 'deleted' || notice === 'erased'
+        ? erase(ending.record(), notice === 'deleted')
         : finishSignOut(notice));
     });
   }
 
   async function enter(record: SessionRecord): Promise<void> {
-    const opened: Visit = await openVisit(services, writer, record, () =>
-      end(opened, opened.record().deletion ? 'deleted' : 'expired'),
+    const opened: ActiveUser = await openActiveUser(
+      services,
+      writer,
+      record,
+      () => end(opened, opened.record().deletion ? 'deleted' : 'expired'),
     );
     if (isTakenOver()) return opened.close();
-    visit = opened;
-    show({ status: 'signedIn', user: opened.user, email: record.email });
+    active = opened;
+    show({ status: 'signedIn', user: opened.data, email: record.email });
   }
 
   async function load(): Promise<void> {
-    if (visit) return;
+    if (active) return;
     try {
       // Reading past an unsaved change would open an older copy, and then overwrite the newer.
       if (!(await writer.flush()))
@@ -114,8 +129,10 @@ export function openSession(services: Services): Session {
         schema: sessionRecordSchema,
       });
       if (read.found === 'value') {
-        const erasing = read.value.deletion === 'confirmed';
-        await (erasing ? erase(read.value) : enter(read.value));
+        const { deletion } = read.value;
+        await (deletion && deletion !== 'asked'
+          ? erase(read.value, deletion === 'confirmed')
+          : enter(read.value));
       } else if (read.found === 'unreadable' && read.cause === 'unreachable') {
         throw new Error('The storage cannot be read.');
       } else {
@@ -129,7 +146,7 @@ export function openSession(services: Services): Session {
   }
 
   storage.onTakenOver(() => {
-    visit?.close();
+    active?.close();
     show({ status: 'takenOver' });
     void writer.discard('');
   });
@@ -138,10 +155,32 @@ export function openSession(services: Services): Session {
   return {
     state,
     reload: () => inTurn(load),
-    signOut: () => end(visit),
+    isDeletionUnconfirmed: () => active?.record().deletion === 'asked',
+
+    settleDeletion: async () => active?.settleDeletion(),
+
+    async signOut() {
+      // Without its tokens the phone could never ask again, so it finishes what the user asked for.
+      await end(active, active?.record().deletion && 'erased');
+    },
+
+    eraseHistory: () =>
+      inTurn(async () => {
+        if (!active) return;
+        const { userKey } = active.record();
+        active.close();
+        active = undefined;
+        show({ status: 'loading' });
+        // If this is cut short, what is left is asked about again.
+        await eraseUser(services, writer, userKey, [
+          entitlementKey(userKey),
+          localSalesKey(userKey),
+        ]).catch(reportError);
+        await load();
+      }),
 
     beginBackgroundWork() {
-      visit?.beginBackgroundWork();
+      active?.beginBackgroundWork();
       void inTurn(async () => {
         if (state.getState().status === 'signedOut') await clearTraces();
       });
@@ -152,15 +191,19 @@ export function openSession(services: Services): Session {
       const userKey = (await services.hash(email)).slice(0, USER_KEY_LENGTH);
       const reply = await services.server.verifyCode(email, code);
       await inTurn(async () => {
-        if (visit) return;
+        if (active) return;
         await tokens.write(userKey, reply);
-        await writer.write(SESSION_KEY, { userKey, email });
+        await writer.write(SESSION_KEY, {
+          userKey,
+          email,
+          accountId: reply.user.id,
+        });
         await load();
       });
     },
 
     async deleteAccount() {
-      const deleting = visit;
+      const deleting = active;
       await deleting?.deleteOnServer();
       await end(deleting, 'deleted');
     },

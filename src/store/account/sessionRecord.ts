@@ -4,8 +4,11 @@ import * as z from 'zod/mini';
 export const sessionRecordSchema = z.object({
   userKey: z.string(),
   email: z.string(),
-  /** `asked`: the server may have deleted the account. `confirmed`: it has, and the phone's copy is still to go. */
-  deletion: z.optional(z.enum(['asked', 'confirmed'])),
+  /** From the sign-in. A session from format 1 has none. */
+  accountId: z.optional(z.string()),
+  /** `asked`: the server may have deleted the account. `confirmed`: it has, and the phone's copy is still to go.
+   * `unconfirmed`: the user signed out without hearing, and the phone's copy is still to go. */
+  deletion: z.optional(z.enum(['asked', 'confirmed', 'unconfirmed'])),
 });
 export type SessionRecord = z.infer<typeof sessionRecordSchema>;
 

@@ -1,22 +1,25 @@
+import { openDay } from '../../rules/days';
 import type { Clock } from '../../services/clock';
 import type { PhotoFiles } from '../../services/photos/photoFiles';
-import type { Persistence } from '../storage/storedValue';
+import {
+  openAttemptRecords,
+  type AttemptRecords,
+  type RecordsNeeds,
+} from './attemptRecords';
+import { latestAttempt } from './challengeState';
 import {
   createChecklistActions,
   type ChecklistActions,
 } from './checklistActions';
-import { openLedger, type Ledger } from './ledger';
 import { createPhotoActions, type PhotoActions } from './photoActions';
 import { createRollover, type Rollover } from './rollover';
 
-export interface ChallengeNeeds extends Persistence {
-  userKey: string;
+export interface ChallengeNeeds extends RecordsNeeds {
   photoFiles: PhotoFiles;
   clock: Clock;
-  newId(): string;
 }
 
-export type ChallengeStore = Omit<Ledger, 'append' | 'remove'> &
+export type ChallengeStore = AttemptRecords &
   Omit<Rollover, 'hold'> &
   ChecklistActions &
   PhotoActions;
@@ -25,14 +28,21 @@ export type ChallengeStore = Omit<Ledger, 'append' | 'remove'> &
 export async function openChallengeStore(
   needs: ChallengeNeeds,
 ): Promise<ChallengeStore> {
-  const { userKey, photoFiles, clock, newId } = needs;
-  const ledger = await openLedger(needs, userKey, clock());
-  const rollover = createRollover(ledger, clock);
+  const { photoFiles, clock, newId } = needs;
+  const moment = clock();
+  const records = await openAttemptRecords(needs, moment);
+  const rollover = createRollover(records, clock);
+  const photoActions = createPhotoActions(records, rollover, photoFiles, newId);
+
+  // Launch waits for the photo folder only when a day is about to be judged.
+  const latest = latestAttempt(records.state.getState());
+  const day = latest && openDay(latest);
+  if (day && day.deadline <= moment.now) await photoActions.placeSavedPhoto();
   rollover.catchUp();
   return {
-    ...ledger,
+    ...records,
     ...rollover,
-    ...createChecklistActions(ledger, rollover, newId),
-    ...createPhotoActions(ledger, rollover, photoFiles, newId),
+    ...photoActions,
+    ...createChecklistActions(records, rollover, newId),
   };
 }

@@ -12,7 +12,7 @@ import { answerMisses } from '../../rules/missedDays';
 import type { Attempt, Targets } from '../../rules/model';
 import type { Mode, ToggleKey } from '../../rules/modes';
 import { latestAttempt } from './challengeState';
-import type { Ledger } from './ledger';
+import type { AttemptRecords } from './attemptRecords';
 import type { Rollover } from './rollover';
 
 /** A tap names the day that it was aimed at, so that it never lands on the next one. */
@@ -23,6 +23,8 @@ export interface ChecklistActions {
   writeNote(date: DateKey, text: string): Refusal | null;
   setTargets(attemptId: string, targets: Targets): void;
   answerMisses(): void;
+  /** Of two live attempts. The other is kept, as stopped. */
+  goOnWith(attemptId: string): void;
   /**
    * `after` is the latest attempt that the user saw. If that has changed, as on
    * a double tap, nothing starts and the result is undefined.
@@ -35,12 +37,12 @@ export interface ChecklistActions {
 }
 
 export function createChecklistActions(
-  ledger: Ledger,
+  records: AttemptRecords,
   rollover: Rollover,
   newId: () => string,
 ): ChecklistActions {
   const latest = (): Attempt | undefined =>
-    latestAttempt(ledger.state.getState());
+    latestAttempt(records.state.getState());
 
   function changeDay(
     date: DateKey,
@@ -51,11 +53,19 @@ export function createChecklistActions(
     if (!attempt) return 'day_closed';
     const refusal = refusalFor(attempt, date, moment);
     if (!refusal)
-      void ledger.update(attempt.id, old => change(old, moment.now));
+      void records.update(attempt.id, old => change(old, moment.now));
     return refusal;
   }
 
+  function stopAllBut(id: string, now: number): void {
+    for (const other of records.state.getState().attempts) {
+      if (other.id !== id)
+        void records.update(other.id, old => retireAttempt(old, now));
+    }
+  }
+
   return {
+    goOnWith: id => stopAllBut(id, rollover.catchUp().now),
     toggle: (date, task) =>
       changeDay(date, (attempt, now) => toggleTask(attempt, task, now)),
     addWater: (date, ml) =>
@@ -64,26 +74,26 @@ export function createChecklistActions(
     writeNote: (date, text) =>
       changeDay(date, attempt => writeNote(attempt, text)),
     setTargets: (id, targets) =>
-      void ledger.update(id, attempt => ({ ...attempt, targets })),
+      void records.update(id, attempt => ({ ...attempt, targets })),
 
     answerMisses() {
       const attempt = latest();
       // Answered first: a miss that catch-up finds now has not been seen yet.
-      if (attempt) void ledger.update(attempt.id, answerMisses);
+      if (attempt) void records.update(attempt.id, answerMisses);
       rollover.catchUp();
     },
 
     start(mode, after, targets) {
       const moment = rollover.catchUp();
       if (latest()?.id !== after) return undefined;
-      const previous = ledger.state.getState().attempts[0];
-      if (previous) {
-        void ledger.update(previous.id, old =>
-          retireAttempt(answerMisses(old), moment.now),
-        );
-      }
-      void ledger.append(sequence =>
-        beginAttempt({ id: newId(), sequence, mode, targets }, moment),
+      if (after) void records.update(after, answerMisses);
+      const id = newId();
+      stopAllBut(id, moment.now);
+      void records.put(
+        beginAttempt(
+          { id, sequence: records.nextSequence(), mode, targets },
+          moment,
+        ),
       );
       return latest();
     },

@@ -1,13 +1,15 @@
 import type { DateKey } from '../../rules/calendar';
 import { refusalFor, type Refusal } from '../../rules/checklist';
 import { openDay } from '../../rules/days';
+import { markDeleted } from '../../rules/lifecycle';
 import { daysWithPhotos, removePhoto, setPhoto } from '../../rules/photos';
+import type { Moment } from '../../rules/wallClock';
 import type {
   PhotoFiles,
   PreparedPhoto,
 } from '../../services/photos/photoFiles';
 import { attemptById, latestAttempt } from './challengeState';
-import type { Ledger } from './ledger';
+import type { AttemptRecords } from './attemptRecords';
 import { photoFileName } from './photoFileName';
 import type { Rollover } from './rollover';
 
@@ -31,12 +33,14 @@ export interface PhotoActions {
   deleteAttempt(attemptId: string): Promise<boolean>;
   /** Deletes the files that stored records no longer use. What fails stays owed. */
   deleteOwedFiles(): Promise<void>;
+  /** Gives the open day a photo whose file was saved but whose record was not. */
+  placeSavedPhoto(): Promise<void>;
   /** Files that no readable record knows, oldest name first. Only the user deletes these. */
   listRecovered(): Promise<string[]>;
 }
 
 export function createPhotoActions(
-  ledger: Ledger,
+  records: AttemptRecords,
   rollover: Rollover,
   files: PhotoFiles,
   newId: () => string,
@@ -44,11 +48,11 @@ export function createPhotoActions(
   const beingSaved = new Set<string>();
 
   async function deleteOwedFiles(): Promise<void> {
-    const { attempts, deleted } = ledger.state.getState();
+    const { attempts, deleted } = records.state.getState();
     const owing = attempts.filter(attempt => attempt.filesToDelete.length > 0);
     const owed = [...owing, ...deleted].flatMap(record => record.filesToDelete);
     // A file may go only once the record that dropped it is stored.
-    if (!(await ledger.flush())) return;
+    if (!(await records.flush())) return;
     try {
       if (owed.length > 0) await files.remove(owed);
     } catch {
@@ -56,23 +60,31 @@ export function createPhotoActions(
     }
     await Promise.all([
       ...owing.map(({ id }) =>
-        ledger.update(id, attempt => ({
+        records.update(id, attempt => ({
           ...attempt,
           filesToDelete: attempt.filesToDelete.filter(
             file => !owed.includes(file),
           ),
         })),
       ),
-      ...deleted
-        .filter(
-          marker => marker.filesToDelete.length > 0 || !marker.serverDeleteOwed,
+      ...records.state
+        .getState()
+        .deleted.filter(marker =>
+          marker.filesToDelete.some(file => owed.includes(file)),
         )
-        .map(({ id }) => ledger.settleDeleted(id, { filesToDelete: [] })),
+        .map(marker =>
+          records.put({
+            ...marker,
+            filesToDelete: marker.filesToDelete.filter(
+              file => !owed.includes(file),
+            ),
+          }),
+        ),
     ]);
   }
 
-  function openShot(attemptId: string, date: DateKey, takenAt: number): Shot {
-    const release = rollover.hold();
+  function openShot(attemptId: string, date: DateKey, moment: Moment): Shot {
+    const release = rollover.hold(moment);
     let saving: ReturnType<Shot['save']> | undefined;
 
     const save: Shot['save'] = async (prepared, faceCheck) => {
@@ -87,17 +99,17 @@ export function createPhotoActions(
         beingSaved.delete(file);
       }
 
-      const attempt = attemptById(ledger.state.getState(), attemptId);
+      const attempt = attemptById(records.state.getState(), attemptId);
       // Only a discarded shot can find its day gone. Its file shows under Recovered.
       if (!attempt || openDay(attempt)?.date !== date) {
         release();
         return 'day_closed';
       }
       const { widthPx, heightPx } = prepared;
-      void ledger.update(attemptId, current =>
+      void records.update(attemptId, current =>
         setPhoto(current, {
           file,
-          takenAt,
+          takenAt: moment.now,
           widthPx,
           heightPx,
           faceCheck,
@@ -121,19 +133,45 @@ export function createPhotoActions(
   return {
     deleteOwedFiles,
 
+    async placeSavedPhoto() {
+      const latest = latestAttempt(records.state.getState());
+      const date = latest && openDay(latest)?.date;
+      if (!latest || !date || openDay(latest)?.photo) return;
+      // A folder that cannot be listed must not lock the checklist.
+      const stored = await files.list().catch(() => []);
+      void records.update(latest.id, attempt => {
+        const day = openDay(attempt);
+        const file = stored.find(
+          name =>
+            name.startsWith(photoFileName(attempt.id, date, '')) &&
+            !beingSaved.has(name) &&
+            ![...attempt.deletedPhotos, ...attempt.filesToDelete].includes(
+              name,
+            ),
+        );
+        if (!file || day?.date !== date || day.photo) return attempt;
+        // Its face check was lost with the record, so it is checked again.
+        return setPhoto(attempt, {
+          file,
+          takenAt: Math.min(rollover.closingMoment().now, day.deadline - 1),
+          faceCheck: 'unchecked',
+          uploadState: 'pending',
+        });
+      });
+    },
+
     fireShutter(date) {
       const moment = rollover.catchUp();
-      const attempt = latestAttempt(ledger.state.getState());
+      const attempt = latestAttempt(records.state.getState());
       if (!attempt) return 'day_closed';
       return (
-        refusalFor(attempt, date, moment) ??
-        openShot(attempt.id, date, moment.now)
+        refusalFor(attempt, date, moment) ?? openShot(attempt.id, date, moment)
       );
     },
 
     async deletePhoto(attemptId, date) {
       rollover.catchUp();
-      const stored = ledger.update(attemptId, attempt =>
+      const stored = records.update(attemptId, attempt =>
         removePhoto(attempt, date),
       );
       await deleteOwedFiles();
@@ -142,16 +180,18 @@ export function createPhotoActions(
 
     async deleteAttempt(attemptId) {
       // The attempt before it may become the latest.
-      await ledger.loadHistory();
-      const stored = ledger.remove(attemptId);
+      await records.loadHistory();
+      const attempt = attemptById(records.state.getState(), attemptId);
+      if (!attempt) return false;
+      const stored = records.put(markDeleted(attempt));
       await deleteOwedFiles();
       return stored;
     },
 
     async listRecovered() {
-      await ledger.loadHistory();
+      await records.loadHistory();
       const stored = await files.list();
-      const { attempts, deleted } = ledger.state.getState();
+      const { attempts, deleted } = records.state.getState();
       const known = new Set([
         ...beingSaved,
         ...[...attempts, ...deleted].flatMap(record => record.filesToDelete),

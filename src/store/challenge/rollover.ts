@@ -1,47 +1,58 @@
 import { MINUTE_MS } from '../../rules/calendar';
 import { catchUp } from '../../rules/catchUp';
+import { openDay } from '../../rules/days';
 import type { Moment } from '../../rules/wallClock';
 import type { Clock } from '../../services/clock';
+import type { AttemptRecords } from './attemptRecords';
 import { latestAttempt } from './challengeState';
-import type { Ledger } from './ledger';
 
 export interface Rollover {
-  /** Closes the days that are due, and returns the moment that it judged by. */
+  /** Closes the days that are due, and returns the time. */
   catchUp(): Moment;
-  noteServerTime(serverNow: number): void;
-  /** Puts catch-up off until the returned function is called, so that a photo taken in time can be saved. */
-  hold(): () => void;
+  /** Null when the server could not be reached. */
+  noteServerTime(serverNow: number | null): void;
+  /** Stops days closing after `moment` until the returned function is called, so that a photo taken in time can be saved. */
+  hold(moment: Moment): () => void;
+  /** The moment up to which days may close. */
+  closingMoment(): Moment;
 }
 
-export function createRollover(ledger: Ledger, clock: Clock): Rollover {
-  const holds = new Set<object>();
+export function createRollover(
+  records: AttemptRecords,
+  clock: Clock,
+): Rollover {
+  const holds = new Set<Moment>();
+  const heldAt = (): Moment | undefined => [...holds][0];
 
   function run(serverNow?: number): Moment {
     const moment = clock();
-    const state = ledger.state.getState();
+    const state = records.state.getState();
     const minute = moment.now - (moment.now % MINUTE_MS);
     if (state.moment.now !== minute || state.moment.zone !== moment.zone) {
-      ledger.state.setState({ moment: { now: minute, zone: moment.zone } });
+      records.state.setState({ moment: { now: minute, zone: moment.zone } });
     }
     const latest = latestAttempt(state);
-    if (latest && holds.size === 0) {
-      void ledger.update(latest.id, attempt =>
-        catchUp(attempt, moment, serverNow),
-      );
+    for (const attempt of state.attempts) {
+      if (attempt === latest || openDay(attempt))
+        void records.updateLocally(attempt.id, old =>
+          catchUp(old, heldAt() ?? moment, serverNow),
+        );
     }
     return moment;
   }
 
   return {
     catchUp: () => run(),
+    closingMoment: () => heldAt() ?? clock(),
     noteServerTime(serverNow) {
-      ledger.state.setState({ clockSkewMs: run(serverNow).now - serverNow });
+      records.state.setState({
+        clockSkewMs: serverNow === null ? null : run(serverNow).now - serverNow,
+      });
     },
-    hold() {
-      const hold = {};
-      holds.add(hold);
+    hold(moment) {
+      holds.add(moment);
       return () => {
-        if (holds.delete(hold)) run();
+        if (holds.delete(moment)) run();
       };
     },
   };

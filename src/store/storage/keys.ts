@@ -7,6 +7,10 @@ export function attemptKey(userKey: string, sequence: number): string {
   return `${userPrefix(userKey)}attempt/${sequence}`;
 }
 
+export function attemptIndexKey(userKey: string): string {
+  return `${userPrefix(userKey)}attempt-index`;
+}
+
 /** The sequence numbers of a user's attempts, newest first. */
 export function attemptSequences(
   userKey: string,

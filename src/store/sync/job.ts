@@ -3,12 +3,12 @@ import type { PhotoFiles } from '../../services/photos/photoFiles';
 import type { ChallengeStore } from '../challenge/challengeStore';
 
 /** How a run ended, which sets the pause before the next if the job is still owed. */
-export type Outcome = 'answered' | 'trouble' | 'cut_off';
+export type Outcome = 'answered' | 'trouble' | 'unreachable';
 
 export interface Job {
   /** The same for as long as the same work is owed. */
   key: string;
-  lane: 'upload' | 'score' | 'delete';
+  lane: 'account' | 'upload' | 'score' | 'delete' | 'restore';
   run(): Promise<Outcome>;
 }
 
@@ -40,5 +40,5 @@ export async function settle<Reply>(
 
 export function outcomeOf(result: unknown): Outcome {
   if (!(result instanceof ApiError)) return 'answered';
-  return result.failure === 'unreachable' ? 'cut_off' : 'trouble';
+  return result.failure === 'unreachable' ? 'unreachable' : 'trouble';
 }

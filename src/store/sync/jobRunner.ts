@@ -1,14 +1,20 @@
 import type { Job, Outcome } from './job';
 
 /** Each lane has its own slots, so that a hung upload holds up no delete or other score. */
-const SLOTS_PER_LANE = 2;
+const SLOTS: Record<Job['lane'], number> = {
+  account: 1,
+  upload: 2,
+  score: 2,
+  delete: 2,
+  restore: 3,
+};
 
 const BACKOFF = { firstMs: 2000, growth: 3, longestMs: 300_000 };
 const PAUSES: Record<Outcome, typeof BACKOFF> = {
   answered: { firstMs: 500, growth: 1.5, longestMs: 60_000 },
   trouble: BACKOFF,
   // A server that was away is found again within half a minute.
-  cut_off: { ...BACKOFF, longestMs: 20_000 },
+  unreachable: { ...BACKOFF, longestMs: 20_000 },
 };
 
 interface Pause {
@@ -27,7 +33,7 @@ export interface JobRunner {
   start(owed: readonly Job[]): void;
   /** Ends the pauses that were for want of a connection. */
   wake(): void;
-  isScoringCutOff(): boolean;
+  isScoringUnreachable(): boolean;
 }
 
 /** `onChange` is called when a run or a pause ends, with the run's outcome if it was a run. */
@@ -76,7 +82,7 @@ export function createJobRunner(
   function canStart({ key, lane }: Job): boolean {
     const taken = [...running.values()].filter(other => other === lane).length;
     return (
-      taken < SLOTS_PER_LANE &&
+      taken < SLOTS[lane] &&
       !running.has(key) &&
       pauses.get(key)?.timer === undefined
     );
@@ -87,10 +93,11 @@ export function createJobRunner(
     start(owed) {
       for (const job of owed) if (canStart(job)) void run(job);
     },
-    wake: () => forgetPauses((_, pause) => pause.after === 'cut_off'),
-    isScoringCutOff: () =>
+    wake: () => forgetPauses((_, pause) => pause.after === 'unreachable'),
+    isScoringUnreachable: () =>
       [...pauses.values()].some(
-        ({ lane, after }) => lane !== 'delete' && after === 'cut_off',
+        ({ lane, after }) =>
+          (lane === 'upload' || lane === 'score') && after === 'unreachable',
       ),
   };
 }

@@ -7,26 +7,27 @@ import type { RecordWriter } from '../storage/recordWriter';
 import { openUserData, type UserData } from '../userData';
 import { SESSION_KEY } from './accountKeys';
 import type { SessionRecord } from './sessionRecord';
-import { whenReachable } from './whenReachable';
 
-/** One user's time signed in, from opening their data to closing it. */
-export interface Visit {
-  user: UserData;
+/** The signed-in user's data and background work, from opening to closing. */
+export interface ActiveUser {
+  data: UserData;
   record(): SessionRecord;
   beginBackgroundWork(): void;
   /** Resolves once the server has deleted the account. */
   deleteOnServer(): Promise<void>;
+  /** After a delete whose reply was lost, asks whether the account is still there. */
+  settleDeletion(): Promise<void>;
   /** Stops all work and all writing. */
   close(): void;
   revokeTokens(): Promise<void>;
 }
 
-export async function openVisit(
+export async function openActiveUser(
   services: Services,
   sharedWriter: RecordWriter,
   stored: SessionRecord,
   onRefused: () => void,
-): Promise<Visit> {
+): Promise<ActiveUser> {
   let record = stored;
   let mayBeginWork = true;
   let deleting = false;
@@ -38,7 +39,7 @@ export async function openVisit(
     onRefused,
     onKeychainError: services.reportError,
   });
-  const user = await openUserData(services, writer, userKey, connection);
+  const user = await openUserData(services, writer, record, connection);
   const stops: Unsubscribe[] = [user.billing.watch()];
 
   async function noteDeletion(deletion: 'asked' | undefined): Promise<void> {
@@ -46,7 +47,7 @@ export async function openVisit(
     await writer.write(SESSION_KEY, record);
   }
 
-  /** After a lost reply. If the account has gone, this check is refused, which ends the visit. */
+  /** If the account has gone, this check is refused, which signs the user out. */
   async function settleDeletion(): Promise<void> {
     if (deleting || !record.deletion) return;
     const exists = await connection.getAccount().then(
@@ -57,7 +58,8 @@ export async function openVisit(
   }
 
   return {
-    user,
+    data: user,
+    settleDeletion,
     record: () => record,
     revokeTokens: connection.close,
 
@@ -66,7 +68,10 @@ export async function openVisit(
       mayBeginWork = false;
       stops.push(
         startBackgroundWork(user, services),
-        whenReachable(services, settleDeletion),
+        services.onForeground(settleDeletion),
+        services.network.watch(connected => {
+          if (connected) void settleDeletion();
+        }),
       );
     },
 
