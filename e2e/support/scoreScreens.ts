@@ -122,7 +122,11 @@ export const scoreScreens: Record<string, Scene> = {
     '01-12T20:00',
     'Day 1 closed without a photo',
   ),
-  'progress-no-body': progress(noBody, '01-11T20:00', 'Retake today'),
+  'progress-no-body': progress(
+    noBody,
+    '01-11T20:00',
+    'No body could be measured in the Day 1 photo',
+  ),
   'progress-baseline-deleted': progress(
     baselineDeleted,
     '01-22T20:00',

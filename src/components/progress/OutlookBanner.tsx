@@ -10,6 +10,7 @@ import {
 } from '../../rules/scoreOutlook';
 import { SCORE_EVERY_DAYS } from '../../rules/scoreSchedule';
 import { Banner } from '../Banner';
+import { RetakeBanner } from './RetakeBanner';
 
 type Obstacle = Extract<ScoreOutlook, { next: 'nothing' }>['because'];
 
@@ -35,10 +36,6 @@ export function OutlookBanner({
   // One score at a time: the next can wait until the latest is settled.
   const isLatestUnsettled =
     latest && (latest.state === 'queued' || dateToRetake(attempt, latest));
-  const camera = (label: string, date: string) => ({
-    label,
-    onPress: () => navigation.navigate('Camera', { date }),
-  });
 
   switch (outlook.next) {
     case 'baseline':
@@ -48,18 +45,16 @@ export function OutlookBanner({
           icon="camera"
           title="Start with your Day 1 photo"
           detail={`It is compared with a new one every ${SCORE_EVERY_DAYS} days.`}
-          action={camera('Take it', outlook.date)}
+          action={{
+            label: 'Take it',
+            onPress: () =>
+              navigation.navigate('Camera', { date: outlook.date }),
+          }}
         />
       );
     case 'retake':
       return (
-        <Banner
-          hue={hues.orange}
-          icon="camera-retake"
-          title="Retake today to get scores"
-          detail={OBSTACLES[outlook.because]}
-          action={camera('Retake', outlook.date)}
-        />
+        <RetakeBanner date={outlook.date} why={OBSTACLES[outlook.because]} />
       );
     case 'score':
       return isLatestUnsettled ? null : (

@@ -120,7 +120,7 @@ const styles = StyleSheet.create({
     backgroundColor: palette.hairline,
   },
   label: { fontSize: 12, color: palette.secondary },
-  value: { width: AXIS_WIDTH, textAlign: 'right' },
+  value: { minWidth: AXIS_WIDTH, textAlign: 'right' },
   day: {
     position: 'absolute',
     top: PLOT_HEIGHT,

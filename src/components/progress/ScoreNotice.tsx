@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactElement } from 'react';
+import { useShallow } from 'zustand/react/shallow';
 import { hues } from '../../constants/theme';
-import { useUser } from '../../contexts/UserContext';
 import { useChallenge } from '../../hooks/useChallenge';
 import { usePhotoNotice } from '../../hooks/usePhotoNotice';
 import { latestDay } from '../../rules/days';
@@ -9,6 +9,7 @@ import type { Attempt } from '../../rules/model';
 import { isDone, type PhotoNews } from '../../rules/scoreOutlook';
 import { latestAttempt } from '../../store/challenge/challengeState';
 import { Banner } from '../Banner';
+import { RetakeBanner } from './RetakeBanner';
 import { failureText, scoreSentence } from './scoreCopy';
 import { ScoreWaitingBanner } from './ScoreWaitingBanner';
 
@@ -19,38 +20,30 @@ function whyRetake(attempt: Attempt, news: PhotoNews): string | undefined {
   const score = attempt.scores.at(-1);
   if (!score || score.state === 'queued') return undefined;
   return isDone(score)
-    ? `${scoreSentence(score.figures)}.`
+    ? scoreSentence(score.figures)
     : failureText(attempt, score);
 }
 
-function RetakeBanner({ news }: { news: PhotoNews }): ReactElement {
-  const navigation = useNavigation();
-  const { challenge } = useUser();
-  const why = useChallenge(state => {
-    const attempt = latestAttempt(state);
-    return attempt && whyRetake(attempt, news);
-  });
-  function retake(): void {
-    const attempt = latestAttempt(challenge.state.getState());
-    if (attempt)
-      navigation.navigate('Camera', { date: latestDay(attempt).date });
-  }
-  return (
-    <Banner
-      hue={hues.orange}
-      icon="camera-retake"
-      title="Take today’s photo again"
-      detail={why}
-      action={{ label: 'Retake', onPress: retake }}
-    />
+function RetakeNotice({ news }: { news: PhotoNews }): ReactElement | undefined {
+  const retake = useChallenge(
+    useShallow(state => {
+      const attempt = latestAttempt(state);
+      return (
+        attempt && {
+          date: latestDay(attempt).date,
+          why: whyRetake(attempt, news),
+        }
+      );
+    }),
   );
+  return retake && <RetakeBanner {...retake} />;
 }
 
 /** Today's one line about scores. It names no result, as Today is opened in public. */
 export const ScoreNotice = memo(function ScoreNotice(): ReactElement {
   const navigation = useNavigation();
   const notice = usePhotoNotice();
-  if (notice?.retake) return <RetakeBanner news={notice.news} />;
+  if (notice?.retake) return <RetakeNotice news={notice.news} />;
   if (notice?.news !== 'score_ready' && notice?.news !== 'score_failed')
     return <ScoreWaitingBanner />;
   return (

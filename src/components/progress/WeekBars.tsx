@@ -126,7 +126,7 @@ const styles = StyleSheet.create({
   },
   ahead: { opacity: 0.5 },
   label: {
-    width: 24,
+    width: 32,
     fontSize: 12,
     textAlign: 'center',
     color: palette.secondary,
