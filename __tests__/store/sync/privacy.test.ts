@@ -197,7 +197,10 @@ describe('no stray copy stays on the server', () => {
         await rig.challenge.deleteAttempt(rig.attempt.id);
         await land();
         expect(rig.serverKeys).toEqual([]);
-        expect(rig.phone.records.size).toBe(0);
+        expect(rig.challenge.state.getState()).toMatchObject({
+          attempts: [],
+          deleted: [{ serverDeleteOwed: false, filesToDelete: [] }],
+        });
       });
 
       test('after a kill and then a delete', async () => {

@@ -52,13 +52,15 @@ test('the scores of earlier attempts are finished too', async () => {
   ]);
 });
 
-test('a checklist tap gives the queue nothing to do', async () => {
+test('a checklist tap sends no photo and asks for no score', async () => {
   const rig = await syncing('c'.repeat(40));
   await pass();
+  const before = [...rig.calls];
   expect(
     rig.challenge.toggle(latestDay(rig.attempt).date, 'workout'),
   ).toBeNull();
-  expect(jest.getTimerCount()).toBe(0);
+  await pass();
+  expect(rig.calls).toEqual(before);
 });
 
 test('scoring waits for a subscription', async () => {
