@@ -62,12 +62,3 @@ export function photosToPlay(attempt: Attempt, pace: Pace): DayWithPhoto[] {
     (day, index) => firsts.includes(day) || index === photos.length - 1,
   );
 }
-
-/** Null until the attempt has two photos on this phone. */
-export function comparablePhotos(
-  attempt: Attempt,
-): { first: DayWithPhoto; last: DayWithPhoto } | null {
-  const [first, ...later] = photosHere(attempt);
-  const last = later.at(-1);
-  return first && last ? { first, last } : null;
-}

@@ -11,6 +11,8 @@ import { surfaces } from '../styles/surfaces';
 
 const keyOf = (row: HistoryRow): string => row.key;
 const kindOf = (row: HistoryRow): string => row.kind;
+/** A week's height is kept ready beyond the screen. A browser's default is twice that, which slows the opening. */
+const DRAW_DISTANCE = 250;
 // Otherwise a new attempt would arrive above the top of the screen.
 const KEEP_OFFSET = { disabled: true };
 
@@ -43,6 +45,7 @@ export function HistoryScreen(): ReactElement {
         renderItem={renderRow}
         keyExtractor={keyOf}
         getItemType={kindOf}
+        drawDistance={DRAW_DISTANCE}
         maintainVisibleContentPosition={KEEP_OFFSET}
         ListHeaderComponent={HistoryHeader}
         ListEmptyComponent={NoAttempts}

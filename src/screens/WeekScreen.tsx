@@ -113,12 +113,10 @@ export function WeekScreen({
             {photos.map(day => (
               <DayTile
                 key={day.date}
+                attemptId={attemptId}
                 rules={attempt.rules}
                 day={day}
                 style={styles.photo}
-                onPress={() =>
-                  navigation.navigate('Day', { attemptId, date: day.date })
-                }
               />
             ))}
           </ScrollView>

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import {
   hues,
@@ -10,6 +10,7 @@ import {
   spacing,
 } from '../../constants/theme';
 import { counted } from '../../constants/wording';
+import type { SetUnfolded } from '../../hooks/useHistoryRows';
 import { photosHere } from '../../rules/comparison';
 import type { Attempt } from '../../rules/model';
 import { daysWithPhotos } from '../../rules/photos';
@@ -44,14 +45,14 @@ interface AttemptCardProps {
   unfolded: boolean;
   /** There are two photos on this phone, in any attempt. */
   comparable: boolean;
-  onPress(): void;
+  onUnfold: SetUnfolded;
 }
 
-export function AttemptCard({
+export const AttemptCard = memo(function AttemptCard({
   attempt,
   unfolded,
   comparable,
-  onPress,
+  onUnfold,
 }: AttemptCardProps): ReactElement {
   const { navigate } = useNavigation();
   const { mode, id: attemptId } = attempt;
@@ -88,7 +89,7 @@ export function AttemptCard({
     <View style={[surfaces.card, styles.card]}>
       <Touchable
         aria-expanded={unfolded}
-        onPress={onPress}
+        onPress={() => onUnfold(attemptId, !unfolded)}
         style={styles.summary}
       >
         <View style={surfaces.row}>
@@ -132,7 +133,7 @@ export function AttemptCard({
       )}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   card: { gap: spacing.betweenCards, marginTop: spacing.betweenCards },

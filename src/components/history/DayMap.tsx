@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { palette } from '../../constants/theme';
@@ -53,11 +53,7 @@ function marksOf(attempt: Attempt): { offset: number; mark: Mark }[] {
 }
 
 /** Every day of an attempt at a glance, in blocks of a week. It is one path for each status. */
-export const DayMap = memo(function DayMap({
-  attempt,
-}: {
-  attempt: Attempt;
-}): ReactElement {
+export function DayMap({ attempt }: { attempt: Attempt }): ReactElement {
   const marks = marksOf(attempt);
   const weeks = Math.floor((marks.at(-1)?.offset ?? 0) / WEEK_DAYS) + 1;
   // Years of pause shrink the cells, so that the card keeps its size.
@@ -94,4 +90,4 @@ export const DayMap = memo(function DayMap({
       </Svg>
     </View>
   );
-});
+}

@@ -1,4 +1,5 @@
-import type { ReactElement } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { memo, type ReactElement } from 'react';
 import {
   StyleSheet,
   Text,
@@ -20,19 +21,23 @@ import { PhotoTile } from './PhotoTile';
 const MOST_ICONS = 2;
 
 interface DayTileProps {
+  attemptId: string;
   rules: Rules;
   day: DayLog;
   style: StyleProp<ViewStyle>;
-  onPress(): void;
 }
 
-/** A complete day is just its photo. Any other carries a badge: its status, and what was missed. */
-export function DayTile({
+/**
+ * A complete day is just its photo. Any other carries a badge: its status, and what
+ * was missed. It takes the day and not the attempt, so that one change redraws one tile.
+ */
+export const DayTile = memo(function DayTile({
+  attemptId,
   rules,
   day,
   style,
-  onPress,
 }: DayTileProps): ReactElement {
+  const { navigate } = useNavigation();
   const { photo } = day;
   const status = dayStatus(rules, day);
   const look = dayStatusLook[status];
@@ -54,7 +59,7 @@ export function DayTile({
       file={photo?.elsewhere ? undefined : photo?.file}
       caption={title}
       aria-label={label.filter(Boolean).join(', ')}
-      onPress={onPress}
+      onPress={() => navigate('Day', { attemptId, date: day.date })}
     >
       {photo?.elsewhere && (
         <Text maxFontSizeMultiplier={1.5} style={styles.middle}>
@@ -89,7 +94,7 @@ export function DayTile({
       )}
     </PhotoTile>
   );
-}
+});
 
 const styles = StyleSheet.create({
   middle: {

@@ -49,7 +49,7 @@ export function HistoryListRow({
           attempt={row.attempt}
           unfolded={row.unfolded}
           comparable={row.comparable}
-          onPress={() => onUnfold(row.key, !row.unfolded)}
+          onUnfold={onUnfold}
         />
       );
     case 'week':

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import { hues, palette, sizes } from '../../constants/theme';
 import { formatDate } from '../../constants/wording';
@@ -15,7 +15,7 @@ import { waterTotal, weekDates } from './historyCopy';
 import { tileShape } from './PhotoTile';
 
 /** A week in History: a heading that opens its review, a tile for each date, its tally, and its latest note. */
-export function WeekGrid({
+export const WeekGrid = memo(function WeekGrid({
   attempt,
   weekIndex,
 }: {
@@ -50,10 +50,10 @@ export function WeekGrid({
         day ? (
           <DayTile
             key={place}
+            attemptId={attemptId}
             rules={attempt.rules}
             day={day}
             style={styles.cell}
-            onPress={() => navigate('Day', { attemptId, date })}
           />
         ) : (
           <View key={place} style={[tileShape.tile, styles.cell, styles.ahead]}>
@@ -84,7 +84,7 @@ export function WeekGrid({
       )}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   week: {

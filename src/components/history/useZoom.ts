@@ -38,6 +38,7 @@ export function useZoom(width: number, startScale = 1): Zoom {
   const scale = useSharedValue(startScale);
   const panX = useSharedValue(0);
   const panY = useSharedValue(0);
+  const focus = useSharedValue({ x: 0, y: 0 });
 
   function withinFrame(pan: number, length: number, zoom: number): number {
     'worklet';
@@ -58,14 +59,17 @@ export function useZoom(width: number, startScale = 1): Zoom {
     return withinFrame(moved, length, zoom);
   }
 
-  const pinch = Gesture.Pinch().onChange(event => {
-    // When one finger lifts, the focus jumps to the other.
-    if (event.numberOfPointers < 2) return;
-    const zoom = clamp(scale.get() * event.scaleChange, 1, MAX_ZOOM);
-    panX.set(panAbout(event.focalX, panX.get(), width, zoom));
-    panY.set(panAbout(event.focalY, panY.get(), height.get(), zoom));
-    scale.set(zoom);
-  });
+  // The pinch's own focal point is in the page's coordinates in a browser. The touches are in the view's everywhere.
+  const pinch = Gesture.Pinch()
+    .onTouchesMove(({ allTouches: [a, b] }) => {
+      if (a && b) focus.set({ x: (a.x + b.x) / 2, y: (a.y + b.y) / 2 });
+    })
+    .onChange(({ scaleChange }) => {
+      const zoom = clamp(scale.get() * scaleChange, 1, MAX_ZOOM);
+      panX.set(panAbout(focus.get().x, panX.get(), width, zoom));
+      panY.set(panAbout(focus.get().y, panY.get(), height.get(), zoom));
+      scale.set(zoom);
+    });
 
   const doubleTap = Gesture.Tap()
     .numberOfTaps(2)
