@@ -7,12 +7,18 @@ import {
 } from '../../src/services/photos/browserPhotoKeys';
 import { RENDITIONS } from '../../src/services/photos/photoFormat';
 
-function thumbnailOf(jpeg: Buffer): Promise<Buffer> {
+const thumbnails = new WeakMap<Buffer, Buffer>();
+
+async function thumbnailOf(jpeg: Buffer): Promise<Buffer> {
   const { longSide, quality } = RENDITIONS.thumbnail;
-  return sharp(jpeg)
-    .resize(longSide, longSide, { fit: 'inside', withoutEnlargement: true })
-    .jpeg({ quality: Math.round(quality * 100) })
-    .toBuffer();
+  const thumbnail =
+    thumbnails.get(jpeg) ??
+    (await sharp(jpeg)
+      .resize(longSide, longSide, { fit: 'inside', withoutEnlargement: true })
+      .jpeg({ quality: Math.round(quality * 100) })
+      .toBuffer());
+  thumbnails.set(jpeg, thumbnail);
+  return thumbnail;
 }
 
 /** Writes into the browser's photo store, from any page of the app's origin. Photos that share a buffer are sent once. */

@@ -5,6 +5,16 @@ import { attemptOf, type Phone } from './phone';
 import { seedPhotos } from './seedPhotos';
 
 const STAGES = 4;
+let drawn: Promise<Buffer[]> | undefined;
+
+/** Drawn once, since some tests open hundreds of scenes. */
+function drawFigures(): Promise<Buffer[]> {
+  return (drawn ??= Promise.all(
+    Array.from({ length: STAGES }, (_, stage) =>
+      sampleFigure(stage / (STAGES - 1)),
+    ),
+  ));
+}
 
 /** Stores the attempts with a drawn figure for each of their photos, except those of `missingDates`. */
 export async function prepareWithPhotos(
@@ -13,11 +23,7 @@ export async function prepareWithPhotos(
   missingDates: string[] = [],
 ): Promise<void> {
   await phone.prepare(attempts);
-  const figures = await Promise.all(
-    Array.from({ length: STAGES }, (_, stage) =>
-      sampleFigure(stage / (STAGES - 1)),
-    ),
-  );
+  const figures = await drawFigures();
   const photos = attempts
     .flatMap(daysWithPhotos)
     .filter(day => !day.photo.elsewhere && !missingDates.includes(day.date))

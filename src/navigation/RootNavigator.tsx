@@ -1,6 +1,7 @@
 import type { InitialState } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
+import { AccountGate } from '../components/sync/AccountGate';
 import { useUser } from '../contexts/UserContext';
 import { CameraScreen } from '../screens/CameraScreen';
 import { ChooseModeScreen } from '../screens/ChooseModeScreen';
@@ -41,23 +42,10 @@ export function WelcomeNavigator(): ReactElement {
   );
 }
 
-/** The signed-in user's screens: the Paywall alone, until they have an entitlement. */
-export function RootNavigator(): ReactElement {
+function AppStack(): ReactElement {
   const user = useUser();
-  const entitled = useStore(
-    user.billing.state,
-    state => state.entitlement?.active,
-  );
-  if (!entitled) {
-    return (
-      <RootStack key="paywall">
-        <RootScreen name="Paywall" getComponent={() => PaywallScreen} />
-      </RootStack>
-    );
-  }
-
   return (
-    <RootStack key="app" initialState={firstScreens(user)}>
+    <RootStack initialState={firstScreens(user)}>
       <RootScreen name="Tabs" component={TabNavigator} />
       <RootScreen
         name="Questionnaire"
@@ -89,6 +77,21 @@ export function RootNavigator(): ReactElement {
         getComponent={() => RecoveredScreen}
         options={NO_SWIPE_BACK}
       />
+    </RootStack>
+  );
+}
+
+/** The signed-in user's screens: the Paywall alone, until they have an entitlement. */
+export function RootNavigator(): ReactElement {
+  const { billing } = useUser();
+  const entitled = useStore(billing.state, state => state.entitlement?.active);
+  return entitled ? (
+    <AccountGate>
+      <AppStack />
+    </AccountGate>
+  ) : (
+    <RootStack>
+      <RootScreen name="Paywall" getComponent={() => PaywallScreen} />
     </RootStack>
   );
 }
