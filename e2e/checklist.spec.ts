@@ -3,8 +3,6 @@ import { attemptKey } from '../src/store/storage/keys';
 import { attemptOf, expect, test } from './support/phone';
 import { prepareWithPhotos } from './support/withPhotos';
 
-test.use({ locale: 'en-GB' });
-
 const START = '2027-01-11';
 const at = (day: number, time: string) => `2027-01-${day}T${time}:00-05:00`;
 
@@ -263,7 +261,12 @@ test.describe('on a hard Day 2', () => {
     await expect(page.getByRole('textbox', { name: 'Note' })).toBeFocused();
     await page.keyboard.type('<b>Sore</b> legs');
     await phone.reopen(at(12, '10:00'));
-    await expect(page.getByText('<b>Sore</b> legs')).toBeVisible();
+    await page.getByText('<b>Sore</b> legs').click();
+    await expect(page.getByRole('textbox', { name: 'Note' })).toBeFocused();
+    await page.keyboard.type(', slept well');
+    expect((await phone.storedAttempt()).days[1]!.note).toBe(
+      '<b>Sore</b> legs, slept well',
+    );
   });
 
   test('a note open at 03:00 says what became of it, before the reset is shown', async ({

@@ -164,9 +164,9 @@ describe('milestones', () => {
     ['hard', done(38), { kind: 'halfway' }],
     ['hard', `${done(74)}-`, { kind: 'lastDay' }],
     ['medium', `cc-${done(11)}`, { kind: 'week', count: 2 }],
-    ['winter', done(30), { kind: 'month', count: 1 }],
+    ['winter', done(30), { kind: 'month' }],
     ['winter', done(45), { kind: 'halfway' }],
-    ['winter', `c--${done(59)}`, { kind: 'month', count: 2 }],
+    ['winter', `c--${done(59)}`, { kind: 'month' }],
     ['winter', 'cc--c', { kind: 'comeback' }],
     ['winter', 'cc--ccc', { kind: 'week', count: 1 }],
   ] as const)('%s %s gives %j', (mode, days, milestone) => {

@@ -105,6 +105,7 @@ export const coreScreens: Record<string, Scene> = {
     dayForty,
     '02-21T22:00',
     'Hard is ready',
+    'Close',
     'Start again',
     'Wait for a full day',
   ),

@@ -1,12 +1,12 @@
 import { latestDay } from '../rules/days';
 import type { Attempt } from '../rules/model';
 import { TASKS } from '../rules/modes';
-import { formatAmount } from './wording';
+import { formatAmount, type WaterUnit } from './wording';
 
 /** What the next Undo will do, and what to say once it has. Undefined when there is nothing to undo. */
 export function undoCopy(
   attempt: Attempt,
-  unit: 'ml' | 'oz',
+  unit: WaterUnit,
 ): { action: string; result: string } | undefined {
   const last = attempt.undo[attempt.undo.length - 1];
   if (!last) return undefined;

@@ -2,7 +2,7 @@ import { useMemo } from 'react';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { refusalCopy } from '../constants/refusalCopy';
 import { undoCopy } from '../constants/undoCopy';
-import { formatAmount } from '../constants/wording';
+import { formatAmount, type WaterUnit } from '../constants/wording';
 import { useServices } from '../contexts/ServicesContext';
 import { useUser } from '../contexts/UserContext';
 import type { DateKey } from '../rules/calendar';
@@ -13,9 +13,6 @@ import { TASKS, type ToggleKey } from '../rules/modes';
 import type { Services } from '../services/services';
 import { latestAttempt } from '../store/challenge/challengeState';
 import type { ChallengeStore } from '../store/challenge/challengeStore';
-import type { Profile } from '../store/profile';
-
-type Unit = NonNullable<Profile['bottle']>['unit'];
 
 export interface Notice {
   message: string;
@@ -27,8 +24,8 @@ export interface Checklist {
   notices: StoreApi<{ notice: Notice | null }>;
   toggle(date: DateKey, task: ToggleKey): void;
   /** A negative amount takes water away. */
-  addWater(date: DateKey, ml: number, unit: Unit): void;
-  undo(date: DateKey, unit: Unit): void;
+  addWater(date: DateKey, ml: number, unit: WaterUnit): void;
+  undo(date: DateKey, unit: WaterUnit): void;
 }
 
 /** The task that the latest action ticked, if it ticked one. */

@@ -4,8 +4,8 @@ import type { Attempt } from './model';
 import { WEEK_DAYS } from './weeks';
 
 export type Milestone =
-  | { kind: 'lastDay' | 'halfway' | 'comeback' }
-  | { kind: 'month' | 'week'; count: number };
+  | { kind: 'lastDay' | 'halfway' | 'month' | 'comeback' }
+  | { kind: 'week'; count: number };
 
 const MONTH_DAYS = 30;
 
@@ -28,7 +28,7 @@ export function milestoneOf(attempt: Attempt): Milestone | undefined {
   if (day.dayNumber === Math.ceil(lengthDays / 2)) return { kind: 'halfway' };
   // Only a run of whole months, such as Winter, is counted in them.
   if (lengthDays % MONTH_DAYS === 0 && day.dayNumber % MONTH_DAYS === 0)
-    return { kind: 'month', count: day.dayNumber / MONTH_DAYS };
+    return { kind: 'month' };
   // A day's number repeats only after a pause.
   if (attempt.days[attempt.days.length - 2]?.dayNumber === day.dayNumber)
     return { kind: 'comeback' };

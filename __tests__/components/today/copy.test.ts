@@ -226,6 +226,6 @@ describe('the clock warning', () => {
   test('says how to give up a used day that lies ahead of the clock', () => {
     expect(
       clockCopy(run('soft', 'cccp'), moment('11T09:00'), null)?.detail,
-    ).toContain('clear all that this day holds, then go online');
+    ).toContain('clear this day and go online');
   });
 });

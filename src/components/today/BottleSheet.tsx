@@ -1,7 +1,11 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import { hues, spacing } from '../../constants/theme';
-import { bottleMl, formatAmount } from '../../constants/wording';
+import {
+  bottleMl,
+  formatAmount,
+  type WaterUnit,
+} from '../../constants/wording';
 import { useUser } from '../../contexts/UserContext';
 import { useBottle } from '../../hooks/useBottle';
 import { surfaces } from '../../styles/surfaces';
@@ -17,18 +21,17 @@ const SIZES = {
   oz: { step: 1, least: 4, most: 64, usual: [8, 16, 24, 32] },
   ml: { step: 10, least: 100, most: 2000, usual: [250, 500, 750, 1000] },
 } as const;
-type Unit = keyof typeof SIZES;
 
 function BottlePicker(): ReactElement {
   const { profile } = useUser();
   const bottle = useBottle();
   const { unit, size } = bottle;
   const { step, least, most, usual } = SIZES[unit];
-  const choose = (chosen: number, inUnit: Unit = unit): void =>
+  const choose = (chosen: number, inUnit: WaterUnit = unit): void =>
     void profile.update({ bottle: { unit: inUnit, size: chosen } });
 
   /** Keeps the bottle as near to its size as the other unit's steps allow. */
-  function chooseUnit(other: Unit): void {
+  function chooseUnit(other: WaterUnit): void {
     const scale = SIZES[other];
     const steps =
       bottleMl(bottle) / bottleMl({ unit: other, size: scale.step });

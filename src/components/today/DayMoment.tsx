@@ -1,13 +1,12 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
-import { hues, modeHues, radii, spacing } from '../../constants/theme';
+import { hues, modeHues, palette, radii, spacing } from '../../constants/theme';
 import { useDayMoment } from '../../hooks/useDayMoment';
 import { latestDay } from '../../rules/days';
 import { standingOf } from '../../rules/standing';
 import { surfaces } from '../../styles/surfaces';
 import { text } from '../../styles/text';
 import { Figure } from '../Figure';
-import { Glass } from '../Glass';
 import { ControlIcon, SubjectIcon } from '../Icon';
 import { Ring } from '../Ring';
 import { Entrance } from './Entrance';
@@ -22,7 +21,7 @@ export function DayMoment(): ReactElement | null {
 
   const milestone = milestoneCopy(attempt);
   const hue = milestone ? modeHues[attempt.mode] : hues.lime;
-  const filled = milestone
+  const filled = milestone?.ofRun
     ? standingOf(attempt).daysAchieved / attempt.rules.lengthDays
     : 1;
   return (
@@ -31,33 +30,34 @@ export function DayMoment(): ReactElement | null {
       testID="day-moment"
       style={[StyleSheet.absoluteFill, surfaces.centred, surfaces.untouchable]}
     >
-      <Entrance from={FROM_SMALL}>
-        <Glass style={[styles.card, surfaces.centred]}>
-          <Ring size={140} stroke={30} filled={filled} hue={hue}>
-            {milestone ? (
-              <SubjectIcon name={milestone.icon} size={44} color={hue.vivid} />
-            ) : (
-              <ControlIcon name="check" size={48} color={hue.vivid} />
-            )}
-          </Ring>
+      <Entrance
+        from={FROM_SMALL}
+        style={[styles.card, surfaces.centred, { borderColor: hue.vivid }]}
+      >
+        <Ring size={140} stroke={30} filled={filled} hue={hue}>
           {milestone ? (
-            <View>
-              <Text style={[text.title, text.centred]}>{milestone.title}</Text>
-              <Text style={[text.explanationBright, text.centred]}>
-                {milestone.line}
-              </Text>
-            </View>
+            <SubjectIcon name={milestone.icon} size={44} color={hue.vivid} />
           ) : (
-            <Figure
-              centred
-              prefix="Day"
-              value={latestDay(attempt).dayNumber}
-              unit="done"
-              color={hue.vivid}
-              size={34}
-            />
+            <ControlIcon name="check" size={48} color={hue.vivid} />
           )}
-        </Glass>
+        </Ring>
+        {milestone ? (
+          <View>
+            <Text style={[text.title, text.centred]}>{milestone.title}</Text>
+            <Text style={[text.explanationBright, text.centred]}>
+              {milestone.line}
+            </Text>
+          </View>
+        ) : (
+          <Figure
+            centred
+            prefix="Day"
+            value={latestDay(attempt).dayNumber}
+            unit="done"
+            color={hue.vivid}
+            size={34}
+          />
+        )}
       </Entrance>
     </View>
   );
@@ -70,5 +70,7 @@ const styles = StyleSheet.create({
     padding: 32,
     gap: spacing.gutter,
     borderRadius: radii.sheet,
+    borderWidth: 1,
+    backgroundColor: palette.page,
   },
 });

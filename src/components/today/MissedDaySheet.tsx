@@ -5,7 +5,7 @@ import { useUser } from '../../contexts/UserContext';
 import { useChallenge } from '../../hooks/useChallenge';
 import { missReportOf } from '../../rules/missedDays';
 import { projectedFinish } from '../../rules/outlook';
-import { isLive } from '../../rules/standing';
+import { isLive, standingOf } from '../../rules/standing';
 import { latestAttempt } from '../../store/challenge/challengeState';
 import { surfaces } from '../../styles/surfaces';
 import { text } from '../../styles/text';
@@ -68,10 +68,13 @@ export function MissedDaySheet(): ReactElement | null {
           </View>
         ))}
       </View>
-      <RunFigures
-        attempt={attempt}
-        finish={live ? projectedFinish(attempt, moment.zone) : undefined}
-      />
+      {/* A reset's title already gives the days done, which is all of them unless some were graced. */}
+      {(!wasReset || standingOf(attempt).daysGraced > 0) && (
+        <RunFigures
+          attempt={attempt}
+          finish={live ? projectedFinish(attempt, moment.zone) : undefined}
+        />
+      )}
     </Sheet>
   );
 }

@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { modeCopy } from '../../constants/modeCopy';
 import { hues, modeHues } from '../../constants/theme';
 import { formatAmount, formatDate } from '../../constants/wording';
@@ -7,6 +7,7 @@ import { useBottle } from '../../hooks/useBottle';
 import { useChallenge } from '../../hooks/useChallenge';
 import type { Checklist } from '../../hooks/useChecklist';
 import { useOpenDay } from '../../hooks/useOpenDay';
+import { usePageInsets } from '../../hooks/usePageInsets';
 import { useProfile } from '../../hooks/useProfile';
 import { useStartAttempt } from '../../hooks/useStartAttempt';
 import type { DateKey } from '../../rules/calendar';
@@ -28,14 +29,28 @@ import { BottleSheet } from './BottleSheet';
 import { ClockWarning } from './ClockWarning';
 import { DayMoment } from './DayMoment';
 import { NoteRow } from './DayNote';
+import { ROOMY_ROW_HEIGHT, ROW_HEIGHT } from './RowParts';
 import { RunCard } from './RunCard';
 import { Snackbar } from './Snackbar';
 import { PhotoRow, TaskRow, WaterRow } from './TaskRows';
 import { TodayMenu, type Panel } from './TodayMenu';
 import { WeekRings } from './WeekRings';
 
-/** Up to this many tasks fit the screen in taller rows. */
-const ROOMY_TASKS = 4;
+/** The title, the week, the run's card and the snackbar. */
+const FRAME_HEIGHT = 312;
+const ROW_GAP = 6;
+
+/** The tasks come first: where they would not all show, the week moves beneath them. */
+function useLayout(tasks: number): { weekFirst: boolean; roomy: boolean } {
+  const { height } = useWindowDimensions();
+  const { top, bottom } = usePageInsets();
+  const forRows = height - top - bottom - FRAME_HEIGHT;
+  return {
+    weekFirst: forRows >= tasks * (ROW_HEIGHT + ROW_GAP),
+    // The note's row has to fit too.
+    roomy: forRows >= (tasks + 1) * (ROOMY_ROW_HEIGHT + ROW_GAP),
+  };
+}
 
 /** Another mode was chosen late in a day of this run, and left for a full day. */
 function WaitingBanner({ mode }: { mode: Mode }): ReactElement {
@@ -124,7 +139,8 @@ export function OpenDayPage({
 
   const pastMidnight = wallClock(moment).date > date;
   const water = waterTaskOf(rules);
-  const row = { date, roomy: rules.tasks.length <= ROOMY_TASKS };
+  const { weekFirst, roomy } = useLayout(rules.tasks.length);
+  const row = { date, roomy };
   return (
     <>
       <Page
@@ -144,7 +160,7 @@ export function OpenDayPage({
         <ClockWarning />
         <LapseWarning />
         {waitingMode && <WaitingBanner mode={waitingMode} />}
-        <WeekRings />
+        {weekFirst && <WeekRings />}
         <RunCard
           onOpenSeason={mode === 'winter' ? () => open('season') : undefined}
         />
@@ -166,6 +182,7 @@ export function OpenDayPage({
           <LockOffer />
           <NoteRow onPress={onOpenNote} />
         </View>
+        {!weekFirst && <WeekRings />}
       </Page>
       <DayMoment />
       {panel && <OpenPanel panel={panel} checklist={checklist} onOpen={open} />}
@@ -174,6 +191,6 @@ export function OpenDayPage({
 }
 
 const styles = StyleSheet.create({
-  page: { gap: 10, paddingTop: 2, paddingBottom: 12 },
-  checklist: { gap: 6 },
+  page: { gap: 10, paddingTop: 2, paddingBottom: 16 },
+  checklist: { gap: ROW_GAP },
 });

@@ -19,6 +19,11 @@ import { text } from '../../styles/text';
 import { ControlIcon, SubjectIcon, type ControlIconName } from '../Icon';
 import { taskIcons } from '../subjectIcons';
 
+export const ROW_HEIGHT = 56;
+export const ROOMY_ROW_HEIGHT = 68;
+/** Added to a six-digit colour. */
+const RIM_OPACITY = '66';
+
 interface PartProps {
   task: TaskKey;
   done: boolean;
@@ -39,8 +44,6 @@ export function rowStyle(
       : { backgroundColor: tint, borderColor: `${vivid}${RIM_OPACITY}` },
   ];
 }
-
-const RIM_OPACITY = '66';
 
 export const RowSubject = memo(function RowSubject({
   task,
@@ -99,14 +102,14 @@ export function CheckDisc({
 
 const styles = StyleSheet.create({
   row: {
-    minHeight: 56,
+    minHeight: ROW_HEIGHT,
     paddingLeft: spacing.gutter - 1,
     paddingRight: 6,
     borderRadius: radii.wideCard,
     borderWidth: 1,
     overflow: 'hidden',
   },
-  roomy: { minHeight: 68, paddingRight: spacing.betweenCards },
+  roomy: { minHeight: ROOMY_ROW_HEIGHT, paddingRight: spacing.betweenCards },
   doneRow: { backgroundColor: palette.card, borderColor: palette.card },
   icon: { width: 28, alignItems: 'center' },
   words: { paddingVertical: 6 },

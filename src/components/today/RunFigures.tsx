@@ -2,11 +2,11 @@ import type { ReactElement } from 'react';
 import { hues, palette } from '../../constants/theme';
 import { formatDate, plural } from '../../constants/wording';
 import type { DateKey } from '../../rules/calendar';
+import { photosHere } from '../../rules/comparison';
 import type { Attempt } from '../../rules/model';
 import { standingOf } from '../../rules/standing';
 import { Figure } from '../Figure';
 import { FigureRow } from '../FigureRow';
-import { photosHere } from './missCopy';
 
 /** What a run has come to. A graced day is never counted as done, and a count of nothing is left out. */
 export function RunFigures({
@@ -18,7 +18,7 @@ export function RunFigures({
   finish?: DateKey;
 }): ReactElement | null {
   const { streak, daysGraced } = standingOf(attempt);
-  const photos = finish ? 0 : photosHere(attempt);
+  const photos = finish ? 0 : photosHere(attempt).length;
   if (!finish && streak + daysGraced + photos === 0) return null;
   const days = (
     label: string,

@@ -9,7 +9,6 @@ import { useOpenDay } from '../../hooks/useOpenDay';
 import { isLive } from '../../rules/standing';
 import { surfaces } from '../../styles/surfaces';
 import { text } from '../../styles/text';
-import { Glass } from '../Glass';
 import { Touchable } from '../Touchable';
 import { Entrance } from './Entrance';
 import { outlookCopy } from './statusCopy';
@@ -59,20 +58,18 @@ export function Snackbar({
       {!notice && <Outlook />}
       <View role="status" style={styles.width}>
         {notice && (
-          <Entrance from={FROM_SMALL}>
-            <Glass style={[surfaces.row, styles.bar]}>
-              <Text style={[styles.message, surfaces.rest]}>
-                {notice.message}
-              </Text>
-              {undoDate && (
-                <Touchable
-                  onPress={() => checklist.undo(undoDate, unit)}
-                  style={[styles.undo, surfaces.centred]}
-                >
-                  <Text style={[text.row, styles.undoLabel]}>Undo</Text>
-                </Touchable>
-              )}
-            </Glass>
+          <Entrance from={FROM_SMALL} style={[surfaces.row, styles.bar]}>
+            <Text style={[styles.message, surfaces.rest]}>
+              {notice.message}
+            </Text>
+            {undoDate && (
+              <Touchable
+                onPress={() => checklist.undo(undoDate, unit)}
+                style={[styles.undo, surfaces.centred]}
+              >
+                <Text style={[text.row, styles.undoLabel]}>Undo</Text>
+              </Touchable>
+            )}
           </Entrance>
         )}
       </View>
@@ -83,11 +80,15 @@ export function Snackbar({
 const styles = StyleSheet.create({
   outlook: { fontSize: 13, color: palette.secondary },
   width: { width: '100%', maxWidth: sizes.floatingBar },
+  // Nothing passes beneath it, so it needs no blur, which would slow the tap's frame.
   bar: {
     minHeight: sizes.touch + 2,
     paddingLeft: 20,
     paddingRight: 4,
     borderRadius: radii.listCard,
+    borderWidth: 0.8,
+    borderColor: palette.glassRim,
+    backgroundColor: palette.glassFill,
   },
   message: { fontSize: 15, color: palette.text, paddingVertical: 2 },
   undo: { minHeight: sizes.touch, paddingHorizontal: spacing.gutter },

@@ -23,7 +23,7 @@ import { CheckDisc, rowStyle, RowSubject } from './RowParts';
 
 interface RowProps {
   date: DateKey;
-  /** The mode has few enough tasks for taller rows. */
+  /** The screen has room for taller rows. */
   roomy: boolean;
 }
 
@@ -162,7 +162,7 @@ const styles = StyleSheet.create({
     opacity: 0.22,
   },
   tall: { alignSelf: 'stretch', minHeight: sizes.touch },
-  add: { maxWidth: '38%', paddingLeft: 4, paddingRight: 8 },
+  add: { maxWidth: '44%', paddingLeft: 4, paddingRight: 8 },
   addCapsule: {
     paddingHorizontal: 12,
     paddingVertical: 9,

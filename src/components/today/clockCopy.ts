@@ -31,7 +31,7 @@ export function reopenCopy(
       hue: hues.orange,
       title: 'Go online to reopen this day',
       lines: [
-        `${formatDate(day.date, 'long')} closed early, while this phone’s clock ran ahead. Log and start nothing until you are online, and it comes back as it was.`,
+        `${formatDate(day.date, 'long')} closed early, while this phone’s clock ran ahead. Go online before you log or start anything, and it comes back as it was.`,
       ],
     }
   );
@@ -43,12 +43,9 @@ function troubleAdvice(attempt: Attempt, moment: Moment): string {
   if (clockTrouble(attempt, moment) === 'far_ahead') {
     return `${says}, over ${LONGEST_ATTEMPT_YEARS} years after this attempt began. Correct the clock to carry on.`;
   }
-  const clear = isEmpty(day) ? '' : 'clear all that this day holds, then ';
-  const withdraw =
-    attempt.days.length > 1
-      ? `${clear}go online so that this day is withdrawn, or `
-      : '';
-  return `${says}, but your open day is ${formatDate(day.date, 'withYear')}. If the clock is wrong now, correct it. If it was wrong before, ${withdraw}start again from the menu.`;
+  const goOnline = isEmpty(day) ? 'go online' : 'clear this day and go online';
+  const withdraw = attempt.days.length > 1 ? `${goOnline}, or ` : '';
+  return `${says}, but your open day is ${formatDate(day.date, 'withYear')}. Correct the clock. If it is right, ${withdraw}start again from the menu.`;
 }
 
 function slowAdvice(attempt: Attempt | undefined, truth: Moment): string {

@@ -7,22 +7,17 @@ import {
   listed,
 } from '../../constants/wording';
 import { daysBetween } from '../../rules/calendar';
+import { photosHere } from '../../rules/comparison';
 import { daysAhead, latestDay, tasksLeft } from '../../rules/days';
 import { costOfMiss } from '../../rules/missCost';
 import type { MissReport } from '../../rules/missedDays';
 import type { Attempt, DayLog, Rules } from '../../rules/model';
 import { TASKS } from '../../rules/modes';
 import { graceReturnsOn } from '../../rules/outlook';
-import { daysWithPhotos } from '../../rules/photos';
 import { baselineDay } from '../../rules/scoreSchedule';
 import { standingOf } from '../../rules/standing';
 import type { ExplainerProps } from '../Explainer';
 import { modeIcons } from '../subjectIcons';
-
-/** The photos that this phone can show. */
-export function photosHere(attempt: Attempt): number {
-  return daysWithPhotos(attempt).filter(({ photo }) => !photo.elsewhere).length;
-}
 
 function leftOpen(rules: Rules, day: DayLog): string {
   const tasks =
@@ -41,7 +36,7 @@ function resetRule({ gracesPerWeek }: Rules): string {
 
 function resetHeadline(attempt: Attempt): ExplainerProps {
   const { streak } = standingOf(attempt);
-  const photos = photosHere(attempt);
+  const photos = photosHere(attempt).length;
   const lines = [
     `${modeCopy[attempt.mode].name} resets on ${resetRule(attempt.rules)}, so this attempt was reset on Day ${latestDay(attempt).dayNumber}.`,
     [

@@ -33,20 +33,32 @@ export interface Status {
   detail: string;
 }
 
-export function milestoneCopy(
-  attempt: Attempt,
-): { icon: SubjectIconName; title: string; line: string } | undefined {
+interface MilestoneCopy {
+  icon: SubjectIconName;
+  title: string;
+  line: string;
+  /** It marks a share of the whole run, which its ring then shows. */
+  ofRun?: true;
+}
+
+export function milestoneCopy(attempt: Attempt): MilestoneCopy | undefined {
   const milestone = milestoneOf(attempt);
   if (!milestone) return undefined;
+  const { dayNumber } = latestDay(attempt);
   const line = `${counted(daysAhead(attempt), 'day')} to go`;
   const icon = modeIcons[attempt.mode];
   switch (milestone.kind) {
     case 'lastDay':
-      return { icon: 'flag-checkered', title: 'Last day', line: 'Finish it' };
+      return {
+        icon: 'flag-checkered',
+        title: 'Last day',
+        line: 'One more, and it is yours',
+        ofRun: true,
+      };
     case 'halfway':
-      return { icon: 'flag-variant', title: 'Halfway', line };
+      return { icon: 'flag-variant', title: 'Halfway', line, ofRun: true };
     case 'month':
-      return { icon, title: `${counted(milestone.count, 'month')} in`, line };
+      return { icon, title: `${dayNumber} days in`, line, ofRun: true };
     case 'comeback':
       return { icon, title: 'Back on track', line };
     case 'week':
