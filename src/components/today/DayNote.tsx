@@ -52,8 +52,13 @@ function NoteField({ date }: { date: DateKey }): ReactElement {
   const unsaved = useUnsaved();
   const [typed, setTyped] = useState(stored);
   const [refusal, setRefusal] = useState<Refusal | null>(null);
+  // A browser would put the caret before the text. Once placed, it is the user's.
+  const [caret, setCaret] = useState<
+    { start: number; end: number } | undefined
+  >({ start: stored.length, end: stored.length });
 
   function write(next: string): void {
+    setCaret(undefined);
     setTyped(next);
     setRefusal(challenge.writeNote(date, next));
   }
@@ -96,6 +101,8 @@ function NoteField({ date }: { date: DateKey }): ReactElement {
         placeholder="How did it go? Saved as you type."
         maxLength={LONGEST_NOTE}
         value={typed}
+        selection={caret}
+        onSelectionChange={() => setCaret(undefined)}
         onChangeText={write}
         keyboardAppearance="dark"
         placeholderTextColor={palette.secondaryBright}
