@@ -15,6 +15,8 @@ const SIZES = [
   { width: 390, height: 844 },
 ];
 
+const RELOADS_THE_PAGE = 'Use here';
+
 /** Many scenes show the same screen. True for the first, in any worker, to ask for one of its controls. */
 function claim(title: string, kind: string): boolean {
   const folder = join(test.info().project.outputDir, 'double-tapped');
@@ -57,15 +59,18 @@ for (const [name, scene] of allScenes) {
     expect(kinds).not.toEqual([]);
 
     const slips: string[] = [];
-    for (const kind of kinds.filter(kind => claim(title, kind))) {
+    for (const kind of kinds) {
+      if (kind === RELOADS_THE_PAGE || !claim(title, kind)) continue;
       for (const size of SIZES) {
         if (!(await page.evaluate(it => window.tapTools.returnTo(it), kind))) {
-          console.log('REPLAY', name, kind);
           phone = await play(scene, page, phone);
           await markScene();
         }
         await page.setViewportSize(size);
-        const point = await page.evaluate(it => window.tapTools.aimAt(it), kind);
+        const point = await page.evaluate(
+          it => window.tapTools.aimAt(it),
+          kind,
+        );
         const second = await tapTwice(page, point);
         if (second?.acted && !second.onSameControl)
           slips.push(`${size.width}: “${kind}”, then “${second.on}”`);

@@ -86,7 +86,9 @@ export function installTapTools(): void {
       .filter(press => press.isTab || press.title === here)
       .flatMap(press => controls.filter(it => nameOf(it) === press.name));
     const firstTab = controls.find(it => it === shown('[role=tab]')[0]);
-    const exit = controls.find(it => /^(Back|Close|Cancel|Done)/.test(nameOf(it)));
+    const exit = controls.find(it =>
+      /^(Back|Close|Cancel|Done)/.test(nameOf(it)),
+    );
     return again.at(-1) ?? exit ?? firstTab;
   }
 
@@ -113,7 +115,10 @@ export function installTapTools(): void {
       };
       addEventListener('click', report, { once: true });
     }
-    addEventListener('click', onClick, { capture: true, signal: watching.signal });
+    addEventListener('click', onClick, {
+      capture: true,
+      signal: watching.signal,
+    });
   }
 
   addEventListener(

@@ -1,4 +1,4 @@
-// Browser only: the service worker that keeps the app's own files.
+// The service worker that keeps the app's own files in a browser. Phones never start it.
 import { createStore } from 'zustand/vanilla';
 
 /** Holds the worker of a newer build, once that build has downloaded whole. */
