@@ -47,10 +47,10 @@ export class Accounts {
   }
 
   async delete(user: User): Promise<void> {
-    // Files first: if one cannot be removed, the user can still ask again.
+    // The files go first, so that the user can ask again if one cannot be removed.
     await this.photos.deleteAll(user.id);
     await this.queries.transaction(tx => this.codes.forget(tx, user.email));
-    // Again with the account, for an upload that landed in between.
+    // This second pass catches an upload that arrived after the first.
     await this.photos.deleteAll(user.id, async tx => {
       await tx.delete(users).where(eq(users.id, user.id));
       await this.eraser.schedule(tx);

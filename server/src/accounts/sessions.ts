@@ -61,7 +61,7 @@ export class Sessions {
     await this.queries.delete(sessions).where(this.heldBy(refreshToken));
   }
 
-  /** Looks the session up, so that a token dies with it and with the account. */
+  /** Looks the session up, so that signing out or deleting the account ends a token at once. */
   async authenticate(accessToken: string): Promise<User> {
     const { payload } = await jwtVerify(accessToken, await this.signingKey, {
       algorithms: ['HS256'],
@@ -72,12 +72,12 @@ export class Sessions {
     return toUser(row?.user);
   }
 
-  /** Derived, so that a repeated refresh gives the same token in any order. */
+  /** The next token is derived from this one, so a repeated refresh gives the same one. */
   private successorOf(token: string): string {
     return this.hash('refresh', token);
   }
 
-  /** The latest token, or the one before it from a phone that lost the reply. */
+  /** Matches the latest token, and the one before it for a phone that lost the reply. */
   private heldBy(token: string): SQL {
     const tokens = [token, this.successorOf(token)];
     return inArray(sessions.tokenHash, tokens.map(digest));

@@ -27,7 +27,7 @@ export class SignInCodes {
     ) {
       throw typo;
     }
-    // From 1: 000000 is the stand-in's code, and must never work here.
+    // Codes start at 1, because 000000 is the stand-in's code, and must never work here.
     const code = String(randomInt(1, 1_000_000)).padStart(6, '0');
     await this.limits.spendOn(email, clientAddress, () =>
       this.delivery.deliver(email, code),

@@ -1,7 +1,7 @@
 import { sql, type SQL } from 'drizzle-orm';
 import type { PgDatabase, PgQueryResultHKT } from 'drizzle-orm/pg-core';
 
-/** The connection or a transaction. Inside a transaction, use only its own. */
+/** The connection or a transaction. Inside a transaction, query only through it. */
 export type Queries = PgDatabase<PgQueryResultHKT>;
 
 export interface Rows {

@@ -61,7 +61,7 @@ async function readForm(request: FastifyRequest): Promise<Form> {
   return form;
 }
 
-/** Never resolves: the form parser would wait for ever for a client that left. */
+/** Rejects if the client leaves, which the form parser does not notice. It never resolves. */
 async function rejectIfAborted(request: FastifyRequest): Promise<never> {
   await finished(request.raw);
   return new Promise(() => {});

@@ -62,7 +62,7 @@ export function addSignedInRoutes(
   };
 
   app.decorateRequest('user');
-  // Before parsing, so that a stranger's body is never read.
+  // This runs before parsing, so the body of a signed-out request is never read.
   app.addHook('onRequest', async request => {
     const header = request.headers.authorization ?? '';
     const token = /^Bearer +(\S+)$/i.exec(header)?.[1];

@@ -27,7 +27,7 @@ export class Photos {
     private readonly quota: Quota,
   ) {}
 
-  /** The first upload of a key stands, as a score may already rest on it. */
+  /** A repeated upload changes nothing, because a score may already use the first. */
   save(userId: string, { image, ...upload }: Upload): Promise<void> {
     return this.files.write(userId, image, async (tx, id) => {
       await lockAccount(tx, userId);
@@ -106,7 +106,7 @@ export class Photos {
       await inSameTransaction?.(tx, rows.length);
       return rows.length;
     });
-    // Even with nothing deleted: this may be the retry of a failed removal.
+    // This runs even if no row was deleted, to retry a removal that failed earlier.
     await this.files.removeMarkedOf(userId);
     return deleted;
   }

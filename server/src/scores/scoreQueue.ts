@@ -14,7 +14,7 @@ const within = (tx: Queries): PgBoss.Db => ({
   executeSql: (text, values) => runSql(tx, text, values),
 });
 
-/** Jobs carry nothing but their id, and commit together with their score. */
+/** A job holds only its id, and is added in the same transaction as its score. */
 export class ScoreQueue {
   private readonly boss: PgBoss;
   private isFailing = false;
@@ -31,7 +31,7 @@ export class ScoreQueue {
             : database.runScript(text),
       },
       schedule: false,
-      // This upkeep is what hands a dead worker's job to another.
+      // pg-boss's maintenance hands the job of a dead worker to another worker.
       maintenanceIntervalSeconds: Math.ceil(timeoutSeconds / 4),
     });
     this.boss.on('error', error => logFault('Score queue', error));

@@ -2,7 +2,7 @@ import { once } from 'node:events';
 import { Worker } from 'node:worker_threads';
 import type { ScoreResult, ScoreTask } from './threadMessages';
 
-/** Scores off the request thread. It starts on first use, and anew after dying. */
+/** Runs the scorer in its own thread, which starts on first use and after a crash. */
 export class ScoreThread {
   private worker?: Worker;
 
@@ -44,7 +44,8 @@ export class ScoreThread {
   private spawn(): Worker {
     return (
       new Worker(this.script)
-        // A task hears its own errors; an idle thread's must not end the server.
+        // `score` handles errors during a task. Without this listener, an error
+        // between tasks would end the server.
         .on('error', () => {})
         .on('exit', () => (this.worker = undefined))
     );

@@ -64,7 +64,7 @@ export class ScoreWorker {
     if (!pair) return this.queue.remove(this.queries, [job.id]);
     try {
       const { baselineId, comparedId } = pair;
-      // A retry starts from the photo, in case the stored analysis was the fault.
+      // A retry starts from the photo, in case the stored analysis caused the failure.
       const analysis = job.retryCount === 0 && pair.analysis;
       const { outcome, baselineAnalysis } = await this.thread.score({
         baseline: analysis
@@ -81,7 +81,7 @@ export class ScoreWorker {
       await this.finish(job, outcome);
     } catch (error) {
       await this.queue.handBack(job.id);
-      // A photo deleted during its job is no fault.
+      // If the photo was deleted during the job, there is nothing to report.
       if (await this.pairOf(job)) throw error;
     }
   }
@@ -99,7 +99,7 @@ export class ScoreWorker {
     return pair;
   }
 
-  /** Only updates, so a deleted or already finished score stays as it is. */
+  /** Never inserts, so a deleted or already finished score stays as it is. */
   private finish(
     job: ScoreJob,
     outcome: ScoreResult['outcome'],

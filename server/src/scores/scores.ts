@@ -33,7 +33,7 @@ export class Scores {
     private readonly onQueued: () => void,
   ) {}
 
-  /** A score is its pair of photos: day numbers repeat after a pause. */
+  /** A score is looked up by its two photos, because day numbers repeat after a pause. */
   async request(userId: string, request: ScoreRequest): Promise<ScoreReply> {
     const reply = await this.queries.transaction(async tx => {
       await lockAccount(tx, userId);
@@ -74,7 +74,7 @@ export class Scores {
         return { state: 'queued' };
       if (known.outcome.state !== 'failed') return { state: 'usable' };
       const { reason } = known.outcome;
-      // Our own fault says nothing about the photo, so the next ask starts again.
+      // A scorer error says nothing about the photo, so the next ask starts again.
       if (reason === 'scorer_error') {
         await tx.delete(scores).where(eq(scores.id, known.id));
       }
