@@ -21,7 +21,7 @@ const picture = (name: string) => readFileSync(join(folder, 'neck-down', name));
 
 test.skip(
   !folder,
-  'SAMPLE_PHOTOS names no folder of real photos (see docs/privacy.md).',
+  'SAMPLE_PHOTOS names no folder of real photos (see docs/scoring.md).',
 );
 
 test('check 9, on the real server: a real retake, taken offline, is scored as no clear change in six areas', async ({
