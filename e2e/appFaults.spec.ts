@@ -23,7 +23,7 @@ test('a reset by a clock set ahead is withdrawn once the clock is right and the 
 
   server.fail('GET /health', 'hang');
   await phone.reopen(NOON);
-  await expect(phone.sheet).toContainText('reset on Day 4');
+  await expect(phone.sheet).toContainText('Go online to reopen this day');
 
   server.recover();
   await expect(phone.task('Water')).toBeChecked();

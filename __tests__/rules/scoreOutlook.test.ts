@@ -10,7 +10,7 @@ import {
   trustedFigures,
   scoreOutlook,
 } from '../../src/rules/scoreOutlook';
-import { applyFaceChecks } from '../../src/rules/scoreTransitions';
+import { reviewWaitingScores } from '../../src/rules/scoreTransitions';
 import { DIM, NO_CHANGE, scored } from '../../samples/sampleScores';
 
 const zone = 'America/New_York';
@@ -43,7 +43,7 @@ test('deleting Day 1’s photo turns scoring off only once that day has closed',
 });
 
 const marked = (attempt: Attempt, index: number, marks: Partial<Photo>) =>
-  applyFaceChecks(
+  reviewWaitingScores(
     amendPhoto(attempt, attempt.days.at(index)!.photo!.file, marks),
   );
 

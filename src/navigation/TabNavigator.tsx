@@ -3,7 +3,6 @@ import {
   type BottomTabBarProps,
 } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
-import { UpdateOffer } from '../components/UpdateOffer';
 import { HistoryScreen } from '../screens/HistoryScreen';
 import { TodayScreen } from '../screens/TodayScreen';
 import { SettingsScreen } from '../screens/SettingsScreen';
@@ -27,7 +26,6 @@ const scene = ({ children }: { children: ReactElement }): ReactElement => (
 export function TabNavigator(): ReactElement {
   return (
     <TabsFrame>
-      <UpdateOffer />
       <Tabs.Navigator
         tabBar={tabBar}
         screenLayout={scene}

@@ -104,7 +104,7 @@ function sendAgain(
  * Fails the queued scores whose photos may not be sent, and queues again those that now may.
  * It schedules first, as a score queued by release 1.0.0 may name another baseline.
  */
-export function applyFaceChecks(stored: Attempt): Attempt {
+export function reviewWaitingScores(stored: Attempt): Attempt {
   if (stored.scores.every(score => score.state === 'done' || !score.compared))
     return stored;
   const attempt = scheduleScores(stored);

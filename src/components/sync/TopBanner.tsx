@@ -6,6 +6,7 @@ import { hues, spacing } from '../../constants/theme';
 import { useUser } from '../../contexts/UserContext';
 import { useProfile } from '../../hooks/useProfile';
 import { useSync } from '../../hooks/useSync';
+import { acceptUpdate, appUpdate } from '../../services/offlineCopy';
 import { surfaces } from '../../styles/surfaces';
 import { Banner, type BannerProps } from '../Banner';
 import { runName } from './syncCopy';
@@ -18,6 +19,7 @@ function useMostUrgent(): BannerProps | undefined {
   const offline = useSync(
     state => !!state.restoring && state.waitingForConnection,
   );
+  const { worker } = useStore(appUpdate);
   const noticeDue = useProfile(state => state.accountNoticeDue);
   const saved = useStore(link.state, state => state.savedAt !== undefined);
 
@@ -30,6 +32,15 @@ function useMostUrgent(): BannerProps | undefined {
       detail:
         'Storage may be full. Free some space and keep the app open: it keeps trying.',
       action: { label: 'Retry', onPress: () => void writer.flush() },
+    };
+  }
+  // After the failing write, whose change a reload would lose.
+  if (worker) {
+    return {
+      hue: hues.blue,
+      icon: 'update',
+      title: 'A new version is ready',
+      action: { label: 'Update', onPress: () => acceptUpdate(worker) },
     };
   }
   if (stayed) {
@@ -66,7 +77,7 @@ function useMostUrgent(): BannerProps | undefined {
   return undefined;
 }
 
-/** Sits above the tabs: a failing write, or news from the account. */
+/** Sits above the tabs: a failing write, an update, or news from the account. */
 export function TopBanner(): ReactElement | null {
   const banner = useMostUrgent();
   const { top } = useSafeAreaInsets();

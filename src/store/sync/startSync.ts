@@ -1,5 +1,5 @@
 import type { Attempt } from '../../rules/model';
-import { applyFaceChecks } from '../../rules/scoreTransitions';
+import { reviewWaitingScores } from '../../rules/scoreTransitions';
 import type { Unsubscribe } from '../../services/foreground';
 import type { Services } from '../../services/services';
 import { missWaits, type ChallengeState } from '../challenge/challengeState';
@@ -101,8 +101,8 @@ export function startSync(
 
   function round(evenIfOffline = false): void {
     for (const attempt of challenge.state.getState().attempts) {
-      if (applyFaceChecks(attempt) !== attempt)
-        void challenge.update(attempt.id, applyFaceChecks);
+      if (reviewWaitingScores(attempt) !== attempt)
+        void challenge.update(attempt.id, reviewWaitingScores);
     }
     const entitled = billing.state.getState().entitlement?.active;
     const restores = owedRestores(needs);
