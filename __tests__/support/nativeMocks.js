@@ -25,3 +25,16 @@ Object.assign(Platform.constants.reactNativeVersion, {
   major: ReactNativeVersion.major,
   minor: ReactNativeVersion.minor,
 });
+
+// Jest lays nothing out, and FlashList draws only the rows that it can measure. Its own setup file is broken in 2.0.2.
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
+  const box = height => () => ({ x: 0, y: 0, width: 390, height });
+  return {
+    ...jest.requireActual(
+      '@shopify/flash-list/dist/recyclerview/utils/measureLayout',
+    ),
+    measureParentSize: box(844),
+    measureFirstChildLayout: box(844),
+    measureItemLayout: box(100),
+  };
+});

@@ -33,7 +33,7 @@ beforeEach(() => {
   };
   const ok = (body: object) => () => ({ status: 200, body });
   rig.scripts['POST /photos'] = ok({ remoteKey: 'key' });
-  rig.scripts['POST /baselines'] = ok({ usable: true });
+  rig.scripts['POST /baselines'] = ok({ state: 'usable' });
   rig.scripts['POST /scores'] = ok({ id: 'id', state: 'done', ...FIXED_SCORE });
   system.reset(() => Date.parse(rig.at));
   owner.reset();
