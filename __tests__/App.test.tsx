@@ -62,7 +62,9 @@ test('from a fresh install through a score and a reset, to deleting the account'
   await press('Next');
   expect(screen.getByLabelText('Photo of Day 4')).toBeOnTheScreen();
   await press('Compare');
-  expect(screen.getByLabelText(/^Divider between/)).toHaveAccessibilityValue({ now: 50 });
+  expect(screen.getByLabelText(/^Divider between/)).toHaveAccessibilityValue({
+    now: 50,
+  });
   await press('Close');
   await press('Close');
 

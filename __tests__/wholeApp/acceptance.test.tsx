@@ -104,13 +104,11 @@ test('check 11: History groups each attempt’s photos by week', async () => {
   const titles = [/Soft/, /Week 1/, /Hard/, /Week 1/, /Week 2/];
   expect(rows).toHaveLength(titles.length);
   rows.forEach((row, index) => expect(row).toHaveAccessibleName(titles[index]));
-  const photosByWeek = screen
-    .getAllByLabelText(/^Week \d$/)
-    .map(week =>
-      within(week)
-        .UNSAFE_queryAllByType('ExpoImage' as never)
-        .map(({ props }) => /_2027-03-(\d\d)_/.exec(props.source.uri)?.[1]),
-    );
+  const photosByWeek = screen.getAllByLabelText(/^Week \d$/).map(week =>
+    within(week)
+      .UNSAFE_queryAllByType('ExpoImage' as never)
+      .map(({ props }) => /_2027-03-(\d\d)_/.exec(props.source.uri)?.[1]),
+  );
   expect(photosByWeek).toEqual([
     ['12', '13'],
     ['04', '05', '06', '07', '08', '09', '10'],

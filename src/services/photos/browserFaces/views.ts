@@ -26,8 +26,8 @@ export interface SquareView {
 const NEAR: Thresholds = { whole: 0.65, cut: 0.48, height: 0 };
 // From afar, a print on a shirt or a bare chin looks more like a face.
 const FAR: Thresholds = { whole: 0.72, cut: 0.72, height: 0.17 };
-// With the photo turned, every square is one more chance of a false alarm.
-const TURNED: Thresholds = { whole: 0.7, cut: 0.7, height: 0 };
+// A pair of feet, seen upside down, scores up to 0.73.
+const TURNED: Thresholds = { whole: 0.76, cut: 0.76, height: 0 };
 // A face with more than half of it in the photo comes out too wide, and scores lower.
 const MIRRORED: Thresholds = { whole: 0.6, cut: 0.6, height: 0 };
 
