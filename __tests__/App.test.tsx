@@ -1,7 +1,9 @@
 import {
   after,
+  attempt,
   expectText,
   launch,
+  liveRun,
   onDate,
   openTab,
   press,
@@ -11,6 +13,7 @@ import {
   takePhoto,
   tickAll,
   type,
+  waitUntil,
 } from './support/wholeApp';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { hide as hideSplash } from 'expo-splash-screen';
@@ -18,7 +21,7 @@ import { animatedPartsIfLoaded } from '../src/components/useAnimatedParts';
 import { useIconSets } from '../src/hooks/useIconSets';
 import { EMAIL } from './support/accountRig';
 import { system } from './support/fakeNotifications';
-import { disk, photoPrivacy } from './support/fakePhone';
+import { disk, mlKit, photoPrivacy } from './support/fakePhone';
 
 test('from a fresh install through a score and a reset, to deleting the account', async () => {
   await launch();
@@ -77,4 +80,17 @@ test('from a fresh install through a score and a reset, to deleting the account'
   expect([disk.files.size, rig.records.size, rig.secrets.size]).toEqual([
     0, 0, 0,
   ]);
+});
+
+test('a Day 5 photo saved unchecked is scored once the detector recovers, with nothing done', async () => {
+  await liveRun('soft', 4);
+  await launch();
+  const working = mlKit.detectFaces.getMockImplementation();
+  mlKit.detectFaces.mockRejectedValue(new Error('Failed.'));
+  await takePhoto();
+  expect(attempt().scores).toMatchObject([{ failure: 'photo_not_cleared' }]);
+
+  mlKit.detectFaces.mockImplementation(working);
+  await waitUntil(onDate(5, '12:01'));
+  expect(attempt().scores).toMatchObject([{ state: 'done' }]);
 });
