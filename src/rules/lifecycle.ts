@@ -64,7 +64,10 @@ export function markDeleted(attempt: Attempt): DeletedAttempt {
   return {
     ...markerOf(attempt, attempt),
     serverDeleteOwed: true,
-    daysAchieved: daysAchievedWhenLastUsed(attempt),
+    seen: {
+      daysAchieved: daysAchievedWhenLastUsed(attempt),
+      deletedPhotos: attempt.deletedPhotos,
+    },
   };
 }
 

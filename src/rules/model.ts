@@ -210,7 +210,9 @@ export type Attempt = z.infer<typeof attemptSchema>;
 export const deletedAttemptSchema = z.strictObject({
   ...stored,
   serverDeleteOwed: z.boolean(),
-  /** How far the user saw it go. Present until the account has taken the delete. */
-  daysAchieved: z.optional(z.number()),
+  /** Present until the account has taken the delete, which covers only the days that the user saw. */
+  seen: z.optional(
+    z.object({ daysAchieved: z.number(), deletedPhotos: z.array(fileName) }),
+  ),
 });
 export type DeletedAttempt = z.infer<typeof deletedAttemptSchema>;

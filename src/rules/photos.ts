@@ -73,3 +73,13 @@ export function amendPhoto(
     ? withDay(attempt, { ...day, photo: { ...day.photo, ...changes } })
     : attempt;
 }
+
+/** For an attempt that stays after a delete: the photos that the user had deleted one by one stay deleted. */
+export function removePhotos(
+  attempt: Attempt,
+  files: readonly string[],
+): Attempt {
+  return daysWithPhotos(attempt)
+    .filter(day => files.includes(day.photo.file))
+    .reduce((current, day) => removePhoto(current, day.date), attempt);
+}

@@ -171,6 +171,16 @@ describe.each(['hard', 'medium', 'soft'] as const)(
   },
 );
 
+test('a photo deleted before its attempt stays deleted when the attempt stays', async () => {
+  const next = await drawer('hard');
+  await old.play({ do: 'deletePhoto', on: '2027-01-15' });
+  await old.challenge.deleteAttempt(old.attempt.id);
+  await old.setOnline(true);
+  await next.play({ do: 'open' });
+  expect([...old.files, ...next.files].join()).not.toContain('2027-01-15');
+  expect(world.account.photos.size).toBe(2);
+});
+
 test('two phones that each tick half of a day offline complete it after 03:00', async () => {
   await begin('hard', 2);
   const next = await world.newPhone();

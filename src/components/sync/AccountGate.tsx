@@ -20,6 +20,7 @@ function Waiting({
   if (useWaitForAccount(true, LONGEST_WAIT_MS)) return <CheckingAccount />;
   return (
     <Page
+      contentStyle={{ justifyContent: 'center' }}
       footer={
         <>
           <CapsuleButton label="Retry" onPress={onRetry} />

@@ -27,7 +27,7 @@ export function OtherAccountSheet({
         icon="delete"
         title="Erase it from this phone?"
         lines={[
-          `${historyOnPhone(challenge.state.getState().attempts)} This cannot be undone.`,
+          `${historyOnPhone(challenge.state.getState().attempts)} It cannot be undone.`,
         ]}
         confirmLabel="Erase history"
         onConfirm={erase}

@@ -24,9 +24,9 @@ export function runName({
 /** `runs` are newest first. */
 export function historyOnPhone(runs: readonly Run[]): string {
   const [last, first] = [runs[0], runs[runs.length - 1]];
-  if (!first || !last) return 'Every record and photo goes.';
+  if (!first || !last) return 'This erases every attempt and photo.';
   const photos = counted(runs.flatMap(daysWithPhotos).length, 'photo');
-  return `${counted(runs.length, 'attempt')} and ${photos} go, from ${formatDateRange(first.startDate, latestDay(last).date)}.`;
+  return `This erases ${counted(runs.length, 'attempt')} and ${photos} (${formatDateRange(first.startDate, latestDay(last).date)}).`;
 }
 
 export function accountStatus(

@@ -14,7 +14,7 @@ import {
   type DeletedAttempt,
   type Run,
 } from '../../rules/model';
-import { daysWithPhotos } from '../../rules/photos';
+import { daysWithPhotos, removePhotos } from '../../rules/photos';
 import { daysAchievedWhenLastUsed } from '../../rules/standing';
 import { ApiError } from '../../services/api/api';
 import type { Services } from '../../services/services';
@@ -141,7 +141,7 @@ export function createAttemptSync(
       void challenge.put({
         ...marker,
         serverDeleteOwed: false,
-        daysAchieved: undefined,
+        seen: undefined,
       });
   }
 
@@ -185,18 +185,18 @@ export function createAttemptSync(
   async function sendDelete({
     id,
     sequence,
-    daysAchieved,
+    seen,
     filesToDelete,
   }: DeletedAttempt): Promise<void> {
     let baseRevision: string | null | undefined;
-    if (daysAchieved !== undefined) {
+    if (seen) {
       const reply = await fetchCopy(id);
       const read = reply && decode(reply);
       if (read && isNewer(read)) return void newer.add(id);
       if (
         reply &&
         read?.found === 'value' &&
-        daysAchievedWhenLastUsed(read.value) > daysAchieved
+        daysAchievedWhenLastUsed(read.value) > seen.daysAchieved
       ) {
         const files = (await photoFiles.list()).filter(
           file => !filesToDelete.includes(file),
@@ -206,6 +206,9 @@ export function createAttemptSync(
           read.value,
           reply.revision,
           files,
+        );
+        void challenge.update(id, attempt =>
+          removePhotos(attempt, seen.deletedPhotos),
         );
         return tellThatItStayed(read.value);
       }
