@@ -1,7 +1,6 @@
 import type { Page } from '@playwright/test';
 import { shiftDate } from '../src/rules/calendar';
 import { standingOf } from '../src/rules/standing';
-import { answerQuestions, LEAST_READY } from './support/accountSteps';
 import { expect, test, type Phone } from './support/phone';
 
 test.setTimeout(20 * 60_000);
@@ -35,7 +34,12 @@ const expectHeading = (page: Page, name: string) =>
   expect(page.getByRole('heading', { name })).toBeVisible();
 
 async function startMode(phone: Phone, mode: RegExp): Promise<void> {
-  await answerQuestions(phone, LEAST_READY);
+  // The answers are worded in the region's units, so each is picked by its place.
+  for (let question = 1; question <= 6; question++) {
+    await expectText(phone.page, `Question ${question} of 6`);
+    await phone.page.getByRole('radio').first().click();
+    await phone.button(/^(Next|See my mode)$/).click();
+  }
   await phone.button(mode).click();
   await phone.button('Start').click();
   await phone.shootAndSave();

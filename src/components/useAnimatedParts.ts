@@ -6,7 +6,7 @@ type AnimatedParts = typeof import('./animatedParts');
 const useLoadedParts = create<AnimatedParts | undefined>(() => undefined);
 
 /** Offline in a browser this can fail. The next caller tries again. */
-export function loadAnimatedParts(): void {
+function loadAnimatedParts(): void {
   import('./animatedParts').then(
     parts => useLoadedParts.setState(parts, true),
     () => {},
@@ -18,6 +18,3 @@ export function useAnimatedParts(): AnimatedParts | undefined {
   useEffect(loadAnimatedParts, []);
   return useLoadedParts();
 }
-
-/** For something too brief to wait for them. */
-export const animatedPartsIfLoaded = useLoadedParts.getState;

@@ -1,13 +1,10 @@
-import { useEffect, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { NoteSheet } from '../components/today/DayNote';
 import { NoOpenDayPage } from '../components/today/NoOpenDayPage';
 import { OpenDayPage } from '../components/today/OpenDayPage';
-import { loadAnimatedParts } from '../components/useAnimatedParts';
 import { useChecklist } from '../hooks/useChecklist';
 import { useOpenDay } from '../hooks/useOpenDay';
 import type { DateKey } from '../rules/calendar';
-
-const SETTLE_MS = 1500;
 
 export function TodayScreen(): ReactElement {
   const open = useOpenDay(({ date }, { mode, rules }) => ({
@@ -18,11 +15,6 @@ export function TodayScreen(): ReactElement {
   const checklist = useChecklist();
   // Held here, so that the sheet outlasts a day or a run that closes while the user types.
   const [noteDate, setNoteDate] = useState<DateKey>();
-
-  useEffect(() => {
-    const timer = setTimeout(loadAnimatedParts, SETTLE_MS);
-    return () => clearTimeout(timer);
-  }, []);
 
   return (
     <>

@@ -1,5 +1,4 @@
-import { useEffect, type ReactElement } from 'react';
-import type { ViewProps } from 'react-native';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
 import Animated, {
   useAnimatedStyle,
   useSharedValue,
@@ -7,26 +6,28 @@ import Animated, {
 } from 'react-native-reanimated';
 import { motion } from '../../constants/theme';
 
-export interface EntranceProps extends ViewProps {
-  /** Where it springs in from. Reanimated skips the movement under reduced motion. */
-  from: { offsetY: number; scale: number };
+export interface EntranceProps {
+  shown: boolean;
+  children: ReactNode;
 }
 
+const FIRST_SCALE = 0.92;
+
+/** Springs its children in each time they are shown. Reanimated skips the movement under reduced motion. */
 export function AnimatedEntrance({
-  from,
-  style,
-  ...props
+  shown,
+  children,
 }: EntranceProps): ReactElement {
-  const away = useSharedValue(1);
+  const scale = useSharedValue(shown ? 1 : FIRST_SCALE);
   useEffect(
-    () => away.set(withSpring(0, { ...motion.spring, mass: 1 })),
-    [away],
+    () =>
+      scale.set(
+        shown ? withSpring(1, { ...motion.spring, mass: 1 }) : FIRST_SCALE,
+      ),
+    [scale, shown],
   );
-  const moving = useAnimatedStyle(() => ({
-    transform: [
-      { translateY: away.get() * from.offsetY },
-      { scale: 1 + away.get() * (from.scale - 1) },
-    ],
+  const growing = useAnimatedStyle(() => ({
+    transform: [{ scale: scale.get() }],
   }));
-  return <Animated.View style={[style, moving]} {...props} />;
+  return <Animated.View style={growing}>{children}</Animated.View>;
 }

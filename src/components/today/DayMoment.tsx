@@ -1,7 +1,15 @@
-import type { ReactElement } from 'react';
-import { StyleSheet, Text, View } from 'react-native';
-import { hues, modeHues, palette, radii, spacing } from '../../constants/theme';
+import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { Animated, Platform, StyleSheet, Text, View } from 'react-native';
+import {
+  hues,
+  modeHues,
+  motion,
+  palette,
+  radii,
+  spacing,
+} from '../../constants/theme';
 import { useDayMoment } from '../../hooks/useDayMoment';
+import { useReducedMotion } from '../../hooks/useReducedMotion';
 import { latestDay } from '../../rules/days';
 import { standingOf } from '../../rules/standing';
 import { surfaces } from '../../styles/surfaces';
@@ -9,10 +17,40 @@ import { text } from '../../styles/text';
 import { Figure } from '../Figure';
 import { ControlIcon, SubjectIcon } from '../Icon';
 import { Ring } from '../Ring';
-import { Entrance } from './Entrance';
 import { milestoneCopy } from './statusCopy';
 
-const FROM_SMALL = { offsetY: 0, scale: 0.6 };
+const FIRST_SCALE = 0.6;
+
+function GrowingCard({
+  rim,
+  children,
+}: {
+  rim: string;
+  children: ReactNode;
+}): ReactElement {
+  const still = useReducedMotion();
+  const [scale] = useState(() => new Animated.Value(still ? 1 : FIRST_SCALE));
+  useEffect(() => {
+    const spring = Animated.spring(scale, {
+      ...motion.spring,
+      toValue: 1,
+      useNativeDriver: Platform.OS !== 'web',
+    });
+    spring.start();
+    return spring.stop;
+  }, [scale]);
+  return (
+    <Animated.View
+      style={[
+        styles.card,
+        surfaces.centred,
+        { borderColor: rim, transform: [{ scale }] },
+      ]}
+    >
+      {children}
+    </Animated.View>
+  );
+}
 
 /** Marks a completed day or a milestone. Taps pass through it, and the run's card says the same to a screen reader. */
 export function DayMoment(): ReactElement | null {
@@ -30,10 +68,7 @@ export function DayMoment(): ReactElement | null {
       testID="day-moment"
       style={[StyleSheet.absoluteFill, surfaces.centred, surfaces.untouchable]}
     >
-      <Entrance
-        from={FROM_SMALL}
-        style={[styles.card, surfaces.centred, { borderColor: hue.vivid }]}
-      >
+      <GrowingCard rim={hue.vivid}>
         <Ring size={140} stroke={30} filled={filled} hue={hue}>
           {milestone ? (
             <SubjectIcon name={milestone.icon} size={44} color={hue.vivid} />
@@ -58,7 +93,7 @@ export function DayMoment(): ReactElement | null {
             size={34}
           />
         )}
-      </Entrance>
+      </GrowingCard>
     </View>
   );
 }

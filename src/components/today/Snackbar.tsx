@@ -1,4 +1,4 @@
-import { useEffect, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, Text, useWindowDimensions, View } from 'react-native';
 import { useStore } from 'zustand';
 import { palette, radii, sizes, spacing } from '../../constants/theme';
@@ -10,11 +10,16 @@ import { isLive } from '../../rules/standing';
 import { surfaces } from '../../styles/surfaces';
 import { text } from '../../styles/text';
 import { Touchable } from '../Touchable';
-import { Entrance } from './Entrance';
+import { useAnimatedParts } from '../useAnimatedParts';
+import type { EntranceProps } from './AnimatedEntrance';
 import { outlookCopy } from './statusCopy';
 
 const SHOWN_MS = 8000;
-const FROM_SMALL = { offsetY: 0, scale: 0.94 };
+
+function Entrance(props: EntranceProps): ReactNode {
+  const parts = useAnimatedParts();
+  return parts ? <parts.AnimatedEntrance {...props} /> : props.children;
+}
 
 function Outlook(): ReactElement {
   const line = useOpenDay((_, attempt, { moment }) =>
@@ -39,15 +44,29 @@ export function Snackbar({
   const undoDate = notice?.undoDate;
   useAnnouncement(notice?.message);
 
+  // Loading the animation takes several frames, so it waits for a lull and never holds up a tap.
+  const [animated, setAnimated] = useState(false);
   useEffect(() => {
-    if (!notice) return undefined;
-    const timer = setTimeout(
-      () => checklist.notices.setState({ notice: null }),
-      SHOWN_MS,
-    );
+    const timer = setTimeout(() => {
+      checklist.notices.setState({ notice: null });
+      setAnimated(true);
+    }, SHOWN_MS);
     return () => clearTimeout(timer);
   }, [notice, checklist]);
 
+  const bar = notice && (
+    <View style={[surfaces.row, styles.bar]}>
+      <Text style={[styles.message, surfaces.rest]}>{notice.message}</Text>
+      {undoDate && (
+        <Touchable
+          onPress={() => checklist.undo(undoDate, unit)}
+          style={[styles.undo, surfaces.centred]}
+        >
+          <Text style={[text.row, styles.undoLabel]}>Undo</Text>
+        </Touchable>
+      )}
+    </View>
+  );
   return (
     <View
       style={[
@@ -57,21 +76,7 @@ export function Snackbar({
     >
       {!notice && <Outlook />}
       <View role="status" style={styles.width}>
-        {notice && (
-          <Entrance from={FROM_SMALL} style={[surfaces.row, styles.bar]}>
-            <Text style={[styles.message, surfaces.rest]}>
-              {notice.message}
-            </Text>
-            {undoDate && (
-              <Touchable
-                onPress={() => checklist.undo(undoDate, unit)}
-                style={[styles.undo, surfaces.centred]}
-              >
-                <Text style={[text.row, styles.undoLabel]}>Undo</Text>
-              </Touchable>
-            )}
-          </Entrance>
-        )}
+        {animated ? <Entrance shown={!!notice}>{bar}</Entrance> : bar}
       </View>
     </View>
   );
