@@ -16,7 +16,7 @@ test('an analysis keeps the whole silhouette in a few kilobytes', () => {
   expect(analysis.length).toBeLessThan(8000);
 });
 
-test('an analysis of another version is refused', () => {
-  const analysis = encodeAnalysis(body).fill(99, 0, 1);
-  expect(() => decodeAnalysis(analysis)).toThrow('version 99');
+test('an analysis that release 1.0.0 stored is refused', () => {
+  const analysis = encodeAnalysis(body).fill(1, 0, 1);
+  expect(() => decodeAnalysis(analysis)).toThrow('version 1,');
 });

@@ -1,3 +1,4 @@
+import { sampleClothes } from '../../src/scoring/clothes';
 import {
   between,
   distance,
@@ -6,11 +7,12 @@ import {
   type Point,
   type Similarity,
 } from '../../src/scoring/geometry';
-import { describeLight, type Colour } from '../../src/scoring/light';
+import { colourBy, describeLight, type Colour } from '../../src/scoring/light';
 import { MARKING_ROWS } from '../../src/scoring/markings';
 import {
   MASK_SIZE,
   maskPointAt,
+  type Shape,
   type Silhouette,
 } from '../../src/scoring/silhouette';
 import {
@@ -34,9 +36,13 @@ export interface Drawing {
   /** How much nearer the camera each torso length down the body is, as a share of its distance. */
   lean?: number;
   frame?: Partial<Record<'top' | 'bottom' | 'side', number>>;
-  /** Factors on the brightness of the clothes and of the wall. */
+  /** Factors on the brightness of the whole body and of the wall. */
   clothes?: number;
   wall?: number;
+  top?: Colour;
+  trousers?: Colour;
+  /** Bare arms when unset. */
+  sleeves?: Colour;
   /** Heights of dark stripes across the trunk. */
   stripes?: number[];
   jointScore?: number;
@@ -44,6 +50,9 @@ export interface Drawing {
   /** The least that the mask reads between the trunk and the arms, 0 to 1. */
   gapHaze?: number;
 }
+
+const GREY: Colour = [90, 90, 90];
+const SKIN: Colour = [170, 120, 100];
 
 export const placed = (
   scale: number,
@@ -152,12 +161,19 @@ export function drawBody(drawing: Drawing = {}): Silhouette {
   });
 
   const { top = -0.25, bottom = 1.85, side = 1.2 } = drawing.frame ?? {};
+  const colourAt = (point: Point): Colour => {
+    const { x, y } = toDrawing(point);
+    const isArm = Math.abs(x) > 0.31 && y < 1.1;
+    const cloth = y < 0.8 ? (drawing.top ?? GREY) : (drawing.trousers ?? GREY);
+    const colour = isArm ? (drawing.sleeves ?? SKIN) : cloth;
+    return colourBy(channel => Math.min(colour[channel] * clothes, 255));
+  };
   const greys = (level: number): Colour[] =>
     spread(0.7, 1.3, 20).map(share => {
       const grey = Math.min(level * share, 255);
       return [grey, grey, grey];
     });
-  return {
+  const shape: Shape = {
     mask: { width: MASK_SIZE, height: MASK_SIZE, channels: 1, data },
     skeleton: moveSkeleton(
       warpSkeleton(skeleton, joint => inPerspective(joint, lean)),
@@ -169,6 +185,10 @@ export function drawBody(drawing: Drawing = {}): Silhouette {
       { x: side, y: bottom },
       { x: -side, y: bottom },
     ].map(corner => transform(placement, corner)),
+  };
+  return {
+    ...shape,
+    clothes: sampleClothes(colourAt, shape),
     light: describeLight({
       left: greys(90 * clothes),
       right: greys(90 * clothes),

@@ -10,6 +10,7 @@ import {
 } from '../../src/scoring/geometry';
 import { covers, sample, type Raster } from '../../src/scoring/raster';
 import { bodyAt, type Silhouette } from '../../src/scoring/silhouette';
+import { clamp } from '../../src/scoring/statistics';
 
 /** A picture as a function, so that edits stack and are drawn only once. */
 export interface Scene {
@@ -141,8 +142,9 @@ export const tiledWall: Edit = (scene, body) => {
     levelAt(at, channel) {
       const isGrout = at.x % 90 < 5 || at.y % 90 < 5;
       const wall = isGrout ? 70 : [110, 150, 175][channel]! - at.y / 25;
-      const share = Math.min(
-        Math.max(4 * bodyAt(body.mask, transform(toBody, at)) - 1.5, 0),
+      const share = clamp(
+        4 * bodyAt(body.mask, transform(toBody, at)) - 1.5,
+        0,
         1,
       );
       return share * scene.levelAt(at, channel) + (1 - share) * wall;
@@ -150,34 +152,33 @@ export const tiledWall: Edit = (scene, body) => {
   };
 };
 
-interface Reshaping {
-  /** The rows that take the whole change, in torso lengths. */
-  rows: readonly [number, number];
-  /** −0.1 is 10% narrower. */
-  change: number;
-  /** Over how many torso lengths the change fades above and below. */
-  fade?: number;
-  /** Past this distance from the spine, things move but keep their width. */
-  reach?: number;
-}
+/** A lamp overhead: the bottom of the picture gets this share of the top's light. */
+export const lampOverhead =
+  (share: number): Edit =>
+  scene => ({
+    ...scene,
+    levelAt: (at, channel) =>
+      scene.levelAt(at, channel) * (1 - ((1 - share) * at.y) / scene.height),
+  });
 
+/** A line across the waist as the picture shows it, in shares of the picture's width. */
+export type Waistline = readonly [left: number, right: number, y: number];
+
+/**
+ * Changes the trunk's width around the line, where −0.1 is 10% narrower. The
+ * arms move with it and keep their thickness. It uses nothing that the scorer
+ * found. `height` is how much takes the whole change, in waist widths.
+ */
 export const reshape =
-  ({
-    rows: [top, bottom],
-    change,
-    fade = 0.18,
-    reach = Infinity,
-  }: Reshaping): Edit =>
-  (scene, { toPhoto }) => {
-    const toBody = invert(toPhoto);
-    return warp(scene, at => {
-      const { x, y } = transform(toBody, at);
-      const outside = Math.min(Math.max(top - y, y - bottom, 0) / fade, 1);
-      const factor = 1 + (change * (1 + Math.cos(Math.PI * outside))) / 2;
-      const stretched = Math.min(Math.abs(x) / factor, reach);
-      return transform(toPhoto, {
-        x: x - Math.sign(x) * stretched * (factor - 1),
-        y,
-      });
+  ([left, right, line]: Waistline, change: number, height = 0.4): Edit =>
+  scene => {
+    const width = (right - left) * scene.width;
+    const middle = ((left + right) / 2) * scene.width;
+    return warp(scene, ({ x, y }) => {
+      const away = Math.abs(y - line * scene.width) / width - height / 2;
+      const faded = clamp(away / 0.35, 0, 1);
+      const factor = 1 + (change * (1 + Math.cos(Math.PI * faded))) / 2;
+      const stretched = Math.min(Math.abs(x - middle) / factor, 0.52 * width);
+      return { x: x - Math.sign(x - middle) * stretched * (factor - 1), y };
     });
   };

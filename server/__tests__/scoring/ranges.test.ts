@@ -4,7 +4,11 @@ import { BODY_AREAS } from '../../../contract/scoreTerms';
 import { scoreRanges, toPoints } from '../../src/scoring/ranges';
 
 const waistOnly = (change: number) =>
-  scoreRanges(area => ({ change: area === 'waist' ? change : 0, noise: 0.05 }));
+  scoreRanges(area => ({
+    change: area === 'waist' ? change : 0,
+    noise: 0.05,
+    isTrusted: true,
+  }))!;
 
 test('the map rises from 0 and stays within 100', () => {
   const points = [0, 0.05, 0.1, 0.2, 0.5, 9].map(toPoints).map(Math.round);
@@ -31,10 +35,10 @@ test('narrower and wider score the same', () => {
 });
 
 test('an unmeasured area spans the scale and stays out of the total', () => {
-  const estimate = { change: 0.1, noise: 0.05 };
+  const estimate = { change: 0.1, noise: 0.05, isTrusted: true };
   const { low, high, areas } = scoreRanges(area =>
     area === 'legs' ? undefined : estimate,
-  );
+  )!;
   expect(areas).toContainEqual({
     area: 'legs',
     low: 0,
@@ -44,8 +48,8 @@ test('an unmeasured area spans the scale and stays out of the total', () => {
   expect([low, high]).toEqual([23, 53]);
 });
 
-test('with nothing measured the total spans the scale', () => {
-  expect(scoreRanges(() => undefined)).toMatchObject({ low: 0, high: 100 });
+test('with nothing measured there is no score', () => {
+  expect(scoreRanges(() => undefined)).toBeUndefined();
 });
 
 test('any estimates give a valid score, above 0 just when an area changed', () => {
@@ -54,6 +58,7 @@ test('any estimates give a valid score, above 0 just when an area changed', () =
   const estimate = fc.record({
     change: share(-300, 900),
     noise: share(50, 900),
+    isTrusted: fc.boolean(),
   });
   const six = fc.array(fc.option(estimate, { nil: undefined }), {
     minLength: 6,
@@ -61,7 +66,8 @@ test('any estimates give a valid score, above 0 just when an area changed', () =
   });
   fc.assert(
     fc.property(six, estimates => {
-      const ranges = scoreRanges(area => estimates[BODY_AREAS.indexOf(area)]);
+      fc.pre(estimates.some(Boolean));
+      const ranges = scoreRanges(area => estimates[BODY_AREAS.indexOf(area)])!;
       scoreFiguresSchema.parse({ ...ranges, confidence: 'high' });
       expect(ranges.low > 0).toBe(
         ranges.areas.some(

@@ -1,6 +1,6 @@
 import type { Scorer } from '../../src/scoring';
-import { AREA_ROWS } from '../../src/scoring/widths';
 import {
+  lampOverhead,
   mirror,
   reframe,
   relight,
@@ -9,8 +9,14 @@ import {
   tilt,
   type Edit,
 } from './photoEdits';
-import { changesIn } from './changesIn';
-import { orderedPairs, POSES, RETAKES, SamplePhotos } from './samplePhotos';
+import { changesIn, unmeasuredIn } from './changesIn';
+import {
+  pairsOf,
+  personIn,
+  photosIn,
+  SamplePhotos,
+  WAISTLINES,
+} from './samplePhotos';
 import { temporaryScorer } from './temporaryScorer';
 
 const folder = process.env.SAMPLE_PHOTOS;
@@ -22,6 +28,8 @@ if (!folder) {
 
 const STANDING = 'codait_tada_photo';
 const PEOPLE = [STANDING, 'intel_A_milk', 'intel_B_again', 'intel_C_book'];
+
+const NAMES = folder ? [...photosIn(folder).keys()] : PEOPLE;
 
 const NO_CHANGE = {
   low: 0,
@@ -44,42 +52,98 @@ const NO_CHANGE = {
       await photos.edited(name, edits),
     );
 
-  test.each(RETAKES.flatMap(orderedPairs))(
-    '%s and its retake %s show no change',
+  describe.each(NAMES)('with %s as Day 1', dayOne => {
+    test('no photo of the same person shows a change', async () => {
+      for (const later of NAMES) {
+        if (personIn(later) !== personIn(dayOne)) continue;
+        expect({ later, ...(await scorePair(dayOne, later)) }).toMatchObject({
+          later,
+          low: 0,
+        });
+      }
+    });
+  });
+
+  test.each(
+    pairsOf(NAMES).filter(([one, other]) => personIn(one) !== personIn(other)),
+  )(
+    '%s and %s are not well matched, and name no change',
     async (first, second) => {
-      expect(await scorePair(first, second)).toMatchObject(NO_CHANGE);
+      const score = await scorePair(first, second);
+      expect(score?.confidence).not.toBe('high');
+      expect(changesIn(score)).toEqual([]);
     },
   );
 
-  test.each(orderedPairs(POSES))(
-    '%s and %s differ in pose',
-    async (first, second) => {
-      expect(await scorePair(first, second)).toMatchObject({
-        low: 0,
-        confidence: 'low',
-        reason: 'pose_differs',
-      });
-    },
-  );
+  test('other clothes are given as the reason', async () => {
+    expect(
+      await scorePair('intel_A_milk_first', 'intel_C_learn_first'),
+    ).toMatchObject({ confidence: 'low', reason: 'clothes_differ' });
+  });
 
-  describe.each(PEOPLE)('%s', name => {
-    test('reframed, re-lit and mirrored shows no change', async () => {
+  test.each([
+    ['intel_B_again_first', 'intel_B_yes_last'],
+    ['intel_B_no_last', 'intel_B_student_first'],
+    ['intel_C_learn_last', 'intel_C_walk_first'],
+  ])('the arms hide the waist in %s or %s', async (first, second) => {
+    const score = await scorePair(first, second);
+    expect(score).toMatchObject({
+      confidence: 'medium',
+      reason: 'arms_hide_body',
+    });
+    expect(unmeasuredIn(score)).toEqual(
+      expect.arrayContaining(['chest', 'waist', 'hips']),
+    );
+  });
+
+  test.each([
+    [STANDING, 'codait_t5'],
+    [STANDING, 'codait_test_y'],
+    ['intel_C_school_last', 'intel_C_walk_first'],
+  ])('%s and %s differ in pose', async (first, second) => {
+    expect(await scorePair(first, second)).toMatchObject({
+      confidence: 'low',
+      reason: 'pose_differs',
+    });
+  });
+
+  test.each(PEOPLE)(
+    '%s reframed, re-lit and mirrored shows no change',
+    async name => {
       const framing = reframe({ zoom: 0.88, degrees: 3, right: 0.03 });
       expect(
         await scoreEdit(name, relight(0.8), framing, mirror),
       ).toMatchObject(NO_CHANGE);
-    });
+    },
+  );
 
-    test.each([
-      ['narrower', -0.1],
-      ['wider', 0.1],
-    ])('with a waist 10%% %s', async (direction, change) => {
+  test('a lamp overhead is not taken for other clothes', async () => {
+    expect(await scoreEdit(STANDING, lampOverhead(0.65))).toMatchObject(
+      NO_CHANGE,
+    );
+  });
+
+  describe.each([
+    ['narrower', -0.1],
+    ['wider', 0.1],
+  ])('a waist 10%% %s', (direction, change) => {
+    test('is found with the arms well out', async () => {
       const score = await scoreEdit(
-        name,
-        reshape({ rows: AREA_ROWS.waist, change }),
+        STANDING,
+        reshape(WAISTLINES[STANDING], change),
       );
       expect(changesIn(score)).toEqual([`waist ${direction}`]);
-      expect(score.low).toBeGreaterThan(0);
+      expect(score?.confidence).toBe('high');
+    });
+
+    test('is found against a real retake, through a gap that the mask fills', async () => {
+      const score = scorer.compare(
+        await photos.original('intel_A_milk'),
+        await photos.edited('intel_A_sorry', [
+          reshape(WAISTLINES.intel_A_sorry, change),
+        ]),
+      );
+      expect(changesIn(score)).toEqual([`waist ${direction}`]);
     });
   });
 
@@ -103,14 +167,10 @@ const NO_CHANGE = {
     });
   });
 
-  test('a body that fills the photo is badly framed, not missing', async () => {
+  test('a body that fills the photo is found, but has nothing to measure', async () => {
     const close = reframe({ size: [1080, 1440], zoom: 1.6 });
     const filled = await photos.edited('intel_B_again', [close]);
-    expect(scorer.compare(filled, filled)).toMatchObject({
-      low: 0,
-      confidence: 'low',
-      reason: 'framing_differs',
-    });
+    expect(scorer.compare(filled, filled)).toBeUndefined();
   });
 
   test.each([6, 8, -11])(
@@ -125,33 +185,17 @@ const NO_CHANGE = {
   );
 
   test('a much narrower waist does not pull the fit to one side', async () => {
-    const narrow = reshape({
-      rows: AREA_ROWS.waist,
-      change: -0.25,
-      fade: 0.14,
-    });
     const changes = changesIn(
-      scorer.compare(
-        await photos.original('intel_C_school'),
-        await photos.edited('intel_C_walk', [narrow]),
-      ),
+      await scoreEdit(STANDING, reshape(WAISTLINES[STANDING], -0.25)),
     );
     expect(changes).toContain('waist narrower');
     expect(changes).not.toContain('shoulders wider');
   });
 
-  test('a waist is found when its gap to the arms closes', async () => {
-    const score = await scoreEdit(
-      'intel_A_milk',
-      reshape({ rows: AREA_ROWS.waist, change: -0.2 }),
-    );
-    expect(changesIn(score)).toEqual(['waist narrower']);
-  });
-
   test('a slimmer trunk is not read as wider shoulders', async () => {
     const score = await scoreEdit(
-      'intel_B_again',
-      reshape({ rows: [0.34, 1.12], change: -0.1 }),
+      STANDING,
+      reshape(WAISTLINES[STANDING], -0.1, 0.9),
     );
     expect(changesIn(score)).toEqual([
       'chest narrower',

@@ -5,7 +5,7 @@ import { drawBody, type Drawing } from './drawnBody';
 const stripes = [0.05, 0.45, 0.9, 1.3];
 const scoreOf = (drawing: Drawing) =>
   compareSilhouettes(drawBody({ stripes }), drawBody({ stripes, ...drawing }))
-    .figures;
+    .figures!;
 
 test.each([0.08, -0.08, 0.16, -0.16])(
   'a lean of %d is no change, with medium confidence',

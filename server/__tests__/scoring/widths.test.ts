@@ -1,13 +1,15 @@
 import { BODY_AREAS } from '../../../contract/scoreTerms';
-import { measureWidths, type WidthChanges } from '../../src/scoring/widths';
+import { measureWidths, type Widths } from '../../src/scoring/widths';
 import { drawBody, placed, type Drawing } from './drawnBody';
 
-function measure(before: Drawing, after: Drawing): WidthChanges {
-  return measureWidths(drawBody(before), {
+const widthsOf = (before: Drawing, after: Drawing): Widths =>
+  measureWidths(drawBody(before), {
     compared: drawBody(after),
     toCompared: after.placement ?? placed(1),
   });
-}
+
+const measure = (before: Drawing, after: Drawing): Widths['changes'] =>
+  widthsOf(before, after).changes;
 
 describe.each([0.88, 1.12])('at %d times the width', factor => {
   test.each(BODY_AREAS)(
@@ -45,28 +47,23 @@ test("an arm's angle changes neither its thickness nor the waist", () => {
   expect(waist?.change).toBeCloseTo(0, 2);
 });
 
-test('an arm that touches the waist in one photo only stays within the noise', () => {
-  expect(
-    Math.abs(measure({ arms: 8 }, { arms: 3 }).waist!.change),
-  ).toBeLessThan(0.05);
+test.each<[string, Drawing, Drawing]>([
+  ['both photos', { arms: 0 }, { arms: 2 }],
+  ['Day 1', { arms: 0 }, { arms: 15 }],
+  ['the later photo', { arms: 15 }, { arms: 0 }],
+  ['one side', { arms: 15 }, { arms: { left: 15, right: 0 } }],
+  ['a gap that the mask fills', { arms: 12 }, { arms: 12, gapHaze: 1 }],
+  ['a hazy gap', { arms: 12, gapHaze: 0.5 }, { arms: 12, gapHaze: 0.5 }],
+])('an arm against the waist leaves it unmeasured: %s', (_, before, after) => {
+  const { changes, behindArms } = widthsOf(before, after);
+  expect(changes.waist).toBeUndefined();
+  expect(changes.shoulders).toBeDefined();
+  expect(behindArms).toContain('waist');
 });
 
-describe('with a hazy gap beside the arms', () => {
-  const hazy = { arms: 12, gapHaze: 0.5 };
-
-  test('the waist is measured together with them', () => {
-    const narrower = { arms: 8.5, gapHaze: 0.5, widths: { waist: 0.85 } };
-    expect(measure(hazy, narrower).waist?.change).toBeCloseTo(-0.1, 1);
-  });
-
-  test('a mask that fills the gap shows no change', () => {
-    const filled = { ...hazy, gapHaze: 1 };
-    expect(measure(hazy, filled).waist?.change).toBeCloseTo(0, 2);
-  });
-
-  test('a gap of another size leaves the waist unmeasured', () => {
-    expect(measure(hazy, { arms: 18 }).waist).toBeUndefined();
-  });
+test('a thin gap beside the arms is enough to measure the waist alone', () => {
+  const { waist } = measure({ arms: 8 }, { arms: 11, widths: { waist: 0.9 } });
+  expect(waist?.change).toBeCloseTo(-0.1, 2);
 });
 
 test('arms that lie against the trunk are not measured', () => {
@@ -88,7 +85,8 @@ test("shoulders cut by the photo's side are not measured", () => {
   expect(waist).toBeDefined();
 });
 
-test('a waist is not measured when the arm that must count with it is cut off', () => {
-  const cutOff = { arms: 8, frame: { side: 0.45 } };
-  expect(measure({ arms: 2 }, cutOff).waist).toBeUndefined();
+test('the arms are not blamed for what is out of the photo', () => {
+  const { changes, behindArms } = widthsOf({}, { frame: { bottom: 0.9 } });
+  expect(changes.hips).toBeUndefined();
+  expect(behindArms).toEqual([]);
 });

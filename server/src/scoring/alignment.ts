@@ -9,8 +9,8 @@ import { markingsLikeness } from './markings';
 import { traceOutline, type OutlinePoint } from './outline';
 import { agreement, fitNear, matcherFor, type Match } from './outlineFit';
 import { inFrame, mirrorSilhouette, type Silhouette } from './silhouette';
-import { BONES, seesBone, SIDES } from './skeleton';
-import { median, spread, sum } from './statistics';
+import { boneLength, BONES, sidesSeen, type Skeleton } from './skeleton';
+import { factorBetween, median, spread, sum } from './statistics';
 import { tiltSilhouette } from './tilt';
 
 export interface Overlay {
@@ -50,6 +50,8 @@ const LEAST_LEVER = 0.1;
 const WORST_ERROR = 0.1;
 /** Farther than a change of shape moves an edge: only a limb's move does. */
 const STRAY_DISTANCE = 0.18;
+/** A bone whose length differs by this factor points at the camera in one photo. */
+const FORESHORTENED = 1.3;
 
 // Weights against the outlines' agreement, which is 0 to 1.
 const BONE_SCALE_WEIGHT = 30;
@@ -65,23 +67,18 @@ const cheaper = <Fit extends Candidate>(one: Fit, other: Fit): Fit =>
   other.cost < one.cost ? other : one;
 
 /** Bones keep their length, so they tell a slimmer body from a farther one. */
-function scaleOfBones(baseline: Silhouette, compared: Silhouette): number {
-  const shared = BONES.flatMap(bone =>
-    SIDES.filter(side =>
-      [baseline, compared].every(({ skeleton }) =>
-        seesBone(skeleton, bone, side),
-      ),
-    ).map(side => ({ bone, side })),
-  );
+function scaleOfBones(before: Skeleton, after: Skeleton): number {
+  const lengths = BONES.flatMap(bone =>
+    sidesSeen(before, after, bone).map(side => ({
+      was: boneLength(before, bone, side),
+      is: boneLength(after, bone, side),
+    })),
+  ).filter(({ was, is }) => factorBetween(was, is) < FORESHORTENED);
   // The spine, which is 1 in body space, is always among them.
-  const length = ({ skeleton }: Silhouette): number =>
-    1 +
-    sum(
-      shared.map(({ bone: [from, to], side }) =>
-        distance(skeleton[from][side], skeleton[to][side]),
-      ),
-    );
-  return length(compared) / length(baseline);
+  return (
+    (1 + sum(lengths.map(({ is }) => is))) /
+    (1 + sum(lengths.map(({ was }) => was)))
+  );
 }
 
 /** Lets each band of rows widen or narrow evenly, and takes what is left. */
@@ -128,7 +125,7 @@ function bestFit(
     (point, index) => index % 2 === 0 && inFrame(compared.frame, point),
   );
   const match = matcherFor(shared, traceOutline(compared));
-  const boneScale = scaleOfBones(baseline, compared);
+  const boneScale = scaleOfBones(baseline.skeleton, compared.skeleton);
   return SCALE_STEPS.map(step => {
     const toCompared = fitNear(boneScale * (1 + step), match);
     const matches = match(toCompared);

@@ -1,8 +1,8 @@
 import { deflateSync, inflateSync } from 'node:zlib';
 import { MASK_SIZE, type Silhouette } from './silhouette';
 
-/** Raise it when the layout, the models or the mask's grid change. */
-const VERSION = 1;
+/** Raise it when the layout changes, or how a mask or a colour is found. */
+const VERSION = 2;
 const MASK_BYTES = MASK_SIZE * MASK_SIZE;
 
 /** One version byte, then deflated: the mask, and the rest as JSON. */

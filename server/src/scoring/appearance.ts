@@ -1,25 +1,29 @@
-import { transform, type Point } from './geometry';
-import type { Colour, LightSamples } from './light';
+import { transform, type Point, type Similarity } from './geometry';
+import { colourBy, type Colour, type LightSamples } from './light';
 import { MARKING_ROWS, type Markings } from './markings';
 import { sample, type Raster } from './raster';
-import { BODY_TO_MASK, bodyAt, inFrame, type Silhouette } from './silhouette';
+import { bodyAt, inFrame, type Shape } from './silhouette';
 import { mean, spread } from './statistics';
 
-/** `square` is the photo on the mask's grid. */
-function colourAt(square: Raster, point: Point): Colour {
-  const at = transform(BODY_TO_MASK, point);
-  return [sample(square, at, 0), sample(square, at, 1), sample(square, at, 2)];
-}
+/** The photo's colour at a point of body space. */
+export type ColourAt = (point: Point) => Colour;
+
+export const coloursOf =
+  (picture: Raster, bodyToPicture: Similarity): ColourAt =>
+  point => {
+    const at = transform(bodyToPicture, point);
+    return colourBy(channel => sample(picture, at, channel));
+  };
 
 export function sampleLight(
-  square: Raster,
-  { mask, frame }: Pick<Silhouette, 'mask' | 'frame'>,
+  colourAt: ColourAt,
+  { mask, frame }: Shape,
 ): LightSamples {
   const samples: LightSamples = { left: [], right: [], surroundings: [] };
   for (const y of spread(0, 1.5, 60)) {
     for (const x of spread(-0.7, 0.7, 56)) {
       if (!inFrame(frame, { x, y })) continue;
-      const colour = colourAt(square, { x, y });
+      const colour = colourAt({ x, y });
       const body = bodyAt(mask, { x, y });
       if (body > 0.9) samples[x < 0 ? 'left' : 'right'].push(colour);
       if (body < 0.1) samples.surroundings.push(colour);
@@ -28,10 +32,10 @@ export function sampleLight(
   return samples;
 }
 
-export function sampleMarkings(square: Raster, frame: Point[]): Markings {
+export function sampleMarkings(colourAt: ColourAt, frame: Point[]): Markings {
   return MARKING_ROWS.map(y => {
     const strip = spread(-0.14, 0.14, 19).map(x => ({ x, y }));
     if (!strip.every(point => inFrame(frame, point))) return null;
-    return Math.round(mean(strip.flatMap(point => colourAt(square, point))));
+    return Math.round(mean(strip.flatMap(colourAt)));
   });
 }

@@ -1,16 +1,23 @@
 import type { ScoreFigures } from '../../../contract/scores';
+import type { BodyArea } from '../../../contract/scoreTerms';
 import { align } from './alignment';
+import { changedGarments } from './clothes';
 import { judge } from './confidence';
 import { noiseOf } from './noise';
+import { outlineBlur } from './outline';
 import { scoreRanges } from './ranges';
 import type { Silhouette } from './silhouette';
-import { measureWidths, type WidthChanges } from './widths';
+import { swing, UPPER_ARM } from './skeleton';
+import { measureWidths, type Widths } from './widths';
 
 export interface Comparison {
-  figures: ScoreFigures;
+  /** Undefined when the photos share no area that can be measured. */
+  figures: ScoreFigures | undefined;
   /** The measurements behind the figures, before noise is allowed for. */
-  widths: WidthChanges;
+  changes: Widths['changes'];
 }
+
+const UNDER_TROUSERS: BodyArea[] = ['hips', 'legs'];
 
 export function compareSilhouettes(
   baseline: Silhouette,
@@ -18,19 +25,41 @@ export function compareSilhouettes(
 ): Comparison {
   const alignment = align(baseline, compared);
   const widths = measureWidths(baseline, alignment);
-  const untiltedWidths =
+  const untilted =
     alignment.tilt === 0 ? widths : measureWidths(baseline, alignment.untilted);
-  const { confidence, reason, doubt } = judge(baseline, alignment, widths);
+  const otherClothes = changedGarments(baseline, compared);
+  const { confidence, reason, doubt } = judge(
+    baseline,
+    alignment,
+    widths,
+    otherClothes,
+  );
+  const armSwing = swing(
+    baseline.skeleton,
+    alignment.compared.skeleton,
+    UPPER_ARM,
+  );
+  const blurDifference = outlineBlur(baseline) - outlineBlur(compared);
   const ranges = scoreRanges(area => {
-    const width = widths[area];
+    const width = widths.changes[area];
     if (!width) return undefined;
-    const evidence = {
+    const isInOtherClothes =
+      otherClothes.includes('bottom') && UNDER_TROUSERS.includes(area);
+    const noise = noiseOf(area, {
       scatter: width.scatter,
       alignmentError: alignment.error,
-      tiltEffect: width.change - (untiltedWidths[area] ?? width).change,
+      tiltEffect: width.change - (untilted.changes[area] ?? width).change,
+      armSwing,
+      blurDifference,
+      waistIsHidden: widths.behindArms.includes('waist'),
+      isInOtherClothes,
       doubt,
-    };
-    return { change: width.change, noise: noiseOf(area, evidence) };
+    });
+    const isTrusted = confidence !== 'low' && !isInOtherClothes;
+    return { change: width.change, noise, isTrusted };
   });
-  return { figures: { ...ranges, confidence, reason }, widths };
+  return {
+    figures: ranges && { ...ranges, confidence, reason },
+    changes: widths.changes,
+  };
 }

@@ -1,24 +1,25 @@
 import type {
+  BodyArea,
   Confidence,
   ConfidenceReason,
 } from '../../../contract/scoreTerms';
 import type { Alignment } from './alignment';
-import { directionTo, distance } from './geometry';
+import type { Garment } from './clothes';
+import { distance } from './geometry';
 import { lightDifference } from './light';
 import { outlineBlur } from './outline';
 import type { Silhouette } from './silhouette';
 import {
   FOREARM,
-  seesBone,
-  SIDES,
+  shortening,
   spanOf,
+  swing,
   THIGH,
   torsoScores,
   UPPER_ARM,
-  type Bone,
-  type Skeleton,
 } from './skeleton';
-import type { WidthChanges } from './widths';
+import { factorBetween } from './statistics';
+import type { Widths } from './widths';
 
 interface Sign {
   reason: ConfidenceReason;
@@ -30,6 +31,8 @@ export interface Verdict extends Sign {
   confidence: Confidence;
 }
 
+const TRUNK: BodyArea[] = ['shoulders', 'chest', 'waist', 'hips'];
+
 const sign = (
   reason: ConfidenceReason,
   value: number,
@@ -40,24 +43,6 @@ const sign = (
   doubt: (value - mediumFrom) / (lowFrom - mediumFrom),
 });
 
-/** In degrees, the larger of the two sides. */
-function swing(before: Skeleton, after: Skeleton, bone: Bone): number {
-  const angles = SIDES.filter(
-    side => seesBone(before, bone, side) && seesBone(after, bone, side),
-  ).map(side => {
-    const [was, is] = [before, after].map(skeleton =>
-      directionTo(skeleton[bone[0]][side], skeleton[bone[1]][side]),
-    );
-    return (
-      (2 * Math.asin(Math.min(distance(was!, is!) / 2, 1)) * 180) / Math.PI
-    );
-  });
-  return Math.max(0, ...angles);
-}
-
-const factorBetween = (one: number, other: number): number =>
-  Math.max(one / other, other / one);
-
 /** The photo's diagonal in torso lengths, which grows with the distance. */
 const fieldOfView = ({ frame }: Silhouette): number =>
   distance(frame[0]!, frame[2]!);
@@ -66,7 +51,8 @@ const fieldOfView = ({ frame }: Silhouette): number =>
 function signsOf(
   baseline: Silhouette,
   alignment: Alignment,
-  widths: WidthChanges,
+  widths: Widths,
+  otherClothes: Garment[],
 ): Sign[] {
   const { compared, tilt, strayShare, error } = alignment;
   const [before, after] = [baseline.skeleton, compared.skeleton];
@@ -75,9 +61,8 @@ function signsOf(
     fieldOfView(baseline),
     fieldOfView(compared),
   );
-  const { shoulders, chest, waist, hips } = widths;
-  const trunkAreasMissing = [shoulders, chest, waist, hips].filter(
-    width => !width,
+  const trunkAreasMissing = TRUNK.filter(
+    area => !widths.changes[area] && !widths.behindArms.includes(area),
   ).length;
   const jointScore = Math.min(...torsoScores(before), ...torsoScores(after));
   const blur = Math.max(outlineBlur(baseline), outlineBlur(compared));
@@ -90,9 +75,11 @@ function signsOf(
     sign('light_differs', light, 1.25, 1.65),
     sign('pose_differs', swing(before, after, UPPER_ARM), 9, 19),
     sign('pose_differs', swing(before, after, FOREARM), 15, 35),
+    sign('pose_differs', shortening(before, after, FOREARM), 1.3, 1.7),
     sign('pose_differs', swing(before, after, THIGH), 5, 10),
+    sign('clothes_differ', Number(otherClothes.includes('top')), 0, 1),
     sign('framing_differs', distanceFactor, 1.3, 2.2),
-    sign('body_unclear', blur, 0.035, 0.07),
+    sign('body_unclear', blur, 0.035, 0.06),
     sign('framing_differs', trunkAreasMissing, 0, 3),
     sign('pose_differs', strayShare, 0.06, 0.18),
     sign('framing_differs', Math.abs(tilt), 3, 18),
@@ -102,18 +89,28 @@ function signsOf(
   ];
 }
 
-/** The worst sign decides, so one good sign never hides a bad one. */
+/**
+ * The worst sign decides, so one good sign never hides a bad one. Another top
+ * leaves nothing to compare. Other trousers or an arm in the way spoil only
+ * their own areas, but are what the user should mend first.
+ */
 export function judge(
   baseline: Silhouette,
   alignment: Alignment,
-  widths: WidthChanges,
+  widths: Widths,
+  otherClothes: Garment[],
 ): Verdict {
-  const signs = signsOf(baseline, alignment, widths);
-  const { reason, doubt } = signs.reduce((worst, next) =>
-    next.doubt > worst.doubt ? next : worst,
+  const signs = signsOf(baseline, alignment, widths, otherClothes);
+  const { reason, doubt } = signs.reduce(
+    (worst, next) => (next.doubt > worst.doubt ? next : worst),
+    { reason: 'well_matched', doubt: 0 },
   );
   const cause = signs.find(each => each.doubt >= 1);
   if (cause) return { confidence: 'low', reason: cause.reason, doubt };
-  if (doubt > 0) return { confidence: 'medium', reason, doubt };
-  return { confidence: 'high', reason: 'well_matched', doubt: 0 };
+  const medium = { confidence: 'medium', doubt } as const;
+  if (otherClothes.length > 0) return { ...medium, reason: 'clothes_differ' };
+  if (widths.behindArms.length > 0) {
+    return { ...medium, reason: 'arms_hide_body' };
+  }
+  return { confidence: doubt > 0 ? 'medium' : 'high', reason, doubt };
 }

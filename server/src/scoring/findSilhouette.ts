@@ -1,9 +1,12 @@
-import { sampleLight, sampleMarkings } from './appearance';
+import { coloursOf, sampleLight, sampleMarkings } from './appearance';
+import { openArmGaps } from './armGaps';
+import { sampleClothes } from './clothes';
 import { between, chain, invert, transform, type Similarity } from './geometry';
 import { describeLight } from './light';
 import { INPUT_SIZE, type Networks } from './networks';
 import { cutSquare, mirrorRaster, type Raster } from './raster';
 import {
+  BODY_TO_MASK,
   bodyAt,
   MASK_SIZE,
   MASK_TO_BODY,
@@ -91,17 +94,19 @@ export function findSilhouette(
     { x: photo.width, y: photo.height },
     { x: 0, y: photo.height },
   ].map(corner => transform(photoToBody, corner));
-  const samples = sampleLight(square, { mask, frame });
+  const found = { mask, frame, skeleton: moveSkeleton(skeleton, photoToBody) };
+  const softened = coloursOf(square, BODY_TO_MASK);
+  const samples = sampleLight(softened, found);
   if (
     Math.min(samples.left.length, samples.right.length) < FEWEST_LIGHT_SAMPLES
   ) {
     return undefined;
   }
   return {
-    mask,
-    frame,
-    skeleton: moveSkeleton(skeleton, photoToBody),
+    ...found,
+    mask: openArmGaps(coloursOf(photo, bodyToPhoto), found),
+    clothes: sampleClothes(softened, found),
     light: describeLight(samples),
-    markings: sampleMarkings(square, frame),
+    markings: sampleMarkings(softened, frame),
   };
 }

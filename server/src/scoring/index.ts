@@ -12,9 +12,13 @@ export type AnalysisResult =
 export interface Scorer {
   /** Blocks its thread for about a second. The analysis is safe to store. */
   analyse(image: Uint8Array): Promise<AnalysisResult>;
-  /** Pure. Throws on an analysis of another version. */
-  compare(baseline: Uint8Array, compared: Uint8Array): ScoreFigures;
+  /** Pure. Undefined when no area can be measured in both. Throws on an analysis of another version. */
+  compare(baseline: Uint8Array, compared: Uint8Array): ScoreFigures | undefined;
 }
+
+export const compareAnalyses: Scorer['compare'] = (baseline, compared) =>
+  compareSilhouettes(decodeAnalysis(baseline), decodeAnalysis(compared))
+    .figures;
 
 export async function loadScorer(modelsDir: string): Promise<Scorer> {
   const networks = await loadNetworks(modelsDir);
@@ -27,8 +31,6 @@ export async function loadScorer(modelsDir: string): Promise<Scorer> {
         ? { ok: true, analysis: encodeAnalysis(silhouette) }
         : { ok: false, reason: 'no_person' };
     },
-    compare: (baseline, compared) =>
-      compareSilhouettes(decodeAnalysis(baseline), decodeAnalysis(compared))
-        .figures,
+    compare: compareAnalyses,
   };
 }

@@ -16,14 +16,30 @@ export interface LightSamples {
   surroundings: Colour[];
 }
 
-const CHANNELS = [0, 1, 2] as const;
+export const CHANNELS = [0, 1, 2] as const;
 const CLIPPED = 250;
 const VISIBLE_GAIN = 0.15;
 // Keeps sensor noise in near-black cloth from reading as a large ratio.
 const BLACK_OFFSET = 6;
 
-const logRatio = (from: number, to: number): number =>
+export const logRatio = (from: number, to: number): number =>
   Math.log((to + BLACK_OFFSET) / (from + BLACK_OFFSET));
+
+export const colourDistance = (one: Colour, other: Colour): number =>
+  Math.sqrt(
+    (one[0] - other[0]) ** 2 +
+      (one[1] - other[1]) ** 2 +
+      (one[2] - other[2]) ** 2,
+  );
+
+export const colourBy = (levelOf: (channel: 0 | 1 | 2) => number): Colour => [
+  levelOf(0),
+  levelOf(1),
+  levelOf(2),
+];
+
+export const middleColour = (colours: Colour[]): Colour =>
+  colourBy(channel => median(colours.map(colour => colour[channel])));
 
 const levelsOf = (colours: Colour[]): number[][] =>
   CHANNELS.map(channel => {

@@ -6,6 +6,8 @@ import { mean } from './statistics';
 export interface Estimate {
   change: number;
   noise: number;
+  /** False where something other than the body could explain a change of any size. */
+  isTrusted: boolean;
 }
 
 interface Range {
@@ -20,8 +22,8 @@ const SCALE = 0.2;
 export const toPoints = (change: number): number =>
   100 * (1 - Math.exp(-change / SCALE));
 
-const sizeOf = ({ change, noise }: Estimate): Range => ({
-  low: Math.max(Math.abs(change) - noise, 0),
+const sizeOf = ({ change, noise, isTrusted }: Estimate): Range => ({
+  low: isTrusted ? Math.max(Math.abs(change) - noise, 0) : 0,
   high: Math.abs(change) + noise,
 });
 
@@ -41,19 +43,17 @@ function areaScore(area: BodyArea, estimate: Estimate | undefined): AreaScore {
   return { area, ...range, change: range.low > 0 ? direction : 'unclear' };
 }
 
+/** Undefined when no area was measured. */
 export function scoreRanges(
   estimateFor: (area: BodyArea) => Estimate | undefined,
-): Pick<ScoreFigures, 'low' | 'high' | 'areas'> {
+): Pick<ScoreFigures, 'low' | 'high' | 'areas'> | undefined {
   const sizes = BODY_AREAS.flatMap(area => estimateFor(area) ?? []).map(sizeOf);
-  const total =
-    sizes.length === 0
-      ? UNKNOWN
-      : inPoints({
-          low: rootMeanSquare(sizes.map(size => size.low)),
-          high: rootMeanSquare(sizes.map(size => size.high)),
-        });
+  if (sizes.length === 0) return undefined;
   return {
-    ...total,
+    ...inPoints({
+      low: rootMeanSquare(sizes.map(size => size.low)),
+      high: rootMeanSquare(sizes.map(size => size.high)),
+    }),
     areas: BODY_AREAS.map(area => areaScore(area, estimateFor(area))),
   };
 }

@@ -29,8 +29,8 @@ export interface Run {
 const STEP = 0.005;
 /** Above one half, because the mask only dips at a thin gap beside an arm. */
 const EDGE_LEVEL = 0.75;
-const BACKGROUND_LEVEL = 0.25;
-const HAZE_PROBES = spread(0.01, 0.05, 5);
+const BACKGROUND_LEVEL = 0.3;
+const HAZE_PROBES = spread(0.005, 0.05, 10);
 
 export function viewOf(silhouette: Silhouette, toOwn: Similarity): View {
   return {
@@ -49,14 +49,12 @@ export function runsAlong(
 ): Run[] {
   const pointAt = (offset: number): Point =>
     plus(origin, times(direction, offset));
-  const isUndecided = (offset: number): boolean => {
-    const level = view.bodyAt(pointAt(offset));
-    return level > BACKGROUND_LEVEL && level < EDGE_LEVEL;
-  };
+  const isBackground = (offset: number): boolean =>
+    view.bodyAt(pointAt(offset)) < BACKGROUND_LEVEL;
   const isSureEdge = (edge: number, outward: number): boolean =>
     Math.abs(edge) < reach - STEP &&
     view.shows(pointAt(edge)) &&
-    !HAZE_PROBES.every(probe => isUndecided(edge + outward * probe));
+    HAZE_PROBES.some(probe => isBackground(edge + outward * probe));
 
   const runs: Run[] = [];
   const steps = Math.round(reach / STEP);

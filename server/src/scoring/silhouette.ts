@@ -1,17 +1,23 @@
+import type { Clothes } from './clothes';
 import { invert, transform, type Point, type Similarity } from './geometry';
 import type { Light } from './light';
 import type { Markings } from './markings';
 import { mirrorRaster, sample, type Raster } from './raster';
 import { mirrorSkeleton, type Skeleton } from './skeleton';
 
-/** All that is kept of a photo. Coordinates are in body space. */
-export interface Silhouette {
+/** Where the body is in a photo. Coordinates are in body space. */
+export interface Shape {
   /** 0 is background and 255 is body, on the `MASK_TO_BODY` grid. */
   mask: Raster;
   skeleton: Skeleton;
   /** The photo's corners, clockwise from its top left. */
   frame: Point[];
+}
+
+/** All that is kept of a photo. */
+export interface Silhouette extends Shape {
   light: Light;
+  clothes: Clothes;
   markings: Markings;
 }
 

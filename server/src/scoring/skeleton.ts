@@ -1,11 +1,13 @@
 import {
   between,
+  directionTo,
   distance,
   minus,
   transform,
   type Point,
   type Similarity,
 } from './geometry';
+import { factorBetween } from './statistics';
 
 export const JOINT_NAMES = [
   'shoulder',
@@ -103,3 +105,48 @@ const LEAST_JOINT_SCORE = 0.4;
 
 export const seesBone = (skeleton: Skeleton, bone: Bone, side: Side): boolean =>
   bone.every(name => skeleton[name][side].score >= LEAST_JOINT_SCORE);
+
+/** The sides on which both photos show the bone. */
+export const sidesSeen = (
+  before: Skeleton,
+  after: Skeleton,
+  bone: Bone,
+): Side[] =>
+  SIDES.filter(
+    side => seesBone(before, bone, side) && seesBone(after, bone, side),
+  );
+
+export const boneLength = (
+  skeleton: Skeleton,
+  [from, to]: Bone,
+  side: Side,
+): number => distance(skeleton[from][side], skeleton[to][side]);
+
+/** How far a bone turned between two photos, in degrees: the larger of the two sides. */
+export function swing(before: Skeleton, after: Skeleton, bone: Bone): number {
+  const angles = sidesSeen(before, after, bone).map(side => {
+    const [was, is] = [before, after].map(skeleton =>
+      directionTo(skeleton[bone[0]][side], skeleton[bone[1]][side]),
+    );
+    return (
+      (2 * Math.asin(Math.min(distance(was!, is!) / 2, 1)) * 180) / Math.PI
+    );
+  });
+  return Math.max(0, ...angles);
+}
+
+/** By what factor a bone looks shorter in one photo, as when it points at the camera. */
+export const shortening = (
+  before: Skeleton,
+  after: Skeleton,
+  bone: Bone,
+): number =>
+  Math.max(
+    1,
+    ...sidesSeen(before, after, bone).map(side =>
+      factorBetween(
+        boneLength(before, bone, side),
+        boneLength(after, bone, side),
+      ),
+    ),
+  );

@@ -21,3 +21,9 @@ export const spread = (first: number, last: number, count: number): number[] =>
     { length: count },
     (_, index) => first + ((last - first) * index) / (count - 1),
   );
+
+export const clamp = (value: number, least: number, most: number): number =>
+  Math.min(Math.max(value, least), most);
+
+export const factorBetween = (one: number, other: number): number =>
+  Math.max(one / other, other / one);
