@@ -1,11 +1,14 @@
 import { cp } from 'node:fs/promises';
 import { join } from 'node:path';
 import { build, type BuildOptions } from 'esbuild';
+import { dependencies } from '../../package.json';
 import { copyScoringModels } from '../copyScoringModels';
 import { buildIfStale } from './buildIfStale';
 import { DIST, ROOT } from './paths';
 
 const THREAD_ENTRY = 'server/src/scoreThreadMain.ts';
+
+const WASM_FILES = ['tfjs-backend-wasm.wasm', 'tfjs-backend-wasm-simd.wasm'];
 
 const bundleOptions = (outdir: string, threadEntry: string): BuildOptions => ({
   absWorkingDir: ROOT,
@@ -14,7 +17,10 @@ const bundleOptions = (outdir: string, threadEntry: string): BuildOptions => ({
   bundle: true,
   platform: 'node',
   target: 'node20',
-  packages: 'external',
+  // TensorFlow.js is bundled, because its packages take 90 MB for 3 MB of code.
+  external: Object.keys(dependencies).filter(
+    name => !name.startsWith('@tensorflow/'),
+  ),
 });
 
 /** Every module that the built server loads from outside its bundles. */
@@ -38,6 +44,13 @@ export async function bundleServer(
   await cp(join(ROOT, 'server/migrations'), join(outdir, 'migrations'), {
     recursive: true,
   });
+  // TensorFlow.js looks for these beside the script that holds it.
+  for (const name of WASM_FILES) {
+    await cp(
+      require.resolve(`@tensorflow/tfjs-backend-wasm/dist/${name}`),
+      join(outdir, name),
+    );
+  }
 }
 
 export async function buildServer(): Promise<void> {
