@@ -1,5 +1,5 @@
-import { sampleAttempt, type SamplePlan } from '../samples/sampleAttempt';
-import { HOUR_MS, shiftDate } from '../src/rules/calendar';
+import { followRegion } from '../src/constants/wording';
+import { HOUR_MS } from '../src/rules/calendar';
 import { openDay, tasksLeft } from '../src/rules/days';
 import { daysWithPhotos } from '../src/rules/photos';
 import { challengeDate, endOfDate } from '../src/rules/wallClock';
@@ -7,28 +7,17 @@ import { deviceClock, type Clock } from '../src/services/clock';
 import { openDeviceServices } from '../src/services/deviceServices';
 import { createMemoryStorage } from '../src/services/local/memoryStorage';
 import type { Services } from '../src/services/services';
-import { entitlementKey } from '../src/store/account/accountKeys';
+import { entitlementKey, SESSION_KEY } from '../src/store/account/accountKeys';
 import { openSession, type Session } from '../src/store/account/session';
-import { USER_KEY_LENGTH } from '../src/store/account/sessionRecord';
 import { latestAttempt } from '../src/store/challenge/challengeState';
 import type { ChallengeStore } from '../src/store/challenge/challengeStore';
 import { attemptKey } from '../src/store/storage/keys';
 import { encodeRecord } from '../src/store/storage/records';
 import { samplePhoto } from './samplePhotos';
+import { sampleRuns, type LiveMode } from './sampleRuns';
 
-const EMAIL = 'sample@example.com';
+const USER_KEY = 'sample';
 const HOURS_INTO_THE_DAY = 7;
-
-/** Oldest first: a medium run with a grace and a reset, a finished winter with pauses, and ten weeks of hard. */
-const PLANS: (Pick<SamplePlan, 'mode' | 'days'> & { daysAgo: number })[] = [
-  { mode: 'medium', daysAgo: 215, days: 'cccctcccccc-ct-' },
-  {
-    mode: 'winter',
-    daysAgo: 190,
-    days: `${'c'.repeat(25)}p${'-'.repeat(20)}${'c'.repeat(65)}-`,
-  },
-  { mode: 'hard', daysAgo: 70, days: `${'c'.repeat(70)}-` },
-];
 
 export interface Demo {
   services: Services;
@@ -37,27 +26,30 @@ export interface Demo {
   nextDay(): void;
 }
 
-async function storeSamples(services: Services): Promise<void> {
-  const userKey = (await services.hash(EMAIL)).slice(0, USER_KEY_LENGTH);
-  const moment = services.clock();
-  const photoFiles = services.photoFilesOf(userKey);
-  const purchase = { plan: 'yearly', paidFrom: moment.now, hadTrial: true };
-  await services.storage.setItem(
-    entitlementKey(userKey),
-    encodeRecord({ purchase }),
+/** Each visit gets a new account, since the last one would bring its days back. */
+async function signInAfresh({
+  server,
+  tokens,
+  storage,
+  clock,
+}: Services): Promise<void> {
+  const { now } = clock();
+  const email = `sample+${now}@example.com`;
+  await tokens.write(USER_KEY, await server.verifyCode(email, '000000'));
+  const purchase = { plan: 'yearly', paidFrom: now, hadTrial: true };
+  await storage.setItem(entitlementKey(USER_KEY), encodeRecord({ purchase }));
+  await storage.setItem(
+    SESSION_KEY,
+    encodeRecord({ userKey: USER_KEY, email }),
   );
-  await photoFiles.removeAll();
+}
 
-  for (const [index, { daysAgo, ...plan }] of PLANS.entries()) {
-    const startDate = shiftDate(challengeDate(moment), -daysAgo);
-    const attempt = sampleAttempt({
-      ...plan,
-      startDate,
-      zone: moment.zone,
-      sequence: index + 1,
-    });
+async function storeSamples(services: Services, live: LiveMode): Promise<void> {
+  const photoFiles = services.photoFilesOf(USER_KEY);
+  await photoFiles.removeAll();
+  for (const attempt of sampleRuns(live, services.clock())) {
     await services.storage.setItem(
-      attemptKey(userKey, attempt.sequence),
+      attemptKey(USER_KEY, attempt.sequence),
       encodeRecord(attempt),
     );
     await Promise.all(
@@ -69,7 +61,7 @@ async function storeSamples(services: Services): Promise<void> {
 }
 
 /** The real app, on records held in memory and a clock that can be moved. */
-export async function openDemo(): Promise<Demo> {
+export async function openDemo(live: LiveMode): Promise<Demo> {
   let aheadMs = 0;
   const clock: Clock = () => {
     const { now, zone } = deviceClock();
@@ -88,9 +80,10 @@ export async function openDemo(): Promise<Demo> {
   });
   const services = { ...device, server: { ...device.server, health } };
 
-  await storeSamples(services);
+  followRegion(services.region);
+  await signInAfresh(services);
+  await storeSamples(services, live);
   const session = openSession(services);
-  await session.signIn(EMAIL, '000000');
   const challenge = (): ChallengeStore | undefined => {
     const state = session.state.getState();
     return state.status === 'signedIn' ? state.user.challenge : undefined;

@@ -3,32 +3,46 @@ import { join } from 'node:path';
 import { startDemo } from '../demo/startDemo';
 import { expect, test } from './support/phone';
 
-test('the demo shows ten weeks, a reset and a pause, and stores no record', async ({
+test('the demo shows targets, water, notes, scores, a reset, a finish and Winter, and stores no record', async ({
   phone,
   page,
 }) => {
   test.setTimeout(10 * 60_000);
   const demo = await startDemo();
+  const shows = (words: string | RegExp) =>
+    expect(page.getByText(words).filter({ visible: true }).first()).toBeVisible(
+      { timeout: 60_000 },
+    );
   await page.goto(demo.url);
-  await expect(page.getByText('Day 71 of 75')).toBeVisible({ timeout: 60_000 });
+  await shows('Day 71 of 75');
+  await shows('10 pages of Dune');
+  await expect(phone.task('Water')).toContainText('1.5 L');
   await phone.button('Finish day').click();
-  await expect(page.getByText('Day 71 complete')).toBeVisible();
+  await shows('Day 71 complete');
+  await phone.openTab('Progress');
+  await shows('Waist and hips narrower');
+
   await phone.openTab('History');
-  await expect(
-    page.getByRole('group', { name: 'Week 10' }).locator('img'),
-  ).toHaveCount(7);
+  const week = page.getByRole('group', { name: 'Week 10' });
+  await expect(week.locator('img')).toHaveCount(7);
+  await expect(week).toContainText('The old jeans fit.');
+  await phone.button(/^Hard · Active/).click();
+  await shows('Missed on Day 14: Read');
+  await phone.button(/^Winter · Completed/).click();
+  await phone.button('Results').click();
+  await shows('You saw winter through');
+  await phone.button('Done').click();
 
   await phone.button('Next day').click();
   await phone.button('Next day').click();
-  await expect(phone.sheet).toContainText('71 days done');
-  await phone.sheet
-    .getByRole('button', { name: 'Choose another mode' })
-    .click();
-  await phone.button(/^Winter/).click();
-  await phone.button('Start').click();
-  await phone.shootAndSave();
+  await expect(phone.sheet).toContainText('71 days');
+
+  await page.reload();
+  await shows('Day 71 of 75');
+  await phone.button('See Winter').click();
+  await shows('Up by 5:30');
   await phone.button('Next day').click();
-  await expect(phone.sheet).toContainText('Winter is paused');
+  await expect(phone.sheet).toContainText('Welcome back');
 
   expect(await page.evaluate(() => localStorage.length)).toBe(0);
   await demo.close();
@@ -45,7 +59,7 @@ test('the normal build holds nothing of the demo', () => {
     .join();
   expect(code.includes('Start again')).toBe(true);
   expect(
-    ['Sample data', 'sample@example.com', 'sample00'].filter(words =>
+    ['Sample data', 'sample+', 'sample00'].filter(words =>
       code.includes(words),
     ),
   ).toEqual([]);
