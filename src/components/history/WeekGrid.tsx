@@ -11,7 +11,7 @@ import { text } from '../../styles/text';
 import { ControlIcon } from '../Icon';
 import { Touchable } from '../Touchable';
 import { DayTile } from './DayTile';
-import { waterTotal, weekDates } from './historyCopy';
+import { excerptOf, waterTotal, weekDates } from './historyCopy';
 import { tileShape } from './PhotoTile';
 
 /** A week in History: a heading that opens its review, a tile for each date, its tally, and its latest note. */
@@ -76,10 +76,10 @@ export const WeekGrid = memo(function WeekGrid({
           )}
         </View>
       )}
-      {noted && (
-        <Text numberOfLines={2} style={[text.explanationBright, styles.note]}>
+      {noted?.note && (
+        <Text style={[text.explanationBright, styles.note]}>
           <Text style={styles.noteDay}>{`Day ${noted.dayNumber}  `}</Text>
-          {noted.note}
+          {excerptOf(noted.note)}
         </Text>
       )}
     </View>

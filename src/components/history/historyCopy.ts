@@ -73,6 +73,15 @@ export function changeSentence(change: WeekChange, weekIndex: number): string {
   return `${days} ${change.complete > 0 ? 'up' : 'down'} on ${before}`;
 }
 
+const EXCERPT_LENGTH = 80;
+
+/** A note's opening, as one paragraph. */
+export function excerptOf(note: string): string {
+  const letters = [...note.trim().replace(/\s+/g, ' ')];
+  const opening = letters.slice(0, EXCERPT_LENGTH).join('');
+  return letters.length > EXCERPT_LENGTH ? `${opening.trimEnd()}…` : opening;
+}
+
 /** Water over many days, in gallons or litres. */
 export function waterTotal(
   ml: number,
