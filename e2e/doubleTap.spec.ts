@@ -29,18 +29,23 @@ async function scrollTo(control: Locator, y: number): Promise<void> {
   }, y);
 }
 
-async function expectSheetToWait(phone: Phone, opener: Locator) {
-  expect(await doubleTap(opener)).toMatchObject({ acted: false });
+async function expectSheetToWait(phone: Phone, opener: Locator, under: RegExp) {
+  expect(await doubleTap(opener)).toMatchObject({
+    on: expect.stringMatching(under),
+    acted: false,
+  });
   await expect(phone.sheet).toBeVisible();
 }
 
 test.use({ viewport: { width: 360, height: 740 } });
+/** Where a sheet's red button comes up at that size. */
+const CONFIRM_Y = 640;
 
 test('Delete account: the sheet waits', async ({ phone, server }) => {
   await phone.open(NOON, dayFour());
   await phone.openTab('Settings');
-  await scrollTo(phone.button('Delete account'), 0);
-  await expectSheetToWait(phone, phone.button('Delete account'));
+  await scrollTo(phone.button('Delete account'), CONFIRM_Y);
+  await expectSheetToWait(phone, phone.button('Delete account'), /^Delete/);
   expect(server.accounts()).toHaveLength(1);
 });
 
@@ -57,8 +62,8 @@ test('Delete attempt, just above the tab bar: the sheet waits', async ({
     await page.mouse.wheel(0, 2000);
     await expect(bin).toBeInViewport({ timeout: 500 });
   }).toPass();
-  await scrollTo(bin, 640);
-  await expectSheetToWait(phone, bin);
+  await scrollTo(bin, CONFIRM_Y);
+  await expectSheetToWait(phone, bin, /^Delete/);
   expect((await phone.storedAttempt()).days).toHaveLength(24);
 });
 
@@ -67,7 +72,7 @@ test('Start anyway, on Day 60: the sheet waits', async ({ phone }) => {
   await phone.button('Menu').click();
   await phone.button('Start a new challenge').click();
   await phone.button(/^Soft/).click();
-  await expectSheetToWait(phone, phone.button('Start anyway'));
+  await expectSheetToWait(phone, phone.button('Start anyway'), /^End/);
   expect(await phone.storedAttempt(2)).toBeUndefined();
 });
 

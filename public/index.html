@@ -35,6 +35,10 @@
         ):active:not([aria-disabled]) {
         opacity: 0.65;
       }
+      /* A sheet's scrolling area takes the focus when it opens, and needs no box. */
+      [aria-modal] div[tabindex='0']:not([role]) {
+        outline: none;
+      }
     </style>
   </head>
   <body>

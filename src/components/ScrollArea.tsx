@@ -40,7 +40,6 @@ export function ScrollArea({
         onScroll={({ nativeEvent }) =>
           setAtTop(nativeEvent.contentOffset.y < spacing.gutter)
         }
-        style={styles.scroller}
         {...scroller}
       />
       {hasMore && atTop && (
@@ -62,8 +61,6 @@ export function ScrollArea({
 
 const styles = StyleSheet.create({
   area: { flexShrink: 1 },
-  // A browser focuses it when a sheet opens, and would draw a box around it.
-  scroller: { outlineStyle: 'solid', outlineWidth: 0 },
   arrow: {
     position: 'absolute',
     zIndex: 1,
