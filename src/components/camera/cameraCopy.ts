@@ -89,7 +89,7 @@ export function discardLines(
   { replaces, overdue }: { replaces: boolean; overdue: boolean },
 ): string[] {
   if (replaces) return ['The day keeps its earlier photo.'];
-  if (!overdue) return ['It has not been saved, and the day still needs one.'];
+  if (!overdue) return ['It is not saved, and the day needs a photo.'];
   const tooLate = 'The day has ended, so no other photo can be taken.';
   // With another task left open the day is missed either way.
   return tasksLeft(attempt.rules, latestDay(attempt)).length === 1
@@ -145,7 +145,7 @@ export const noticeCopy = {
     icon: 'shield-check-outline',
     hue: hues.lime,
     title: 'No face found',
-    detail: 'Saved as you see it, with no filter.',
+    detail: 'It will be saved as you see it, with no filter.',
   },
 } as const satisfies Record<string, BannerProps>;
 
