@@ -1,5 +1,4 @@
-import { DAY_MS, HOUR_MS, MINUTE_MS, type DateKey } from './calendar';
-import { remembering } from './remembering';
+import { cached, DAY_MS, HOUR_MS, MINUTE_MS, type DateKey } from './calendar';
 
 export const ROLLOVER_HOUR = 3;
 
@@ -107,7 +106,7 @@ export function firstInstantAt(
 }
 
 /** The first instant at which the challenge date in `zone` is later than `date`. */
-export const endOfDate = remembering(
+export const endOfDate = cached(
   (date: DateKey, zone: string): number =>
     firstInstantAt(date, 24 + ROLLOVER_HOUR, zone).instant,
 );
