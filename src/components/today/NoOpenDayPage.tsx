@@ -86,7 +86,7 @@ function WaitingButtons({ mode }: { mode: Mode }): ReactElement {
 function waitingLine(chosenOn: DateKey, today: DateKey): string {
   return chosenOn < today
     ? 'Day 1 begins when you start.'
-    : `A full Day 1 opens at ${closingHour()}. Come back and start then.`;
+    : `A full Day 1 opens at ${closingHour()}.`;
 }
 
 /** Today without a checklist: a start is waiting, or the last attempt has ended, cannot be read or does not exist. */

@@ -42,9 +42,10 @@ const ROW_GAP = 6;
 
 /** The tasks come first: where they would not all show, the week moves beneath them. */
 function useLayout(tasks: number): { weekFirst: boolean; roomy: boolean } {
-  const { height } = useWindowDimensions();
+  const { height, fontScale } = useWindowDimensions();
   const { top, bottom } = usePageInsets();
-  const forRows = height - top - bottom - FRAME_HEIGHT;
+  const forRows =
+    (height - top - bottom) / Math.max(1, fontScale) - FRAME_HEIGHT;
   return {
     weekFirst: forRows >= tasks * (ROW_HEIGHT + ROW_GAP),
     // The note's row has to fit too.
