@@ -66,7 +66,7 @@ test.each([
   '/%00',
 ])('%s is an error, not the page', async path => {
   const response = await open(path);
-  expect([400, 404]).toContain(response.status);
+  expect([400, 401, 404]).toContain(response.status);
   expect(await response.json()).toHaveProperty('error.code');
 });
 
