@@ -69,7 +69,7 @@ test.describe('a phone out of a drawer', () => {
     await next.tick(...HARD);
     await next.hasSentEverything();
     await next.openAgain();
-    await old.cutOff();
+    await old.disconnect();
     await old.openAgain();
     await expect(old.sheet).toContainText('reset');
   });
@@ -134,7 +134,7 @@ test('two phones each tick half of a day offline, and it is complete on both aft
     [first, HARD.slice(0, 2)],
     [second, HARD.slice(2)],
   ] as const) {
-    await phone.cutOff();
+    await phone.disconnect();
     await phone.tick(...tasks);
     await phone.openAgain();
     await expect(phone.sheet).toContainText('reset');

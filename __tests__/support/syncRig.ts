@@ -128,7 +128,7 @@ export class SyncRig {
 
   sync = createSyncStatus();
 
-  get cutOff(): boolean {
+  get waitingForConnection(): boolean {
     return this.sync.state.getState().waitingForConnection;
   }
 

@@ -107,7 +107,7 @@ export class RealPhone extends Phone {
     await this.page.goto(this.url);
   }
 
-  async cutOff(): Promise<void> {
+  async disconnect(): Promise<void> {
     await this.page.route(API, route => route.abort());
   }
 

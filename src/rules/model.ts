@@ -101,7 +101,7 @@ const undoSchema = z.object({
 });
 export type UndoEntry = z.infer<typeof undoSchema>;
 
-export const SCORE_FAILURES = [
+const SCORE_FAILURES = [
   ...SCORER_FAILURES,
   'no_photo',
   'photo_not_cleared',

@@ -4,8 +4,7 @@ import {
   randomUUID,
 } from 'expo-crypto';
 import { createCaller } from './api/caller';
-import { deviceServerAddress } from './api/deviceServerAddress';
-import { deviceTransport } from './api/deviceTransport';
+import { deviceServerAddress, deviceTransport } from './api/deviceTransport';
 import { createServerApi } from './api/serverApi';
 import { deviceCamera } from './camera/deviceCamera';
 import { deviceClock, type Clock } from './clock';
@@ -32,9 +31,7 @@ export function openDeviceServices(
   storage: DeviceStorage = openDeviceStorage(),
 ): Services {
   const dsn = process.env.EXPO_PUBLIC_SENTRY_DSN;
-  const reportError = dsn
-    ? startCrashReports(dsn)
-    : () => {};
+  const reportError = dsn ? startCrashReports(dsn) : () => {};
 
   const tokens = createTokenVault(openDeviceSecrets(storage));
   const send = createCaller({

@@ -79,12 +79,12 @@ describe('without a connection', () => {
     rig.setConnected(false);
     await pass(LONG_AFTER_MS);
     expect(rig.calls).toEqual([]);
-    expect(rig.cutOff).toBe(true);
+    expect(rig.waitingForConnection).toBe(true);
 
     rig.setConnected(true);
     await pass();
     expect(rig.score?.state).toBe('done');
-    expect(rig.cutOff).toBe(false);
+    expect(rig.waitingForConnection).toBe(false);
   });
 
   test.each([
@@ -102,7 +102,7 @@ describe('without a connection', () => {
       expect(rig.count(name)).toBeLessThan(LONG_AFTER_MS / 10_000);
       expect(rig.score?.state).toBe('queued');
       expect(rig.score).not.toHaveProperty('failedTries');
-      expect(rig.cutOff).toBe(true);
+      expect(rig.waitingForConnection).toBe(true);
 
       delete rig.intercept[name];
       rig.foreground();
@@ -132,7 +132,7 @@ describe('without a connection', () => {
     prompt(rig);
     await pass();
     expect(rig.score?.state).toBe('done');
-    expect(rig.cutOff).toBe(false);
+    expect(rig.waitingForConnection).toBe(false);
   });
 });
 

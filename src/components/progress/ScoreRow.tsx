@@ -66,20 +66,20 @@ function DoneRow({
 
 function queuedDetail(
   { remoteId, failedTries }: QueuedScore,
-  cutOff: boolean,
+  waitingForConnection: boolean,
 ): string {
-  if (cutOff) return 'It goes ahead by itself.';
+  if (waitingForConnection) return 'It goes ahead by itself.';
   if (failedTries) return 'The server is having trouble. Trying again shortly.';
   return remoteId ? 'Comparing with Day 1…' : 'Sending the two photos…';
 }
 
 function QueuedRow({ score }: { score: QueuedScore }): ReactElement {
-  const cutOff = useSync(state => state.waitingForConnection);
+  const waitingForConnection = useSync(state => state.waitingForConnection);
   return (
     <ListRow
       title={titleOf(score)}
-      detail={queuedDetail(score, cutOff)}
-      trailing={cutOff ? 'Waiting' : 'Scoring'}
+      detail={queuedDetail(score, waitingForConnection)}
+      trailing={waitingForConnection ? 'Waiting' : 'Scoring'}
     />
   );
 }

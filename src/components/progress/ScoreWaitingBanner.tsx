@@ -8,9 +8,9 @@ import { Banner } from '../Banner';
 
 export function ScoreWaitingBanner(): ReactElement | null {
   const { sync } = useUser();
-  const cutOff = useSync(state => state.waitingForConnection);
+  const waitingForConnection = useSync(state => state.waitingForConnection);
   const waiting = useChallenge(
-    state => cutOff && state.attempts.some(hasQueuedScore),
+    state => waitingForConnection && state.attempts.some(hasQueuedScore),
   );
   return waiting ? (
     <Banner

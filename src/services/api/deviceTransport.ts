@@ -1,6 +1,8 @@
 import axios, { AxiosError, isAxiosError, type AxiosResponse } from 'axios';
+import { Platform } from 'react-native';
 import * as z from 'zod/mini';
 import { parseJson } from '../parseJson';
+import { checkedServerAddress } from './serverAddress';
 import type { Transport } from './transport';
 
 // A call that asks for a picture gets a refusal as bytes too.
@@ -40,3 +42,12 @@ export const deviceTransport: Transport = ({
           ? 'timeout'
           : 'unreachable',
     );
+
+/** The web build is served by its own server, unless it was built for another. */
+export function deviceServerAddress(): string {
+  const ownOrigin = Platform.OS === 'web' ? window.location.origin : undefined;
+  return checkedServerAddress(
+    process.env.EXPO_PUBLIC_API_URL || ownOrigin,
+    !__DEV__,
+  );
+}

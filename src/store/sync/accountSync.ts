@@ -26,6 +26,7 @@ export function createAccountSync(
 ): AccountSync {
   const { api, challenge, link, sync } = user;
   const attempts = createAttemptSync(user, services);
+  // Counts, not flags, since another read can be asked for while one is under way.
   let readsAsked = 1;
   let readsTried = 0;
   let readsDone = 0;

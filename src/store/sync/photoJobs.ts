@@ -1,9 +1,12 @@
 import type { Attempt, Photo } from '../../rules/model';
 import { amendPhoto, daysWithPhotos, remoteKeyOf } from '../../rules/photos';
+import { scoringSteps } from '../../rules/scoreQueue';
 import { scheduleScores } from '../../rules/scoreSchedule';
 import { ApiError } from '../../services/api/api';
 import { attemptById } from '../challenge/challengeState';
 import { outcomeOf, settle, type Job, type JobNeeds } from './job';
+import { baselineJob, scoreJob } from './scoreJob';
+import { uploadJob } from './uploadJob';
 
 /**
  * A delete does not wait for an upload in flight: the server remembers what
@@ -90,5 +93,21 @@ export function owedRestores(needs: JobNeeds): Job[] {
       )
       .reverse()
       .map(({ photo }) => restoreJob(needs, attempt, photo)),
+  );
+}
+
+/** The next call for each baseline and each queued score, newest first. */
+export function owedScoring(needs: JobNeeds): Job[] {
+  return needs.challenge.state.getState().attempts.flatMap(attempt =>
+    scoringSteps(attempt).map(step => {
+      switch (step.call) {
+        case 'upload':
+          return uploadJob(needs, attempt.id, step.day);
+        case 'check':
+          return baselineJob(needs, attempt, step.day, step.scores);
+        case 'score':
+          return scoreJob(needs, attempt, step.pair, step.score);
+      }
+    }),
   );
 }

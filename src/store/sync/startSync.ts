@@ -7,8 +7,7 @@ import type { UserData } from '../userData';
 import { createAccountSync } from './accountSync';
 import type { Job, JobNeeds } from './job';
 import { createJobRunner } from './jobRunner';
-import { owedDeletes, owedRestores } from './photoJobs';
-import { owedScoring } from './scoringJobs';
+import { owedDeletes, owedRestores, owedScoring } from './photoJobs';
 
 /** A run of ticks, or a note being typed, goes to the account as one write. */
 const GATHER_MS = 2000;
