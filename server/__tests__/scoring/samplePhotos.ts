@@ -43,6 +43,8 @@ export const pairsOf = (names: string[]): [string, string][] =>
     names.slice(index + 1).map((second): [string, string] => [first, second]),
   );
 
+export class RefusedPhoto extends Error {}
+
 /** Reads, edits and analyses a folder's photos in memory, each unedited one only once. */
 export class SamplePhotos {
   private readonly files: Map<string, string>;
@@ -67,7 +69,8 @@ export class SamplePhotos {
 
   async analyse(image: Uint8Array): Promise<Uint8Array> {
     const result = await this.scorer.analyse(image);
-    if (!result.ok) throw new Error(`A sample photo failed: ${result.reason}`);
+    if (!result.ok)
+      throw new RefusedPhoto(`A sample photo failed: ${result.reason}`);
     return result.analysis;
   }
 
