@@ -8,7 +8,7 @@ import {
   LONGEST_NOTE,
   toggleTask,
   UNDO_DEPTH,
-  undoToggle,
+  undoLast,
   waterOf,
   writeNote,
 } from '../../src/rules/checklist';
@@ -76,13 +76,13 @@ describe('undo', () => {
           }
           attempt = writeNote(attempt, 'Kept');
           for (const before of earlier.slice(-UNDO_DEPTH).reverse()) {
-            attempt = undoToggle(attempt);
+            attempt = undoLast(attempt);
             expect(logOf(attempt)).toStrictEqual({
               ...logOf(before),
               note: 'Kept',
             });
           }
-          expect(undoToggle(attempt)).toBe(attempt);
+          expect(undoLast(attempt)).toBe(attempt);
         },
       ),
     ));

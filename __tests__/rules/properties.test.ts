@@ -10,7 +10,7 @@ import {
   refusalFor,
   toggleTask,
   UNDO_DEPTH,
-  undoToggle,
+  undoLast,
 } from '../../src/rules/checklist';
 import {
   dayOn,
@@ -116,7 +116,7 @@ function act(
     });
   if (action === 'toggle')
     return toggleTask(attempt, toggles[pick % toggles.length]!, moment.now);
-  if (action === 'undo') return undoToggle(attempt);
+  if (action === 'undo') return undoLast(attempt);
   if (action === 'photo') return shoot(attempt);
   if (action === 'delete') return removePhoto(attempt, day.date);
   return tasksLeft(attempt.rules, day).reduce(
@@ -323,10 +323,10 @@ test('undo inverts the last ten toggles, one by one, and no more', () => {
         const ticks = (attempt: Attempt) => [...latestDay(attempt).done].sort();
         let attempt = history[0]!;
         for (const earlier of history.slice(1, UNDO_DEPTH + 1)) {
-          attempt = undoToggle(attempt);
+          attempt = undoLast(attempt);
           expect(ticks(attempt)).toEqual(ticks(earlier));
         }
-        expect(undoToggle(attempt)).toBe(attempt);
+        expect(undoLast(attempt)).toBe(attempt);
       },
     ),
   );

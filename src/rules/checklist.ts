@@ -81,7 +81,7 @@ export function addWater(attempt: Attempt, ml: number, at: number): Attempt {
   });
 }
 
-export function undoToggle(attempt: Attempt): Attempt {
+export function undoLast(attempt: Attempt): Attempt {
   const entry = attempt.undo[attempt.undo.length - 1];
   if (!entry) return attempt;
   const ticked = withTask(latestDay(attempt), entry.task, entry.previousDone);

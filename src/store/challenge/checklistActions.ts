@@ -3,7 +3,7 @@ import {
   addWater,
   refusalFor,
   toggleTask,
-  undoToggle,
+  undoLast,
   writeNote,
   type Refusal,
 } from '../../rules/checklist';
@@ -70,7 +70,7 @@ export function createChecklistActions(
       changeDay(date, (attempt, now) => toggleTask(attempt, task, now)),
     addWater: (date, ml) =>
       changeDay(date, (attempt, now) => addWater(attempt, ml, now)),
-    undo: date => changeDay(date, undoToggle),
+    undo: date => changeDay(date, undoLast),
     writeNote: (date, text) =>
       changeDay(date, attempt => writeNote(attempt, text)),
     setTargets: (id, targets) =>
