@@ -48,7 +48,13 @@ test('Android asks for the camera, the internet, the lock and vibration, and blo
       .filter(({ $ }) => ($['tools:node'] === 'remove') === removed)
       .map(({ $ }) => $['android:name']!.replace('android.permission.', ''))
       .sort();
-  expect(permissions(false)).toEqual(['CAMERA', 'INTERNET', 'USE_BIOMETRIC', 'USE_FINGERPRINT', 'VIBRATE']);
+  expect(permissions(false)).toEqual([
+    'CAMERA',
+    'INTERNET',
+    'USE_BIOMETRIC',
+    'USE_FINGERPRINT',
+    'VIBRATE',
+  ]);
   expect(permissions(true)).toEqual([
     'READ_EXTERNAL_STORAGE',
     'RECORD_AUDIO',
