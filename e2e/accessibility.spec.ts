@@ -58,7 +58,10 @@ test('the clipping check sees text that is cut off', async ({ page }) => {
   expect(await clippedText(page)).toEqual(['Fits until doubled']);
 });
 
-test('a page with more below shows an arrow, until it fits or is scrolled', async ({ phone, page }) => {
+test('a page with more below shows an arrow, until it fits or is scrolled', async ({
+  phone,
+  page,
+}) => {
   await phone.launch('2027-03-04T12:00:00-05:00');
   await phone.button('Privacy').click();
   const arrow = page.getByTestId('more-below').filter({ visible: true });

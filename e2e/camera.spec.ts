@@ -128,7 +128,9 @@ test('the timer, the camera and the guide are remembered, and the timer counts d
   await openCamera(phone);
   await expect(phone.button('Self-timer: 3 seconds')).toBeVisible();
   await expect(phone.button('Switch to the front camera')).toBeVisible();
-  await expect(page.getByRole('switch', { name: 'Day 1 guide' })).not.toBeChecked();
+  await expect(
+    page.getByRole('switch', { name: 'Day 1 guide' }),
+  ).not.toBeChecked();
 
   await expect(phone.button('Take photo')).toBeEnabled();
   await pauseClock(page);

@@ -14,7 +14,9 @@ test.skip(
 );
 test.slow();
 
-function picturesIn(kind: 'with-face' | 'neck-down' | 'retakes'): [string, Buffer][] {
+function picturesIn(
+  kind: 'with-face' | 'neck-down' | 'retakes',
+): [string, Buffer][] {
   const names = readdirSync(join(folder, kind)).filter(name =>
     /\.jpe?g$/i.test(name),
   );
@@ -75,7 +77,10 @@ test('check 8: a frame from the neck down is saved', async ({
   phone,
   page,
 }) => {
-  for (const [name, jpeg] of [...picturesIn('neck-down'), ...picturesIn('retakes')]) {
+  for (const [name, jpeg] of [
+    ...picturesIn('neck-down'),
+    ...picturesIn('retakes'),
+  ]) {
     const before = await firstPhoto(phone);
     await shoot(phone, jpeg);
     await expect(page.getByText('No face found'), name).toBeVisible();

@@ -54,7 +54,12 @@ export const cameraScreens: Record<string, Scene> = {
   }),
   'camera-too-dark': camera('Too dark', {
     before: async page =>
-      showToCamera(page, await sharp(await sampleFigure()).linear(0, 0).toBuffer()),
+      showToCamera(
+        page,
+        await sharp(await sampleFigure())
+          .linear(0, 0)
+          .toBuffer(),
+      ),
     after: shoot,
   }),
   'camera-unchecked': camera('Face check unavailable', {
