@@ -23,7 +23,7 @@ export function Glass({ style, children, ...props }: ViewProps): ReactElement {
   }
   return (
     <View style={[styles.rim, style]} {...props}>
-      {Platform.OS !== 'android' && (
+      {Platform.OS === 'ios' && (
         <BlurView tint="dark" intensity={60} style={StyleSheet.absoluteFill} />
       )}
       <View style={[StyleSheet.absoluteFill, styles.shade]} />
@@ -34,9 +34,9 @@ export function Glass({ style, children, ...props }: ViewProps): ReactElement {
 
 const styles = StyleSheet.create({
   rim: { overflow: 'hidden', borderWidth: 0.8, borderColor: palette.glassRim },
-  // Android can blur only a view that is redrawn for it each frame, so it gets a solid ground.
+  // Android and browsers would blur the page again on every scrolled frame, so they get a solid ground.
   shade: {
     backgroundColor:
-      Platform.OS === 'android' ? palette.glassSolid : palette.glassShade,
+      Platform.OS === 'ios' ? palette.glassShade : palette.glassSolid,
   },
 });

@@ -1,9 +1,25 @@
-import { createStore, delMany, get, keys, setMany } from 'idb-keyval';
+import { createStore, delMany, getMany, keys, setMany } from 'idb-keyval';
 import { PHOTO_DATABASE, PHOTO_TABLE, photoKey } from './browserPhotoKeys';
 import { readBlob, shrunkJpeg, withImage } from './canvas';
 import type { PhotoFiles } from './photoFiles';
 
 const table = createStore(PHOTO_DATABASE, PHOTO_TABLE);
+
+let batch: { keys: string[]; blobs: Promise<(Blob | undefined)[]> } | undefined;
+
+/** Photos that are asked for together are read together, so that a week's tiles are drawn in one frame. */
+async function read(key: string): Promise<Blob | undefined> {
+  if (!batch) {
+    const keys: string[] = [];
+    const blobs = Promise.resolve().then(() => {
+      batch = undefined;
+      return getMany<Blob | undefined>(keys, table);
+    });
+    batch = { keys, blobs };
+  }
+  const index = batch.keys.push(key) - 1;
+  return (await batch.blobs)[index];
+}
 
 /** Photos as blobs in IndexedDB. A photo and its thumbnail come and go in one transaction. */
 export function openPhotoFiles(userKey: string): PhotoFiles {
@@ -52,7 +68,7 @@ export function openPhotoFiles(userKey: string): PhotoFiles {
     },
 
     async open(file, size) {
-      const blob = await get<Blob>(photoKey(userKey, size, file), table);
+      const blob = await read(photoKey(userKey, size, file));
       if (!blob) return null;
       const uri = URL.createObjectURL(blob);
       return { uri, release: () => URL.revokeObjectURL(uri) };
