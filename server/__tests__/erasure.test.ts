@@ -47,7 +47,10 @@ async function usedAccount(): Promise<{ me: SignedIn; traces: string[] }> {
     record: { note },
   });
   const traces = [email, outline!, oldNote!, note!, setting!];
-  for (const trace of traces) expect(filesHolding([trace])).not.toEqual([]);
+  // A page header in the log can cut a text in two, which leaves one of its ends whole.
+  const isStored = (trace: string) =>
+    filesHolding([trace.slice(0, 16), trace.slice(-16)]).length > 0;
+  expect(traces.filter(isStored)).toEqual(traces);
   return { me, traces };
 }
 
