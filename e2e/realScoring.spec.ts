@@ -56,6 +56,7 @@ test('check 9, on the real server: a real retake, taken offline, is scored as no
       await real.codeSentBy(EMAIL, () => askForCode(phone, EMAIL)),
     );
     await phone.button('Start 7-day free trial').click();
+    await phone.button('Keep history').click();
 
     await showToCamera(page, picture('intel_A_sorry.jpg'));
     await openWarmCamera(phone);

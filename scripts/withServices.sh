@@ -34,9 +34,9 @@ postgres_tool pg_ctl -D data -l log -t 300 -w start \
   -o "-h 127.0.0.1 -p $postgres_port -k '' -N 300"
 
 s3_port=$(free_port)
-# The tests change files on the disk itself, so folders are not cached. That makes
-# a large bucket slow, which is why the benchmark sets a cache time.
-export RCLONE_DIR_CACHE_TIME=${RCLONE_DIR_CACHE_TIME:-0}
+# The tests change files on the disk itself, so folders are cached only for an
+# instant (at 0, rclone spins). The benchmark's large bucket needs a longer time.
+export RCLONE_DIR_CACHE_TIME=${RCLONE_DIR_CACHE_TIME:-2ms}
 rclone serve s3 "$work/s3" --addr "127.0.0.1:$s3_port" --auth-key test,test \
   --config /dev/null --no-cleanup --log-file "$work/s3.log" &
 s3_pid=$!
