@@ -12,7 +12,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { pathToFileURL } from 'node:url';
 import { signIn } from '../server/__tests__/support/apiClient';
-import { blankWall } from '../server/__tests__/support/photoFiles';
+import { sampleFigure } from '../samples/sampleFigure';
 import { startRealServer } from '../server/__tests__/support/realServer';
 import { MODEL_FILES } from '../server/src/scoring/modelFiles';
 import { filesUnder } from './build/buildIfStale';
@@ -70,15 +70,10 @@ async function checkItServes(modules: string): Promise<void> {
       200,
     );
 
-    // Only a scorer that has loaded and run its models gives this reason.
     const me = await signIn(server);
-    const wall = await blankWall(480, 640).jpeg().toBuffer();
-    const score = await me.score(await me.uploadPair(wall, wall));
-    assert.equal(
-      score.state === 'failed' && score.reason,
-      'no_person_in_baseline',
-      server.output,
-    );
+    const [dayOne, later] = [await sampleFigure(0), await sampleFigure(1)];
+    const score = await me.score(await me.uploadPair(dayOne, later));
+    assert.equal(score.state, 'done', server.output);
   } finally {
     await server.close();
   }
