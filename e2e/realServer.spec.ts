@@ -11,8 +11,8 @@ import {
   LEAST_READY,
   storedKeys,
 } from './support/accountSteps';
+import { MIDDAY_ZONE } from './support/chromium';
 import { test as base, expect } from './support/phone';
-import { NOON_ZONE } from './support/realPhones';
 import { EMAIL } from './support/signIn';
 import { storedPhotos } from './support/storedPhotos';
 
@@ -25,7 +25,7 @@ const test = base.extend<{ smtp: boolean; real: RealServer }>({
   },
 });
 
-test.use({ timezoneId: NOON_ZONE });
+test.use({ timezoneId: MIDDAY_ZONE });
 
 test('from a fresh install to a complete day by an e-mailed code, contacting no other host, and deletion leaves no file or row', async ({
   phone,

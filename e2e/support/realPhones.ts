@@ -11,20 +11,18 @@ import { challengeDate } from '../../src/rules/wallClock';
 import { attemptKey } from '../../src/store/storage/keys';
 import { encodeRecord } from '../../src/store/storage/records';
 import { askForCode, enterCode, returnToForeground } from './accountSteps';
+import { MIDDAY_ZONE } from './chromium';
 import { expect, Phone } from './phone';
 import { seedPhotos } from './seedPhotos';
 import { EMAIL, userKeyOf } from './signIn';
 
-// The real server's clock cannot be set, so these phones live where it is now about noon.
-const hoursWest = new Date().getUTCHours() - 12;
-export const NOON_ZONE = `Etc/GMT${hoursWest < 0 ? '' : '+'}${hoursWest}`;
 const API = /\/(health|account|attempts|photos|scores|baselines)\b/;
 
 /** A run whose last letter is the date `daysAgo` days ago. */
 export function runUpTo(daysAgo: number, mode: Mode, days: string): Attempt {
-  const today = challengeDate({ now: Date.now(), zone: NOON_ZONE });
+  const today = challengeDate({ now: Date.now(), zone: MIDDAY_ZONE });
   const startDate = shiftDate(today, 1 - days.length - daysAgo);
-  return sampleAttempt({ mode, days, startDate, zone: NOON_ZONE });
+  return sampleAttempt({ mode, days, startDate, zone: MIDDAY_ZONE });
 }
 
 /** A browser context of its own, on the real server. */
@@ -38,7 +36,7 @@ export class RealPhone extends Phone {
     real: RealServer,
     daysAgo = 0,
   ): Promise<RealPhone> {
-    const context = await browser.newContext({ timezoneId: NOON_ZONE });
+    const context = await browser.newContext({ timezoneId: MIDDAY_ZONE });
     const phone = new RealPhone(
       await context.newPage(),
       undefined as unknown as StandIn,
