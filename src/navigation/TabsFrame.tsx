@@ -37,11 +37,7 @@ function Question(): ReactElement | null {
     const attempt = latestAttempt(state);
     return !!attempt && !openDay(attempt);
   });
-  const twoLive = useChallenge(
-    state =>
-      state.attempts.filter(openDay).length > 1 &&
-      liveAttempts(state).length > 1,
-  );
+  const twoLive = useChallenge(state => liveAttempts(state).length > 1);
   const online = useSync(state => state.hasRead && !state.waitingForConnection);
   const [pickLater, setPickLater] = useState(false);
 

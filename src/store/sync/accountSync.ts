@@ -72,13 +72,12 @@ export function createAccountSync(
     }
   }
 
-  function unsent(): (() => Promise<void>)[] {
-    const settingsWait = !settingsAreNewer && hasUnsentSettings(user);
-    return [
-      ...attempts.unsent(),
-      ...(settingsWait ? [() => sendSettings(user)] : []),
-    ];
-  }
+  const settingsWait = (): boolean =>
+    !settingsAreNewer && hasUnsentSettings(user);
+
+  // Attempts first: a tap asks this, and comparing the settings means parsing them.
+  const hasUnsent = (): boolean =>
+    attempts.unsent().length > 0 || settingsWait();
 
   async function sendZone(): Promise<void> {
     // Noted first: a zone that the server refuses would only be refused again.
@@ -89,7 +88,11 @@ export function createAccountSync(
   function owedCalls(): (() => Promise<void>)[] {
     if (isClockAhead()) return [];
     const zoneWaits = accountZone !== challenge.state.getState().moment.zone;
-    return [...unsent(), ...(zoneWaits ? [sendZone] : [])];
+    return [
+      ...attempts.unsent(),
+      ...(settingsWait() ? [() => sendSettings(user)] : []),
+      ...(zoneWaits ? [sendZone] : []),
+    ];
   }
 
   async function outcomeOfCall(call: () => Promise<void>): Promise<Outcome> {
@@ -120,7 +123,7 @@ export function createAccountSync(
     }
     if (outcome === 'answered' && readsDone === readsAsked) {
       exchanges += 1;
-      if (unsent().length === 0 && !attempts.isHeldBack())
+      if (!hasUnsent() && !attempts.isHeldBack())
         void link.update({ savedAt: services.clock().now });
     }
     return outcome;
@@ -141,7 +144,7 @@ export function createAccountSync(
         : [],
     status: () => ({
       reading: readsTried < readsAsked,
-      unsent: unsent().length > 0,
+      unsent: hasUnsent(),
       heldBackBy:
         attempts.isHeldBack() || settingsAreNewer
           ? 'newer_release'
