@@ -362,8 +362,10 @@ test.describe('on a hard Day 2', () => {
         }
       }
     });
+    const row = await phone.task('Read').boundingBox();
     await phone.tick('Diet');
     await expect(page.getByRole('alert')).toContainText('not saved');
+    expect(await phone.task('Read').boundingBox()).toEqual(row);
     expect((await phone.storedAttempt()).days[1]!.done).toEqual([]);
 
     await page.evaluate(() => localStorage.removeItem('filler'));
@@ -395,10 +397,22 @@ test.describe('on a hard Day 2', () => {
     await expect(page.getByText('Day 2 done')).toBeVisible();
   });
 
-  test('a clock that is a day slow is pointed out', async ({ phone, page }) => {
+  test('a clock that is a day slow is pointed out on every tab, and moves no row', async ({
+    phone,
+    page,
+  }) => {
+    const row = await phone.task('Diet').boundingBox();
     await phone.reopen(at(12, '10:00'), at(13, '10:00'));
-    await expect(page.getByText(/clock is 24 h slow/)).toBeVisible();
+    const warning = page.getByText(/clock is 24 h slow/);
+    await expect(warning).toBeVisible();
     await expect(page.getByText('Correcting it closes Day 2')).toBeVisible();
+    expect(await phone.task('Diet').boundingBox()).toEqual(row);
+
+    for (const tab of ['History', 'Progress', 'Settings']) {
+      await phone.openTab(tab);
+      await expect(page.getByRole('heading', { name: tab })).toBeVisible();
+      await expect(warning).toBeVisible();
+    }
   });
 
   test('a reset by a clock that ran ahead asks to go online, and no one tap buries the run', async ({

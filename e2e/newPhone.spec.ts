@@ -6,14 +6,14 @@ import {
 import { deleteAccount, returnToForeground } from './support/accountSteps';
 import { scrollTo } from './support/historyScreens';
 import { test as base, expect } from './support/phone';
-import { RealPhone, runUpTo } from './support/realPhones';
+import { RealPhone, runUpTo, type PhoneOptions } from './support/realPhones';
 import { storedPhotos } from './support/storedPhotos';
 
 const HARD = ['First workout', 'Second workout', 'Water', 'Read', 'Diet'];
 
 const test = base.extend<{
   real: RealServer;
-  newPhone(daysAgo?: number): Promise<RealPhone>;
+  newPhone(options?: PhoneOptions): Promise<RealPhone>;
 }>({
   // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern
   real: async ({}, provide) => {
@@ -25,8 +25,8 @@ const test = base.extend<{
   newPhone: async ({ browser, real, page }, provide) => {
     const phones: RealPhone[] = [];
     await page.close();
-    await provide(async daysAgo => {
-      const phone = await RealPhone.signedIn(browser, real, daysAgo);
+    await provide(async options => {
+      const phone = await RealPhone.signedIn(browser, real, options);
       phones.push(phone);
       return phone;
     });
@@ -57,15 +57,32 @@ test('a phone lost on Day 38: the new one has its ticks and scored photos, and s
   await expect(next.text('On your other phone')).toBeVisible();
 });
 
+test('photos come back with their progress shown, and no row moves when they are done', async ({
+  newPhone,
+}) => {
+  await (await newPhone()).live(runUpTo(0, 'hard', 'ccp'));
+  let release = () => {};
+  const photosWaitFor = new Promise<void>(resolve => (release = resolve));
+  const next = await newPhone({ photosWaitFor });
+  const progress = next.text('Bringing back photos: 0 of 1');
+  await expect(progress).toBeVisible();
+  await next.tick('First workout');
+  const before = await next.task('Second workout').boundingBox();
+
+  release();
+  await expect(progress).toBeHidden();
+  expect(await next.task('Second workout').boundingBox()).toEqual(before);
+});
+
 test.describe('a phone out of a drawer', () => {
   let old: RealPhone;
   let next: RealPhone;
 
   test.beforeEach(async ({ newPhone }) => {
-    old = await newPhone(1);
+    old = await newPhone({ daysAgo: 1 });
     await old.live(runUpTo(1, 'hard', 'ccp'));
     await old.page.goto('about:blank');
-    next = await newPhone(1);
+    next = await newPhone({ daysAgo: 1 });
     await next.tick(...HARD);
     await next.hasSentEverything();
     await next.openAgain();
@@ -126,9 +143,9 @@ test.describe('a phone out of a drawer', () => {
 test('two phones each tick half of a day offline, and it is complete on both after 03:00', async ({
   newPhone,
 }) => {
-  const first = await newPhone(1);
+  const first = await newPhone({ daysAgo: 1 });
   await first.live(runUpTo(1, 'hard', 'ccp'));
-  const second = await newPhone(1);
+  const second = await newPhone({ daysAgo: 1 });
   await expect(second.text('Day 3 of 75')).toBeVisible();
   for (const [phone, tasks] of [
     [first, HARD.slice(0, 2)],

@@ -53,6 +53,17 @@ function dayThirtyEight(): Attempt[] {
   }));
 }
 
+const failToSave: Scene = async (phone, page) => {
+  await scene(hard, '01-28T14:00', 'Active')(phone, page);
+  await page.evaluate(() => {
+    Storage.prototype.setItem = () => {
+      throw new DOMException('No room.', 'QuotaExceededError');
+    };
+  });
+  await phone.tick('Diet');
+  await expect(page.getByRole('alert')).toBeVisible();
+};
+
 export const coreScreens: Record<string, Scene> = {
   'today-morning': scene(
     () => run('hard', `${'c'.repeat(17)}-`),
@@ -115,15 +126,11 @@ export const coreScreens: Record<string, Scene> = {
     'No challenge yet',
     'Back',
   ),
-  async 'today-unsaved'(phone, page) {
-    await scene(hard, '01-28T14:00', 'Active')(phone, page);
-    await page.evaluate(() => {
-      Storage.prototype.setItem = () => {
-        throw new DOMException('No room.', 'QuotaExceededError');
-      };
-    });
-    await phone.tick('Diet');
-    await expect(page.getByRole('alert')).toBeVisible();
+  'today-unsaved': failToSave,
+  async 'history-unsaved'(phone, page) {
+    await failToSave(phone, page);
+    await phone.openTab('History');
+    await expect(phone.button('Compare')).toBeVisible();
   },
   'sheet-reset': scene(dayForty, '02-21T08:00', '40 days done'),
   'sheet-grace': scene(

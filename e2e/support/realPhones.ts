@@ -25,16 +25,22 @@ export function runUpTo(daysAgo: number, mode: Mode, days: string): Attempt {
   return sampleAttempt({ mode, days, startDate, zone: MIDDAY_ZONE });
 }
 
+export interface PhoneOptions {
+  /** How far back its clock is. */
+  daysAgo?: number;
+  photosWaitFor?: Promise<void>;
+}
+
 /** A browser context of its own, on the real server. */
 export class RealPhone extends Phone {
   override userKey = userKeyOf(EMAIL);
   url = '';
 
-  /** Signed in and subscribed, with its clock `daysAgo` days back. */
+  /** Signed in and subscribed. */
   static async signedIn(
     browser: Browser,
     real: RealServer,
-    daysAgo = 0,
+    { daysAgo = 0, photosWaitFor }: PhoneOptions = {},
   ): Promise<RealPhone> {
     const context = await browser.newContext({ timezoneId: MIDDAY_ZONE });
     const phone = new RealPhone(
@@ -42,6 +48,12 @@ export class RealPhone extends Phone {
       undefined as unknown as StandIn,
     );
     phone.url = real.url;
+    if (photosWaitFor) {
+      await context.route(/\/photos\b/, async route => {
+        await photosWaitFor;
+        await route.continue();
+      });
+    }
     await phone.page.clock.install({ time: Date.now() - daysAgo * DAY_MS });
     await phone.page.goto(phone.url);
     await phone.signIn(real);

@@ -1,15 +1,15 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useContext, type ReactElement, type ReactNode } from 'react';
 import {
   KeyboardAvoidingView,
   StyleSheet,
-  View,
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
-import { palette, spacing } from '../constants/theme';
+import { spacing } from '../constants/theme';
+import { NewsContext } from '../contexts/NewsContext';
 import { usePageInsets } from '../hooks/usePageInsets';
 import { surfaces } from '../styles/surfaces';
-import { FadeAbove } from './FadeAbove';
+import { PageFoot } from './PageFoot';
 import { PageHeader, type PageHeaderProps } from './PageHeader';
 import { ScrollArea } from './ScrollArea';
 
@@ -29,6 +29,7 @@ export function Page({
   ...header
 }: PageProps): ReactElement {
   const insets = usePageInsets();
+  const news = useContext(NewsContext);
   return (
     <KeyboardAvoidingView
       behavior="padding"
@@ -36,7 +37,7 @@ export function Page({
     >
       <ScrollArea
         style={styles.area}
-        covered={footer ? 0 : insets.bottom - spacing.betweenCards}
+        covered={footer || news ? 0 : insets.bottom - spacing.betweenCards}
         contentContainerStyle={[
           surfaces.column,
           styles.content,
@@ -47,18 +48,7 @@ export function Page({
         {title && <PageHeader title={title} {...header} />}
         {children}
       </ScrollArea>
-      {footer && (
-        <View
-          style={[
-            surfaces.column,
-            styles.footer,
-            { paddingBottom: insets.bottom },
-          ]}
-        >
-          <FadeAbove ground={palette.page} />
-          {footer}
-        </View>
-      )}
+      <PageFoot>{footer}</PageFoot>
     </KeyboardAvoidingView>
   );
 }
@@ -71,5 +61,4 @@ const styles = StyleSheet.create({
     paddingTop: 8,
     gap: spacing.betweenCards,
   },
-  footer: { paddingHorizontal: spacing.gutter, paddingTop: 4, gap: 8 },
 });

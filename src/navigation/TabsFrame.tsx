@@ -5,7 +5,6 @@ import { useStore } from 'zustand';
 import { CheckingAccount } from '../components/sync/CheckingAccount';
 import { OtherAccountSheet } from '../components/sync/OtherAccountSheet';
 import { PickRunSheet } from '../components/sync/PickRunSheet';
-import { TopBanner } from '../components/sync/TopBanner';
 import { MissedDaySheet } from '../components/today/MissedDaySheet';
 import { useUser } from '../contexts/UserContext';
 import { useChallenge } from '../hooks/useChallenge';
@@ -54,7 +53,6 @@ function Question(): ReactElement | null {
 export function TabsFrame({ children }: { children: ReactNode }): ReactElement {
   return (
     <View style={surfaces.page}>
-      <TopBanner />
       {children}
       <Question />
     </View>

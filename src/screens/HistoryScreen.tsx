@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Explainer } from '../components/Explainer';
 import { HistoryHeader } from '../components/history/HistoryHeader';
 import { HistoryListRow } from '../components/history/HistoryListRow';
+import { PageFoot } from '../components/PageFoot';
 import { hues, spacing } from '../constants/theme';
 import { useHistoryRows, type HistoryRow } from '../hooks/useHistoryRows';
 import { usePageInsets } from '../hooks/usePageInsets';
@@ -55,6 +56,7 @@ export function HistoryScreen(): ReactElement {
           { paddingBottom: insets.bottom },
         ]}
       />
+      <PageFoot />
     </View>
   );
 }

@@ -120,7 +120,7 @@ export function NoOpenDayPage({
         </>
       }
     >
-      {!reopen && <ClockWarning />}
+      {!reopen && <ClockWarning only="phone" />}
       <LapseWarning />
       <View style={[surfaces.middle, styles.hero]}>{hero}</View>
     </Page>

@@ -158,7 +158,7 @@ export function OpenDayPage({
         contentStyle={styles.page}
         footer={<Snackbar checklist={checklist} />}
       >
-        <ClockWarning />
+        <ClockWarning only="phone" />
         <LapseWarning />
         {waitingMode && <WaitingBanner mode={waitingMode} />}
         {weekFirst && <WeekRings />}

@@ -13,7 +13,9 @@ import type { Attempt } from '../../rules/model';
 import { wallClock, type Moment } from '../../rules/wallClock';
 import type { ExplainerProps } from '../Explainer';
 
-interface ClockCopy {
+export interface ClockCopy {
+  /** The phone knows from the first frame. The server's word arrives while the user is tapping. */
+  foundBy: 'phone' | 'server';
   title: string;
   detail: string;
 }
@@ -66,9 +68,11 @@ export function clockCopy(
   clockSkewMs: number | null,
 ): ClockCopy | undefined {
   const reopen = attempt && reopenCopy(attempt, moment, clockSkewMs);
-  if (reopen) return { title: reopen.title, detail: reopen.lines[0] };
+  if (reopen)
+    return { foundBy: 'phone', title: reopen.title, detail: reopen.lines[0] };
   if (attempt && clockTrouble(attempt, moment)) {
     return {
+      foundBy: 'phone',
       title: 'This phone’s clock is or was wrong',
       detail: troubleAdvice(attempt, moment),
     };
@@ -80,11 +84,13 @@ export function clockCopy(
   const gap = formatDuration(Math.round(Math.abs(clockSkewMs) / step) * step);
   return clockSkewMs > 0
     ? {
+        foundBy: 'server',
         title: `This phone’s clock is ${gap} ahead`,
         detail:
           'Correct it before you log or start anything, and days that closed early will reopen.',
       }
     : {
+        foundBy: 'server',
         title: `This phone’s clock is ${gap} slow`,
         detail: slowAdvice(attempt, {
           ...moment,

@@ -1,15 +1,15 @@
-import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useIsFocused } from '@react-navigation/native';
+import type { ReactElement, ReactNode } from 'react';
 import { useStore } from 'zustand';
-import { hues, spacing } from '../../constants/theme';
-import { useUser } from '../../contexts/UserContext';
-import { useProfile } from '../../hooks/useProfile';
-import { useSync } from '../../hooks/useSync';
-import { acceptUpdate, appUpdate } from '../../services/offlineCopy';
-import { surfaces } from '../../styles/surfaces';
-import { Banner, type BannerProps } from '../Banner';
-import { runName } from './syncCopy';
+import type { BannerProps } from '../components/Banner';
+import { runName } from '../components/sync/syncCopy';
+import { useClockBanner } from '../components/today/ClockWarning';
+import { hues } from '../constants/theme';
+import { NewsContext } from '../contexts/NewsContext';
+import { useUser } from '../contexts/UserContext';
+import { useProfile } from '../hooks/useProfile';
+import { useSync } from '../hooks/useSync';
+import { acceptUpdate, appUpdate } from '../services/offlineCopy';
 
 function useMostUrgent(): BannerProps | undefined {
   const { writer, link, profile } = useUser();
@@ -19,6 +19,7 @@ function useMostUrgent(): BannerProps | undefined {
   const offline = useSync(
     state => !!state.restoring && state.waitingForConnection,
   );
+  const clock = useClockBanner('server');
   const { worker } = useStore(appUpdate);
   const noticeDue = useProfile(state => state.accountNoticeDue);
   const saved = useStore(link.state, state => state.savedAt !== undefined);
@@ -34,6 +35,7 @@ function useMostUrgent(): BannerProps | undefined {
       action: { label: 'Retry', onPress: () => void writer.flush() },
     };
   }
+  if (clock) return clock;
   // After the failing write, whose change a reload would lose.
   if (worker) {
     return {
@@ -77,25 +79,15 @@ function useMostUrgent(): BannerProps | undefined {
   return undefined;
 }
 
-/** Sits above the tabs: a failing write, an update, or news from the account. */
-export function TopBanner(): ReactElement | null {
-  const banner = useMostUrgent();
-  const { top } = useSafeAreaInsets();
-  if (!banner) return null;
-  // The page below leaves room for the status bar too; the negative margin takes that back.
+/** Gives the open tab its news: a failing write, a wrong clock, an update, or word from the account. */
+export function NewsProvider({
+  children,
+}: {
+  children: ReactNode;
+}): ReactElement {
+  const news = useMostUrgent();
+  const focused = useIsFocused();
   return (
-    <View
-      style={[
-        surfaces.column,
-        styles.banner,
-        { marginTop: top, marginBottom: -top },
-      ]}
-    >
-      <Banner {...banner} />
-    </View>
+    <NewsContext value={focused ? news : undefined}>{children}</NewsContext>
   );
 }
-
-const styles = StyleSheet.create({
-  banner: { zIndex: 1, paddingHorizontal: spacing.gutter, paddingTop: 8 },
-});

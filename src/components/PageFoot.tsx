@@ -1,0 +1,33 @@
+import { useContext, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { palette, spacing } from '../constants/theme';
+import { NewsContext } from '../contexts/NewsContext';
+import { usePageInsets } from '../hooks/usePageInsets';
+import { surfaces } from '../styles/surfaces';
+import { Banner } from './Banner';
+import { FadeAbove } from './FadeAbove';
+
+/**
+ * What stays in view beneath a page. News comes and goes by itself, so it sits
+ * between the content and the buttons, where it moves neither under a finger.
+ */
+export function PageFoot({
+  children,
+}: {
+  children?: ReactNode;
+}): ReactElement | null {
+  const news = useContext(NewsContext);
+  const { bottom } = usePageInsets();
+  if (!news && !children) return null;
+  return (
+    <View style={[surfaces.column, styles.foot, { paddingBottom: bottom }]}>
+      <FadeAbove ground={palette.page} />
+      {news && <Banner key={news.icon} {...news} />}
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  foot: { paddingHorizontal: spacing.gutter, paddingTop: 4, gap: 8 },
+});
