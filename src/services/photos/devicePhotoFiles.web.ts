@@ -1,24 +1,36 @@
-import { createStore, delMany, getMany, keys, setMany } from 'idb-keyval';
+import { createStore, delMany, get, getMany, keys, setMany } from 'idb-keyval';
 import { PHOTO_DATABASE, PHOTO_TABLE, photoKey } from './browserPhotoKeys';
 import { readBlob, shrunkJpeg, withImage } from './canvas';
 import type { PhotoFiles } from './photoFiles';
 
 const table = createStore(PHOTO_DATABASE, PHOTO_TABLE);
 
-let batch: { keys: string[]; blobs: Promise<(Blob | undefined)[]> } | undefined;
+/** A blob's own address costs several trips to the browser's main process, which add up over a grid of tiles. */
+function dataUrlOf(blob: Blob): Promise<string | null> {
+  return new Promise(resolve => {
+    const reader = new FileReader();
+    reader.onloadend = () => resolve(reader.result as string | null);
+    reader.readAsDataURL(blob);
+  });
+}
 
-/** Photos that are asked for together are read together, so that a week's tiles are drawn in one frame. */
-async function read(key: string): Promise<Blob | undefined> {
+let batch:
+  { keys: string[]; uris: Promise<(string | null | undefined)[]> } | undefined;
+
+/** Thumbnails that are asked for together are read together, so that a week's tiles are drawn in one frame. */
+async function openThumbnail(key: string): ReturnType<PhotoFiles['open']> {
   if (!batch) {
     const keys: string[] = [];
-    const blobs = Promise.resolve().then(() => {
+    const uris = Promise.resolve().then(async () => {
       batch = undefined;
-      return getMany<Blob | undefined>(keys, table);
+      const blobs = await getMany<Blob | undefined>(keys, table);
+      return Promise.all(blobs.map(blob => blob && dataUrlOf(blob)));
     });
-    batch = { keys, blobs };
+    batch = { keys, uris };
   }
   const index = batch.keys.push(key) - 1;
-  return (await batch.blobs)[index];
+  const uri = (await batch.uris)[index];
+  return uri ? { uri, release() {} } : null;
 }
 
 /** Photos as blobs in IndexedDB. A photo and its thumbnail come and go in one transaction. */
@@ -68,7 +80,9 @@ export function openPhotoFiles(userKey: string): PhotoFiles {
     },
 
     async open(file, size) {
-      const blob = await read(photoKey(userKey, size, file));
+      const key = photoKey(userKey, size, file);
+      if (size === 'thumbnail') return openThumbnail(key);
+      const blob = await get<Blob>(key, table);
       if (!blob) return null;
       const uri = URL.createObjectURL(blob);
       return { uri, release: () => URL.revokeObjectURL(uri) };
