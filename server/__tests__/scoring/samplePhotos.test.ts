@@ -184,6 +184,16 @@ const NO_CHANGE = {
     },
   );
 
+  test.each([5.5, 7])(
+    'a tilt of %d° that a narrower waist hides is not read as wider legs',
+    async degrees => {
+      const slimmer = reshape(WAISTLINES[STANDING], -0.1);
+      expect(
+        changesIn(await scoreEdit(STANDING, slimmer, tilt(degrees))),
+      ).toEqual(['waist narrower']);
+    },
+  );
+
   test('a much narrower waist does not pull the fit to one side', async () => {
     const changes = changesIn(
       await scoreEdit(STANDING, reshape(WAISTLINES[STANDING], -0.25)),

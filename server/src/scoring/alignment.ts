@@ -25,6 +25,8 @@ export interface Alignment extends Overlay {
   tilt: number;
   /** The best overlay with no tilt. */
   untilted: Overlay;
+  /** The overlays at other tilts that fit about as well as this one or better. */
+  rivals: Overlay[];
   /** The typical gap that no change of width explains, in torso lengths. */
   error: number;
   /** The share of either outline with nothing near it in the other photo. */
@@ -59,9 +61,12 @@ const MARKINGS_WEIGHT = 0.6;
 // Holding the spines together stops a fit that matches one side only.
 const SPINE_WEIGHT = 40;
 const MIRRORING_COST = 0.1;
+/** Fits whose costs differ by less than this cannot be told apart. */
+const CLOSE_CALL = 0.05;
+
 // A tilt can also explain away a real change, so it has to earn its place.
-const tiltingCost = (degrees: number): number =>
-  degrees === 0 ? 0 : 0.03 + 0.008 * Math.abs(degrees);
+const costWithTilt = ({ cost, tilt }: TiltedCandidate): number =>
+  tilt === 0 ? cost : cost + 0.03 + 0.008 * Math.abs(tilt);
 
 const cheaper = <Fit extends Candidate>(one: Fit, other: Fit): Fit =>
   other.cost < one.cost ? other : one;
@@ -146,19 +151,17 @@ function bestFit(
 }
 
 /** Far from the true tilt all fits are equally poor, so the whole span is tried first. */
-function bestTilt(
+function tiltedFits(
   untilted: Candidate,
   fitOf: (compared: Silhouette) => Candidate,
-): TiltedCandidate {
+): TiltedCandidate[] {
   const fitAt = (tilt: number): TiltedCandidate => ({
     ...fitOf(tiltSilhouette(untilted.compared, tilt)),
     tilt,
   });
   const coarse = [{ ...untilted, tilt: 0 }, ...COARSE_TILTS.map(fitAt)];
   const nearest = coarse.reduce(cheaper).tilt;
-  return [...coarse, ...FINE_TILTS.map(step => fitAt(nearest + step))]
-    .map(fit => ({ ...fit, cost: fit.cost + tiltingCost(fit.tilt) }))
-    .reduce(cheaper);
+  return [...coarse, ...FINE_TILTS.map(step => fitAt(nearest + step))];
 }
 
 /**
@@ -174,7 +177,10 @@ export function align(baseline: Silhouette, other: Silhouette): Alignment {
   const mirrored = fitOf(mirrorSilhouette(other));
   const untilted =
     mirrored.cost + MIRRORING_COST < plain.cost ? mirrored : plain;
-  const { compared, toCompared, matches, tilt } = bestTilt(untilted, fitOf);
+  const fits = tiltedFits(untilted, fitOf);
+  const { compared, toCompared, matches, tilt, cost } = fits.reduce(
+    (one, other) => (costWithTilt(other) < costWithTilt(one) ? other : one),
+  );
   const strayShare = Math.max(
     strayShareOf(baseline, compared, toCompared),
     strayShareOf(compared, baseline, invert(toCompared)),
@@ -184,6 +190,9 @@ export function align(baseline: Silhouette, other: Silhouette): Alignment {
     toCompared,
     tilt,
     untilted,
+    rivals: fits.filter(
+      fit => fit.tilt !== tilt && fit.cost < cost + CLOSE_CALL,
+    ),
     strayShare,
     error: unexplainedGap(matches),
   };

@@ -19,6 +19,14 @@ export interface Comparison {
 
 const UNDER_TROUSERS: BodyArea[] = ['hips', 'legs'];
 
+/** How much of a change is missing from the reading that finds least of it. */
+function disputedPart(change: number, readings: number[]): number {
+  return Math.max(
+    0,
+    ...readings.map(other => Math.sign(change) * (change - other)),
+  );
+}
+
 export function compareSilhouettes(
   baseline: Silhouette,
   compared: Silhouette,
@@ -27,6 +35,7 @@ export function compareSilhouettes(
   const widths = measureWidths(baseline, alignment);
   const untilted =
     alignment.tilt === 0 ? widths : measureWidths(baseline, alignment.untilted);
+  const rivals = alignment.rivals.map(rival => measureWidths(baseline, rival));
   const otherClothes = changedGarments(baseline, compared);
   const { confidence, reason, doubt } = judge(
     baseline,
@@ -49,6 +58,10 @@ export function compareSilhouettes(
       scatter: width.scatter,
       alignmentError: alignment.error,
       tiltEffect: width.change - (untilted.changes[area] ?? width).change,
+      disputed: disputedPart(
+        width.change,
+        rivals.flatMap(({ changes }) => changes[area]?.change ?? []),
+      ),
       armSwing,
       blurDifference,
       waistIsHidden: widths.behindArms.includes('waist'),

@@ -26,6 +26,8 @@ interface Evidence {
   alignmentError: number;
   /** How much of the change came from allowing for a tilt, which is only a guess. */
   tiltEffect: number;
+  /** How much of the change goes away at another tilt that fits as well. A changed outline hides a slight tilt. */
+  disputed: number;
   /** How far the upper arms turned, in degrees. */
   armSwing: number;
   /** How much hazier one outline is, in torso lengths. A hazy edge is found farther in. */
@@ -49,5 +51,6 @@ export function noiseOf(area: BodyArea, evidence: Evidence): number {
     evidence.isInOtherClothes ? OTHER_CLOTHES : 0,
   );
   // Slight doubt costs little; at the edge of low confidence the noise is fourfold.
-  return noise * (1 + 3 * Math.min(evidence.doubt, MOST_DOUBT) ** 4);
+  const forDoubt = 1 + 3 * Math.min(evidence.doubt, MOST_DOUBT) ** 4;
+  return noise * forDoubt + evidence.disputed;
 }
