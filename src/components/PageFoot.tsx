@@ -1,11 +1,17 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useContext, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { palette, spacing } from '../constants/theme';
 import { NewsContext } from '../contexts/NewsContext';
 import { usePageInsets } from '../hooks/usePageInsets';
 import { surfaces } from '../styles/surfaces';
-import { Banner } from './Banner';
+import { Banner, type BannerProps } from './Banner';
 import { FadeAbove } from './FadeAbove';
+
+/** Tabs out of view stay mounted, and would each announce it. */
+function News(banner: BannerProps): ReactElement | null {
+  return useIsFocused() ? <Banner {...banner} /> : null;
+}
 
 /**
  * What stays in view beneath a page. News comes and goes by itself, so it sits
@@ -22,7 +28,7 @@ export function PageFoot({
   return (
     <View style={[surfaces.column, styles.foot, { paddingBottom: bottom }]}>
       <FadeAbove ground={palette.page} />
-      {news && <Banner key={news.icon} {...news} />}
+      {news && <News key={news.icon} {...news} />}
       {children}
     </View>
   );

@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { useStore } from 'zustand';
 import type { BannerProps } from '../components/Banner';
@@ -79,15 +78,11 @@ function useMostUrgent(): BannerProps | undefined {
   return undefined;
 }
 
-/** Gives the open tab its news: a failing write, a wrong clock, an update, or word from the account. */
+/** Gives the tabs their news: a failing write, a wrong clock, an update, or word from the account. */
 export function NewsProvider({
   children,
 }: {
   children: ReactNode;
 }): ReactElement {
-  const news = useMostUrgent();
-  const focused = useIsFocused();
-  return (
-    <NewsContext value={focused ? news : undefined}>{children}</NewsContext>
-  );
+  return <NewsContext value={useMostUrgent()}>{children}</NewsContext>;
 }

@@ -7,7 +7,6 @@ import { HistoryScreen } from '../screens/HistoryScreen';
 import { TodayScreen } from '../screens/TodayScreen';
 import { SettingsScreen } from '../screens/SettingsScreen';
 import { FloatingTabBar } from './FloatingTabBar';
-import { NewsProvider } from './NewsProvider';
 import type { TabRoutes } from './routes';
 import { ProgressStack } from './stacks/ProgressStack';
 import { TabScene } from './TabScene';
@@ -19,9 +18,7 @@ const tabBar = (props: BottomTabBarProps): ReactElement => (
 );
 
 const scene = ({ children }: { children: ReactElement }): ReactElement => (
-  <TabScene>
-    <NewsProvider>{children}</NewsProvider>
-  </TabScene>
+  <TabScene>{children}</TabScene>
 );
 
 // With inline requires, `getComponent` leaves a screen's modules unloaded until it opens.

@@ -17,6 +17,7 @@ import {
   missWaits,
 } from '../store/challenge/challengeState';
 import { surfaces } from '../styles/surfaces';
+import { NewsProvider } from './NewsProvider';
 
 /** Another phone may have finished the day, so the account gets this long before a miss shows. */
 const MISS_WAIT_MS = 3000;
@@ -53,7 +54,7 @@ function Question(): ReactElement | null {
 export function TabsFrame({ children }: { children: ReactNode }): ReactElement {
   return (
     <View style={surfaces.page}>
-      {children}
+      <NewsProvider>{children}</NewsProvider>
       <Question />
     </View>
   );
