@@ -35,7 +35,7 @@ test('the demo shows targets, water, notes, scores, a reset, a finish and Winter
 
   await phone.button('Next day').click();
   await phone.button('Next day').click();
-  await expect(phone.sheet).toContainText('71 days');
+  await expect(phone.sheet).toContainText('71 days done');
 
   await page.reload();
   await shows('Day 71 of 75');

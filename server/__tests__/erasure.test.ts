@@ -14,10 +14,12 @@ beforeAll(async () => {
 afterAll(() => server.close());
 
 function filesHolding(texts: string[]): string[] {
+  // A page header in the log can cut a text in two, which leaves one of its ends whole.
+  const ends = texts.flatMap(text => [text.slice(0, 16), text.slice(-16)]);
   return filesUnder(server.dataDir)
     .filter(path => {
       const content = readFileSync(path);
-      return texts.some(text => content.includes(text));
+      return ends.some(end => content.includes(end));
     })
     .map(path => relative(server.dataDir, path));
 }
@@ -47,10 +49,7 @@ async function usedAccount(): Promise<{ me: SignedIn; traces: string[] }> {
     record: { note },
   });
   const traces = [email, outline!, oldNote!, note!, setting!];
-  // A page header in the log can cut a text in two, which leaves one of its ends whole.
-  const isStored = (trace: string) =>
-    filesHolding([trace.slice(0, 16), trace.slice(-16)]).length > 0;
-  expect(traces.filter(isStored)).toEqual(traces);
+  for (const trace of traces) expect(filesHolding([trace])).not.toEqual([]);
   return { me, traces };
 }
 

@@ -59,14 +59,14 @@ test('a file without a hash keeps its type, and is checked on every load', async
 });
 
 test.each([
-  '/photos/key',
-  '/auth/code',
-  '/missing.js',
-  '/..%2Fprivate.txt',
-  '/%00',
-])('%s is an error, not the page', async path => {
+  ['/photos/key', 401],
+  ['/auth/code', 404],
+  ['/missing.js', 404],
+  ['/..%2Fprivate.txt', 404],
+  ['/%00', 400],
+])('%s is a %d, not the page', async (path, status) => {
   const response = await open(path);
-  expect([400, 401, 404]).toContain(response.status);
+  expect(response.status).toBe(status);
   expect(await response.json()).toHaveProperty('error.code');
 });
 
