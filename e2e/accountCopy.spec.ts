@@ -86,7 +86,7 @@ test('a user from 1.0.0 is told once that the account keeps their days', async (
   await phone.launch(NOON);
   const notice = page.getByText('Your days are now kept in your account');
   await expect(notice).toBeVisible();
-  await phone.button('OK').click();
+  await phone.button('OK').dblclick();
   await phone.reopen(NOON);
   await phone.openTab('Settings');
   await expect(page.getByText('Your days are in your account')).toBeVisible();

@@ -45,7 +45,7 @@ test('a second tab takes over, and the first can take back with nothing lost', a
   await expect(second.task('Water')).toBeChecked();
   await second.tick('Read');
 
-  await phone.button('Use here').click();
+  await phone.button('Use here').dblclick();
   await expect(phone.task('Read')).toBeChecked();
   await expect(heading(second, 'Daykeep is open in another tab')).toBeVisible();
 });

@@ -159,7 +159,7 @@ test('an update is offered, and the open tab works on until it is accepted', asy
   await phone.tick('Read');
   await expect(page).toHaveTitle('Daykeep');
 
-  await phone.button('Update').click();
+  await phone.button('Update').dblclick();
   await expect(page).toHaveTitle('Newer');
   await expect(phone.task('Read')).toBeChecked();
   await expect(phone.button('Update')).toBeHidden();
