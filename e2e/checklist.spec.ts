@@ -118,6 +118,16 @@ test('check 7: Undo unticks Read and leaves no entry', async ({ phone }) => {
   });
 });
 
+/** Runs in the page. Writes fail until `window.name` is cleared. */
+function failWritesWhileFull(): void {
+  const { setItem } = Storage.prototype;
+  Storage.prototype.setItem = function (key, value) {
+    if (window.name === 'full') throw new Error('No room.');
+    setItem.call(this, key, value);
+  };
+  window.name = 'full';
+}
+
 test.describe('on a hard Day 2', () => {
   test.beforeEach(({ phone }) =>
     phone.open(at(12, '09:00'), [
@@ -373,6 +383,26 @@ test.describe('on a hard Day 2', () => {
     expect((await phone.storedAttempt()).days[1]!.done).toEqual(['diet']);
   });
 
+  test('news that leaves moves no row of a page that is scrolled to its end', async ({
+    phone,
+    page,
+  }) => {
+    await page.setViewportSize({ width: 375, height: 667 });
+    await page.evaluate(failWritesWhileFull);
+    await phone.tick('First workout');
+    await expect(page.getByRole('alert')).toContainText('not saved');
+    await page.mouse.wheel(0, 2000);
+    await expect(phone.button(/^Monday 11 January/)).toBeInViewport({
+      ratio: 1,
+    });
+    await expect(page.getByTestId('more-below')).toBeHidden();
+    const row = await phone.task('Diet').boundingBox();
+
+    await page.evaluate(() => (window.name = ''));
+    await expect(page.getByRole('alert')).toBeHidden();
+    expect(await phone.task('Diet').boundingBox()).toEqual(row);
+  });
+
   test('a day is not called done until it is stored', async ({
     phone,
     page,
@@ -380,14 +410,7 @@ test.describe('on a hard Day 2', () => {
     await phone.tick('First workout', 'Second workout', 'Water', 'Read');
     await phone.takePhoto();
     await page.clock.pauseAt(at(12, '09:30'));
-    await page.evaluate(() => {
-      const { setItem } = Storage.prototype;
-      Storage.prototype.setItem = function (key, value) {
-        if (window.name === 'full') throw new Error('No room.');
-        setItem.call(this, key, value);
-      };
-      window.name = 'full';
-    });
+    await page.evaluate(failWritesWhileFull);
     await phone.tick('Diet');
     await expect(page.getByText('All ticked, but not saved')).toBeVisible();
     await expect(page.getByText(/Day 2 (done|complete)/)).toHaveCount(0);

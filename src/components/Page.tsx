@@ -1,4 +1,4 @@
-import { useContext, type ReactElement, type ReactNode } from 'react';
+import { useContext, useState, type ReactElement, type ReactNode } from 'react';
 import {
   KeyboardAvoidingView,
   StyleSheet,
@@ -30,6 +30,8 @@ export function Page({
 }: PageProps): ReactElement {
   const insets = usePageInsets();
   const news = useContext(NewsContext);
+  const [newsHeight, setNewsHeight] = useState(0);
+  const hasFoot = footer || news;
   return (
     <KeyboardAvoidingView
       behavior="padding"
@@ -37,18 +39,19 @@ export function Page({
     >
       <ScrollArea
         style={styles.area}
-        covered={footer || news ? 0 : insets.bottom - spacing.betweenCards}
+        covered={hasFoot ? 0 : insets.bottom - spacing.betweenCards}
+        freed={news ? 0 : newsHeight}
         contentContainerStyle={[
           surfaces.column,
           styles.content,
-          { paddingBottom: footer ? spacing.betweenSections : insets.bottom },
+          { paddingBottom: hasFoot ? spacing.betweenSections : insets.bottom },
           contentStyle,
         ]}
       >
         {title && <PageHeader title={title} {...header} />}
         {children}
       </ScrollArea>
-      <PageFoot>{footer}</PageFoot>
+      <PageFoot onNewsHeight={setNewsHeight}>{footer}</PageFoot>
     </KeyboardAvoidingView>
   );
 }

@@ -8,9 +8,24 @@ import { surfaces } from '../styles/surfaces';
 import { Banner, type BannerProps } from './Banner';
 import { FadeAbove } from './FadeAbove';
 
+interface PageFootProps {
+  children?: ReactNode;
+  onNewsHeight?(height: number): void;
+}
+
 /** Tabs out of view stay mounted, and would each announce it. */
-function News(banner: BannerProps): ReactElement | null {
-  return useIsFocused() ? <Banner {...banner} /> : null;
+function News({
+  banner,
+  onHeight,
+}: {
+  banner: BannerProps;
+  onHeight?(height: number): void;
+}): ReactElement | null {
+  return useIsFocused() ? (
+    <View onLayout={({ nativeEvent }) => onHeight?.(nativeEvent.layout.height)}>
+      <Banner {...banner} />
+    </View>
+  ) : null;
 }
 
 /**
@@ -19,16 +34,15 @@ function News(banner: BannerProps): ReactElement | null {
  */
 export function PageFoot({
   children,
-}: {
-  children?: ReactNode;
-}): ReactElement | null {
+  onNewsHeight,
+}: PageFootProps): ReactElement | null {
   const news = useContext(NewsContext);
   const { bottom } = usePageInsets();
   if (!news && !children) return null;
   return (
     <View style={[surfaces.column, styles.foot, { paddingBottom: bottom }]}>
       <FadeAbove ground={palette.page} />
-      {news && <News key={news.icon} {...news} />}
+      {news && <News key={news.icon} banner={news} onHeight={onNewsHeight} />}
       {children}
     </View>
   );

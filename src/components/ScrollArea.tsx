@@ -15,12 +15,16 @@ type ScrollAreaProps = Pick<
 > & {
   /** How much of the area's foot lies under a bar. */
   covered?: number;
+  /** Height that the area has gained. The content gains it too while scrolled, or its end would pull everything down. */
+  freed?: number;
 };
 
 /** Scrolls down, and shows an arrow while it is at the top with more below. */
 export function ScrollArea({
   style,
   covered = 0,
+  freed = 0,
+  children,
   ...scroller
 }: ScrollAreaProps): ReactElement {
   const [height, setHeight] = useState(Infinity);
@@ -41,7 +45,12 @@ export function ScrollArea({
           setAtTop(nativeEvent.contentOffset.y < spacing.gutter)
         }
         {...scroller}
-      />
+      >
+        {children}
+        {freed > 0 && !atTop && (
+          <View style={{ height: freed + spacing.gutter }} />
+        )}
+      </ScrollView>
       {hasMore && atTop && (
         <View
           testID="more-below"
