@@ -1,3 +1,4 @@
+import { join } from 'node:path';
 import fc from 'fast-check';
 import * as z from 'zod/mini';
 import { emailSchema } from '../../contract/auth';
@@ -95,10 +96,10 @@ describe('codes', () => {
 
   test('belong to their address, and are replaced by the next one', async () => {
     const email = newEmail();
-    const [old, latest] = [
-      await guest.askForCode(email),
-      await guest.askForCode(email),
-    ];
+    const old = await guest.askForCode(email);
+    let latest = old;
+    // The same digits can be drawn twice.
+    while (latest === old) latest = await guest.askForCode(email);
     expect((await verify(newEmail(), latest)).status).toBe(400);
     expect((await verify(email, old)).status).toBe(400);
     expect((await verify(email, latest)).status).toBe(200);
@@ -129,6 +130,22 @@ describe('codes', () => {
     expect(Number(reply.headers.get('retry-after'))).toBeGreaterThan(0);
     expect(server.codesFor(email)).toHaveLength(5);
     expect((await verify(email, server.codesFor(email)[4]!)).status).toBe(200);
+  });
+
+  test('work again when the same digits are drawn again', async () => {
+    const preload = JSON.stringify(join(__dirname, 'support/repeatCodes.js'));
+    const repeating = await startScripted({
+      smtp: true,
+      env: { NODE_OPTIONS: `--require ${preload}` },
+    });
+    try {
+      const email = newEmail();
+      const { user } = (await signIn(repeating, email)).session;
+      expect((await signIn(repeating, email)).session.user).toEqual(user);
+      expect(repeating.codesFor(email)).toEqual(['000042', '000042']);
+    } finally {
+      await repeating.close();
+    }
   });
 });
 

@@ -287,6 +287,7 @@ describe('no stray copy stays on the server', () => {
         expect(rig.reportError).not.toHaveBeenCalled();
         expect(jest.getTimerCount()).toBe(0);
       }),
+      { seed: 75, numRuns: 200 },
     );
   }, 120_000);
 });

@@ -75,5 +75,6 @@ test('any estimates give a valid score, above 0 just when an area changed', () =
         ),
       );
     }),
+    { seed: 75, numRuns: 1000 },
   );
 });

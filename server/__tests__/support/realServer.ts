@@ -121,9 +121,16 @@ export class RealServer {
   ): Promise<string> {
     const earlier = this.codesFor(email);
     await ask();
+    // The same digits can come twice, and printed codes are listed by process,
+    // so the new code is the one where the two lists first differ.
     return eventually(() =>
-      this.codesFor(email).find(code => !earlier.includes(code)),
-    );
+      this.codesFor(email).find((code, place) => code !== earlier[place]),
+    ).catch(() => {
+      const lastMail = JSON.stringify(this.mailbox?.messages.at(-1));
+      throw new Error(
+        `No code for ${email} after [${earlier}]. Last mail: ${lastMail}\n${this.output}`,
+      );
+    });
   }
 
   photoFiles(): string[] {
