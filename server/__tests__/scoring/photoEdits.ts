@@ -166,8 +166,9 @@ export type Waistline = readonly [left: number, right: number, y: number];
 
 /**
  * Changes the trunk's width around the line, where −0.1 is 10% narrower. The
- * arms move with it and keep their thickness. It uses nothing that the scorer
- * found. `height` is how much takes the whole change, in waist widths.
+ * arms move with it, so one that slopes where the change fades is sheared: a
+ * change of 0.2 can thin it by 14%. It uses nothing that the scorer found.
+ * `height` is how much takes the whole change, in waist widths.
  */
 export const reshape =
   ([left, right, line]: Waistline, change: number, height = 0.4): Edit =>
