@@ -383,24 +383,55 @@ test.describe('on a hard Day 2', () => {
     expect((await phone.storedAttempt()).days[1]!.done).toEqual(['diet']);
   });
 
-  test('news that leaves moves no row of a page that is scrolled to its end', async ({
+  for (const [leaves, serverTime, banners] of [
+    ['leaves', '09:00', 0],
+    ['gives way to shorter news', '12:00', 1],
+  ] as const) {
+    test(`news that ${leaves} moves no row of a page that is scrolled to its end`, async ({
+      phone,
+      page,
+    }) => {
+      await page.setViewportSize({ width: 375, height: 667 });
+      await phone.reopen(at(12, '09:00'), at(12, serverTime));
+      const clockWarning = page.getByText(/clock is .* slow/);
+      await expect(clockWarning).toHaveCount(banners);
+      await page.evaluate(failWritesWhileFull);
+      await phone.tick('First workout');
+      await expect(page.getByRole('alert')).toContainText('not saved');
+      await page.mouse.wheel(0, 2000);
+      await expect(phone.button(/^Monday 11 January/)).toBeInViewport({
+        ratio: 1,
+      });
+      await expect(page.getByTestId('more-below')).toBeHidden();
+      const row = await phone.task('Diet').boundingBox();
+
+      await page.evaluate(() => (window.name = ''));
+      await expect(page.getByRole('alert')).toBeHidden();
+      await expect(clockWarning).toHaveCount(banners);
+      expect(await phone.task('Diet').boundingBox()).toEqual(row);
+    });
+  }
+
+  test('news that leaves moves nothing in a History that is scrolled to its end', async ({
     phone,
     page,
   }) => {
-    await page.setViewportSize({ width: 375, height: 667 });
+    await page.setViewportSize({ width: 320, height: 568 });
     await page.evaluate(failWritesWhileFull);
     await phone.tick('First workout');
+    await phone.openTab('History');
     await expect(page.getByRole('alert')).toContainText('not saved');
+    const week = page.getByRole('group', { name: 'Week 1', exact: true });
+    await expect(week).toBeVisible();
+    const unscrolled = await week.boundingBox();
+    await page.mouse.move(160, 150);
     await page.mouse.wheel(0, 2000);
-    await expect(phone.button(/^Monday 11 January/)).toBeInViewport({
-      ratio: 1,
-    });
-    await expect(page.getByTestId('more-below')).toBeHidden();
-    const row = await phone.task('Diet').boundingBox();
+    await expect.poll(() => week.boundingBox()).not.toEqual(unscrolled);
+    const scrolled = await week.boundingBox();
 
     await page.evaluate(() => (window.name = ''));
     await expect(page.getByRole('alert')).toBeHidden();
-    expect(await phone.task('Diet').boundingBox()).toEqual(row);
+    expect(await week.boundingBox()).toEqual(scrolled);
   });
 
   test('a day is not called done until it is stored', async ({

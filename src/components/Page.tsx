@@ -1,4 +1,4 @@
-import { useContext, useState, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import {
   KeyboardAvoidingView,
   StyleSheet,
@@ -6,7 +6,7 @@ import {
   type ViewStyle,
 } from 'react-native';
 import { spacing } from '../constants/theme';
-import { NewsContext } from '../contexts/NewsContext';
+import { useNewsRoom } from '../hooks/useNewsRoom';
 import { usePageInsets } from '../hooks/usePageInsets';
 import { surfaces } from '../styles/surfaces';
 import { PageFoot } from './PageFoot';
@@ -29,9 +29,8 @@ export function Page({
   ...header
 }: PageProps): ReactElement {
   const insets = usePageInsets();
-  const news = useContext(NewsContext);
-  const [newsHeight, setNewsHeight] = useState(0);
-  const hasFoot = footer || news;
+  const { hasNews, freed, onNewsHeight } = useNewsRoom();
+  const hasFoot = footer || hasNews;
   return (
     <KeyboardAvoidingView
       behavior="padding"
@@ -40,7 +39,7 @@ export function Page({
       <ScrollArea
         style={styles.area}
         covered={hasFoot ? 0 : insets.bottom - spacing.betweenCards}
-        freed={news ? 0 : newsHeight}
+        freed={freed}
         contentContainerStyle={[
           surfaces.column,
           styles.content,
@@ -51,7 +50,7 @@ export function Page({
         {title && <PageHeader title={title} {...header} />}
         {children}
       </ScrollArea>
-      <PageFoot onNewsHeight={setNewsHeight}>{footer}</PageFoot>
+      <PageFoot onNewsHeight={onNewsHeight}>{footer}</PageFoot>
     </KeyboardAvoidingView>
   );
 }

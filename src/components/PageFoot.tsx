@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useContext, type ReactElement, type ReactNode } from 'react';
+import { useContext, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { palette, spacing } from '../constants/theme';
 import { NewsContext } from '../contexts/NewsContext';
@@ -10,7 +10,7 @@ import { FadeAbove } from './FadeAbove';
 
 interface PageFootProps {
   children?: ReactNode;
-  onNewsHeight?(height: number): void;
+  onNewsHeight(height: number): void;
 }
 
 /** Tabs out of view stay mounted, and would each announce it. */
@@ -19,11 +19,19 @@ function News({
   onHeight,
 }: {
   banner: BannerProps;
-  onHeight?(height: number): void;
+  onHeight(height: number): void;
 }): ReactElement | null {
+  // A shorter banner keeps a taller one's room, so that a page at its end stays still.
+  const [minHeight, setMinHeight] = useState(0);
   return useIsFocused() ? (
-    <View onLayout={({ nativeEvent }) => onHeight?.(nativeEvent.layout.height)}>
-      <Banner {...banner} />
+    <View
+      style={[styles.news, { minHeight }]}
+      onLayout={({ nativeEvent: { layout } }) => {
+        setMinHeight(layout.height);
+        onHeight(layout.height);
+      }}
+    >
+      <Banner key={banner.icon} {...banner} />
     </View>
   ) : null;
 }
@@ -42,7 +50,7 @@ export function PageFoot({
   return (
     <View style={[surfaces.column, styles.foot, { paddingBottom: bottom }]}>
       <FadeAbove ground={palette.page} />
-      {news && <News key={news.icon} banner={news} onHeight={onNewsHeight} />}
+      {news && <News banner={news} onHeight={onNewsHeight} />}
       {children}
     </View>
   );
@@ -50,4 +58,5 @@ export function PageFoot({
 
 const styles = StyleSheet.create({
   foot: { paddingHorizontal: spacing.gutter, paddingTop: 4, gap: 8 },
+  news: { justifyContent: 'flex-end' },
 });

@@ -15,7 +15,7 @@ type ScrollAreaProps = Pick<
 > & {
   /** How much of the area's foot lies under a bar. */
   covered?: number;
-  /** Height that the area has gained. The content gains it too while scrolled, or its end would pull everything down. */
+  /** Height that the area has gained, which the content gains too while scrolled. */
   freed?: number;
 };
 
@@ -47,9 +47,7 @@ export function ScrollArea({
         {...scroller}
       >
         {children}
-        {freed > 0 && !atTop && (
-          <View style={{ height: freed + spacing.gutter }} />
-        )}
+        {freed > 0 && !atTop && <View style={{ height: freed }} />}
       </ScrollView>
       {hasMore && atTop && (
         <View

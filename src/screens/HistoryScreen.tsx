@@ -7,6 +7,7 @@ import { HistoryListRow } from '../components/history/HistoryListRow';
 import { PageFoot } from '../components/PageFoot';
 import { hues, spacing } from '../constants/theme';
 import { useHistoryRows, type HistoryRow } from '../hooks/useHistoryRows';
+import { useNewsRoom } from '../hooks/useNewsRoom';
 import { usePageInsets } from '../hooks/usePageInsets';
 import { surfaces } from '../styles/surfaces';
 
@@ -33,6 +34,7 @@ function NoAttempts(): ReactElement {
 export function HistoryScreen(): ReactElement {
   const { rows, setUnfolded } = useHistoryRows();
   const insets = usePageInsets();
+  const { hasNews, freed, onNewsHeight } = useNewsRoom();
   const renderRow = useCallback(
     ({ item }: { item: HistoryRow }) => (
       <HistoryListRow row={item} onUnfold={setUnfolded} />
@@ -53,10 +55,14 @@ export function HistoryScreen(): ReactElement {
         contentContainerStyle={[
           surfaces.column,
           styles.content,
-          { paddingBottom: insets.bottom },
+          {
+            paddingBottom: hasNews
+              ? spacing.betweenCards
+              : insets.bottom + freed,
+          },
         ]}
       />
-      <PageFoot />
+      <PageFoot onNewsHeight={onNewsHeight} />
     </View>
   );
 }
