@@ -6,6 +6,7 @@ import { signIn } from './support/apiClient';
 import { eventually } from './support/eventually';
 import { scriptedPhoto } from './support/photoFiles';
 import { RealServer } from './support/realServer';
+import { preloading } from './support/serverProcess';
 import { beginUpload } from './support/slowUpload';
 
 let server: RealServer;
@@ -60,8 +61,7 @@ test('SIGTERM lets an upload finish, waits for no idle connection, and keeps tok
 
 test('each commit is synced, and a photo and its folder are synced before its row', async () => {
   await server.stop();
-  const preload = JSON.stringify(join(__dirname, 'support/reportSyncs.js'));
-  await server.start({ NODE_OPTIONS: `--require ${preload}` });
+  await server.start(preloading('reportSyncs.js'));
   const me = await signIn(server);
 
   async function syncsDuring(work: () => Promise<unknown>): Promise<string> {

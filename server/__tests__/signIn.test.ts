@@ -1,4 +1,3 @@
-import { join } from 'node:path';
 import fc from 'fast-check';
 import * as z from 'zod/mini';
 import { emailSchema } from '../../contract/auth';
@@ -6,6 +5,7 @@ import { ApiClient, bearer, newEmail, signIn } from './support/apiClient';
 import { standInTokens } from '../standIn';
 import { everyRow } from './support/leftovers';
 import type { RealServer } from './support/realServer';
+import { preloading } from './support/serverProcess';
 import { refusal, startScripted } from './support/suiteServer';
 
 let server: RealServer;
@@ -133,10 +133,9 @@ describe('codes', () => {
   });
 
   test('work again when the same digits are drawn again', async () => {
-    const preload = JSON.stringify(join(__dirname, 'support/repeatCodes.js'));
     const repeating = await startScripted({
       smtp: true,
-      env: { NODE_OPTIONS: `--require ${preload}` },
+      env: preloading('repeatCodes.js'),
     });
     try {
       const email = newEmail();

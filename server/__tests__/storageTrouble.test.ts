@@ -7,6 +7,7 @@ import { photoForm, signIn } from './support/apiClient';
 import { eventually } from './support/eventually';
 import { scriptedPhoto } from './support/photoFiles';
 import { RealServer } from './support/realServer';
+import { preloading } from './support/serverProcess';
 import { refusal, startScripted } from './support/suiteServer';
 
 let server: RealServer;
@@ -14,10 +15,9 @@ let server: RealServer;
 afterEach(() => server.close());
 
 test('a filling disk refuses uploads, lets deletes through, and is named when it stops the server', async () => {
-  const preload = JSON.stringify(join(__dirname, 'support/smallDisk.js'));
   server = await RealServer.prepare({
     embedded: true,
-    env: { NODE_OPTIONS: `--require ${preload}` },
+    env: preloading('smallDisk.js'),
   });
   const inDataDir = (name: string) => join(server.dataDir, name);
   const leaveFree = (megabytes: number) => {

@@ -9,6 +9,11 @@ export type Env = Record<string, string>;
 export const REAL_SERVER = join(DIST, 'server/main.js');
 export const SCRIPTED_SERVER = join(CACHE, 'scripted-server/main.js');
 
+/** The setting that makes a server run a script from this folder first. */
+export const preloading = (script: string): Env => ({
+  NODE_OPTIONS: `--require ${JSON.stringify(join(__dirname, script))}`,
+});
+
 export class ServerProcess {
   output = '';
   private readonly child;
