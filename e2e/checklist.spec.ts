@@ -1,5 +1,6 @@
 import { standingOf } from '../src/rules/standing';
 import { attemptKey } from '../src/store/storage/keys';
+import { failWrites } from './support/failWrites';
 import { attemptOf, expect, test } from './support/phone';
 import { prepareWithPhotos } from './support/withPhotos';
 
@@ -117,16 +118,6 @@ test('check 7: Undo unticks Read and leaves no entry', async ({ phone }) => {
     days: [{ done: [] }],
   });
 });
-
-/** Runs in the page. Writes fail until `window.name` is cleared. */
-function failWritesWhileFull(): void {
-  const { setItem } = Storage.prototype;
-  Storage.prototype.setItem = function (key, value) {
-    if (window.name === 'full') throw new Error('No room.');
-    setItem.call(this, key, value);
-  };
-  window.name = 'full';
-}
 
 test.describe('on a hard Day 2', () => {
   test.beforeEach(({ phone }) =>
@@ -395,7 +386,7 @@ test.describe('on a hard Day 2', () => {
       await phone.reopen(at(12, '09:00'), at(12, serverTime));
       const clockWarning = page.getByText(/clock is .* slow/);
       await expect(clockWarning).toHaveCount(banners);
-      await page.evaluate(failWritesWhileFull);
+      const freeStorage = await failWrites(page);
       await phone.tick('First workout');
       await expect(page.getByRole('alert')).toContainText('not saved');
       await page.mouse.wheel(0, 2000);
@@ -405,7 +396,7 @@ test.describe('on a hard Day 2', () => {
       await expect(page.getByTestId('more-below')).toBeHidden();
       const row = await phone.task('Diet').boundingBox();
 
-      await page.evaluate(() => (window.name = ''));
+      await freeStorage();
       await expect(page.getByRole('alert')).toBeHidden();
       await expect(clockWarning).toHaveCount(banners);
       expect(await phone.task('Diet').boundingBox()).toEqual(row);
@@ -417,7 +408,7 @@ test.describe('on a hard Day 2', () => {
     page,
   }) => {
     await page.setViewportSize({ width: 320, height: 568 });
-    await page.evaluate(failWritesWhileFull);
+    const freeStorage = await failWrites(page);
     await phone.tick('First workout');
     await phone.openTab('History');
     await expect(page.getByRole('alert')).toContainText('not saved');
@@ -429,7 +420,7 @@ test.describe('on a hard Day 2', () => {
     await expect.poll(() => week.boundingBox()).not.toEqual(unscrolled);
     const scrolled = await week.boundingBox();
 
-    await page.evaluate(() => (window.name = ''));
+    await freeStorage();
     await expect(page.getByRole('alert')).toBeHidden();
     expect(await week.boundingBox()).toEqual(scrolled);
   });
@@ -441,12 +432,12 @@ test.describe('on a hard Day 2', () => {
     await phone.tick('First workout', 'Second workout', 'Water', 'Read');
     await phone.takePhoto();
     await page.clock.pauseAt(at(12, '09:30'));
-    await page.evaluate(failWritesWhileFull);
+    const freeStorage = await failWrites(page);
     await phone.tick('Diet');
     await expect(page.getByText('All ticked, but not saved')).toBeVisible();
     await expect(page.getByText(/Day 2 (done|complete)/)).toHaveCount(0);
 
-    await page.evaluate(() => (window.name = ''));
+    await freeStorage();
     await phone.button('Retry').click();
     await expect(page.getByText('Day 2 done')).toBeVisible();
   });

@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 import { attemptKey } from '../src/store/storage/keys';
 import { retireAttempt } from '../src/rules/lifecycle';
+import { failWrites } from './support/failWrites';
 import {
   finished,
   historyScreens,
@@ -426,20 +427,12 @@ test('“Photo deleted” waits until the delete is stored', async ({
   await phone.button(/^Day 2, 15 Jan/).click();
   await phone.button('Delete photo').click();
   await expect(phone.sheet).toContainText('Friday 15 January');
-  const storage = await page.evaluateHandle(() => {
-    const { setItem } = Storage.prototype;
-    Storage.prototype.setItem = () => {
-      throw new DOMException('No room.', 'QuotaExceededError');
-    };
-    return { setItem };
-  });
+  const freeStorage = await failWrites(page);
   await phone.sheet.getByRole('button', { name: 'Delete photo' }).click();
   await expect(heading(page, 'Deleting the photo…')).toBeVisible();
   expect(await filesOf(page, '2027-01-15')).toHaveLength(2);
 
-  await storage.evaluate(
-    working => void Object.assign(Storage.prototype, working),
-  );
+  await freeStorage();
   await expect(heading(page, 'Photo deleted')).toBeVisible();
   expect(await filesOf(page, '2027-01-15')).toEqual([]);
 });

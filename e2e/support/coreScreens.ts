@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 import { catchUp } from '../../src/rules/catchUp';
 import { toggleTask, writeNote } from '../../src/rules/checklist';
 import type { Attempt } from '../../src/rules/model';
+import { failWrites } from './failWrites';
 import { attemptOf, expect, ZONE, type Phone } from './phone';
 import { prepareWithPhotos } from './withPhotos';
 
@@ -55,11 +56,7 @@ function dayThirtyEight(): Attempt[] {
 
 const failToSave: Scene = async (phone, page) => {
   await scene(hard, '01-28T14:00', 'Active')(phone, page);
-  await page.evaluate(() => {
-    Storage.prototype.setItem = () => {
-      throw new DOMException('No room.', 'QuotaExceededError');
-    };
-  });
+  await failWrites(page);
   await phone.tick('Diet');
   await expect(page.getByRole('alert')).toBeVisible();
 };
